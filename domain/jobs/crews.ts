@@ -1,0 +1,51 @@
+import { difference, union, uniq, xor } from 'es-toolkit';
+import type { Context } from '../operations/context';
+
+/**
+ * Refuses work on a job that is not the user's. Work queued on a phone before its owner was taken
+ * off the job is accepted, and the answer is the flag that it must carry.
+ */
+export async function checkMayWorkOn(
+  ctx: Context,
+  jobId: string,
+  field = 'jobId',
+): Promise<'reassigned' | null> {
+  const job = await ctx.related('jobs', jobId, field);
+  if (ctx.actor.role === 'field' && ctx.deviceId && job.pastCrewIds.includes(ctx.actor.id)) {
+    return 'reassigned';
+  }
+  await ctx.find('jobs', jobId, field);
+  return null;
+}
+
+/** Makes field workers' phones take a fresh copy, since what they may see has changed. */
+async function rescope(ctx: Context, userIds: string[]): Promise<void> {
+  for (const userId of userIds) {
+    const user = await ctx.records.get('users', userId);
+    if (ctx.server && user?.role === 'field') {
+      ctx.records.derive('users', user, { scopeVersion: ctx.version });
+    }
+  }
+}
+
+export async function settleCrews(ctx: Context): Promise<void> {
+  const { records } = ctx;
+  for (const jobId of await records.touched('tasks', task => task.jobId)) {
+    const job = await records.get('jobs', jobId);
+    if (job) {
+      const crewIds = uniq(
+        (await records.list('tasks', { jobId })).flatMap(task => task.assigneeIds),
+      ).sort();
+      records.derive('jobs', job, {
+        crewIds,
+        pastCrewIds: difference(union(job.pastCrewIds, job.crewIds), crewIds),
+      });
+      await rescope(ctx, xor(job.crewIds, crewIds));
+    }
+  }
+  for (const { before, after } of await records.changesOf('jobs')) {
+    if (before && after && before.siteId !== after.siteId) {
+      await rescope(ctx, after.crewIds);
+    }
+  }
+}

@@ -1,0 +1,9 @@
+import { jobWrites } from './jobs';
+import { setTaskStatus, taskWrites } from './tasks';
+
+export const jobOperations = [
+  jobWrites.create,
+  jobWrites.update,
+  ...Object.values(taskWrites),
+  setTaskStatus,
+];

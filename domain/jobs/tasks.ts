@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { everyone, officeStaff } from '../access/roles';
+import { refuse, refuseField } from '../core/refusal';
+import type { Context } from '../operations/context';
+import { byId, operation } from '../operations/operation';
+import { recordOperations } from '../operations/recordOperations';
+import { checkUnconverted } from '../quotes/quotes';
+import type { Row } from '../records/collections';
+import { nextPosition } from '../records/order';
+import { say } from '../text/say';
+import { taskStatuses } from './records';
+
+type Task = Row<'tasks'>;
+
+async function siblingsOf(ctx: Context, { jobId, quoteId }: Task): Promise<Task[]> {
+  return jobId || quoteId ? ctx.records.list('tasks', jobId ? { jobId } : { quoteId }) : [];
+}
+
+function checkDependencies(task: Task, siblings: Task[]): void {
+  const others = new Map([...siblings, task].map(sibling => [sibling.id, sibling]));
+  const visited = new Set<string>();
+  const follow = (from: Task, path: Task[]): void => {
+    for (const id of from.dependsOn) {
+      const next = others.get(id) ?? refuseField('dependsOn', 'jobs.taskOfOtherJob');
+      if (next.id === task.id) {
+        refuseField('dependsOn', 'jobs.dependencyCycle', {
+          names: [...path, task].map(step => step.name).join(' → '),
+        });
+      }
+      if (!visited.has(id)) {
+        visited.add(id);
+        follow(next, [...path, next]);
+      }
+    }
+  };
+  follow(task, [task]);
+}
+
+export const taskWrites = recordOperations('tasks', {
+  roles: officeStaff,
+  defaults: { position: async (ctx, task) => nextPosition(await siblingsOf(ctx, task)) },
+  async prepare(ctx, { row, given }) {
+    await checkQuoteIsOpen(ctx, row);
+    if (row.jobId && row.quoteId) {
+      refuseField('quoteId', 'jobs.taskHasTwoParents');
+    }
+    if (row.start && row.end && row.end < row.start) {
+      refuseField('end', 'common.field.endBeforeStart');
+    }
+    if (given.dependsOn) {
+      checkDependencies(row, await siblingsOf(ctx, row));
+    }
+    return row;
+  },
+  async removing(ctx, task) {
+    await checkQuoteIsOpen(ctx, task);
+    const where = { taskId: task.id };
+    if (
+      (await ctx.records.list('timeEntries', where)).length ||
+      (await ctx.records.list('workRecords', where)).length
+    ) {
+      refuse(409, 'jobs.taskHasWork');
+    }
+    for (const sibling of await siblingsOf(ctx, task)) {
+      ctx.records.derive('tasks', sibling, {
+        dependsOn: sibling.dependsOn.filter(id => id !== task.id),
+      });
+    }
+  },
+});
+
+async function checkQuoteIsOpen(ctx: Context, task: Task): Promise<void> {
+  if (task.quoteId) {
+    checkUnconverted(await ctx.find('quotes', task.quoteId, 'quoteId'));
+  }
+}
+
+export const setTaskStatus = operation({
+  route: 'POST /tasks/:id/status',
+  title: say('jobs.setTaskStatus'),
+  kind: 'tasks',
+  roles: everyone,
+  input: byId.extend({ status: z.enum(taskStatuses) }),
+  async run(ctx, { id, status }) {
+    const task = await ctx.find('tasks', id);
+    if (ctx.actor.role === 'field' && !task.assigneeIds.includes(ctx.actor.id)) {
+      refuse(403, 'common.forbidden');
+    }
+    return ctx.update('tasks', task, { status }).id;
+  },
+});

@@ -1,0 +1,50 @@
+import { MOST_MONEY } from '../core/fields';
+import { refuseField } from '../core/refusal';
+import { exact } from '../money/decimal';
+import { lineAmount, priceFromMargin, priceFromSell, type Price } from '../money/pricing';
+import type { Context } from '../operations/context';
+import type { Saving } from '../operations/recordOperations';
+import type { Row } from '../records/collections';
+
+type Line = Row<'lineItems'>;
+
+export const setsMoney = (given: Partial<Price>) =>
+  given.cost !== undefined || given.marginPct !== undefined || given.sell !== undefined;
+
+/** Cost, margin and sell follow whichever of them was typed. */
+function followTyped(price: Price, given: Partial<Price>, defaultMargin: string): Price {
+  const { cost, marginPct, sell } = { ...price, ...given };
+  const keepsSell =
+    given.sell !== undefined ||
+    exact(cost).isZero() ||
+    (marginPct === null && !exact(sell).isZero());
+  return keepsSell ? priceFromSell(cost, sell) : priceFromMargin(cost, marginPct ?? defaultMargin);
+}
+
+/** A new line with no money on it takes its supplier's price, or waits for the office. */
+async function fromPriceList(ctx: Context, line: Line, defaultMargin: string): Promise<Line> {
+  const item = await ctx.server?.findPrice(line);
+  if (!item) {
+    return { ...line, needsPrice: line.parentType === 'job' };
+  }
+  const { id: priceItemId, supplierId, code } = item;
+  return { ...line, priceItemId, supplierId, code, ...priceFromMargin(item.cost, defaultMargin) };
+}
+
+export async function priceLine(
+  ctx: Context,
+  { row, before, given }: Saving<'lineItems'>,
+): Promise<Line> {
+  const { defaultMargin } = await ctx.business();
+  let line = row;
+  if (setsMoney(given)) {
+    line = { ...row, ...followTyped(row, given, defaultMargin), needsPrice: false };
+  } else if (!before) {
+    line = await fromPriceList(ctx, row, defaultMargin);
+  }
+  const amount = lineAmount(line.qty, line.sell);
+  if ([amount, lineAmount(line.qty, line.cost)].some(value => exact(value).abs().gt(MOST_MONEY))) {
+    refuseField('qty', 'quotes.lineTooLarge', { limit: MOST_MONEY });
+  }
+  return { ...line, amount };
+}

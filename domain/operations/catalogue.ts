@@ -1,0 +1,23 @@
+import { businessOperations } from '../business/operations';
+import { invoiceOperations } from '../invoices/operations';
+import { jobOperations } from '../jobs/operations';
+import { lineOperations } from '../lines/operations';
+import { quoteOperations } from '../quotes/operations';
+import { salesOperations } from '../sales/operations';
+import { timeOperations } from '../time/operations';
+import type { Operation } from './operation';
+
+/** Every operation. The server's write routes and a phone's queue both come from this list. */
+export const operations: Operation[] = [
+  ...businessOperations,
+  ...salesOperations,
+  ...quoteOperations,
+  ...lineOperations,
+  ...jobOperations,
+  ...timeOperations,
+  ...invoiceOperations,
+];
+
+const byRoute = new Map<string, Operation>(operations.map(entry => [entry.route, entry]));
+
+export const operationAt = (route: string) => byRoute.get(route);

@@ -1,0 +1,22 @@
+import { settleBilling } from '../invoices/billing';
+import { settleCrews } from '../jobs/crews';
+import { settleUsage } from '../jobs/usage';
+import { settleDocumentTotals } from '../lines/documentTotals';
+import type { Draft } from '../records/draft';
+import { settleLeadValues } from '../sales/leadValue';
+import type { Context } from './context';
+
+// Stored figures follow from what a draft changed, so that no operation has to remember them.
+
+/** What the next write of the same batch may depend on. */
+export async function settleWrite(ctx: Context): Promise<void> {
+  await settleDocumentTotals(ctx.records);
+  await settleLeadValues(ctx.records);
+  await settleCrews(ctx);
+}
+
+/** The totals of the jobs touched, once for a whole batch. */
+export async function settleBatch(records: Draft): Promise<void> {
+  await settleUsage(records);
+  await settleBilling(records);
+}

@@ -1,0 +1,9 @@
+import { convertQuote } from './convert';
+import { acceptQuote, declineQuote, quoteWrites } from './quotes';
+
+export const quoteOperations = [
+  ...Object.values(quoteWrites),
+  acceptQuote,
+  declineQuote,
+  convertQuote,
+];

@@ -1,0 +1,81 @@
+import { officeStaff } from '../access/roles';
+import { takeNumber } from '../business/numbers';
+import { refuse, refuseField } from '../core/refusal';
+import { addHistory } from '../messages/history';
+import type { Context } from '../operations/context';
+import { byId, operation } from '../operations/operation';
+import { recordOperations } from '../operations/recordOperations';
+import type { Row } from '../records/collections';
+import { moveLead } from '../sales/leads';
+import { say } from '../text/say';
+
+/** A converted quote is the record of what was agreed, so nothing on it changes. */
+export function checkUnconverted(quote: Row<'quotes'>): void {
+  if (quote.status === 'converted') {
+    refuse(409, 'quotes.alreadyConverted');
+  }
+}
+
+export const quoteWrites = recordOperations('quotes', {
+  roles: officeStaff,
+  defaults: {
+    taxRate: async ctx => (await ctx.business()).taxRate,
+    terms: async ctx => (await ctx.business()).quoteTerms,
+    title: async (ctx, quote) => (await ctx.records.get('leads', quote.leadId))?.title ?? '',
+  },
+  async prepare(ctx, { row, before }) {
+    checkUnconverted(row);
+    if (!row.clientId && !row.leadId) {
+      refuseField('clientId', 'quotes.needsRecipient');
+    }
+    if (before) {
+      return row;
+    }
+    const lead = await ctx.records.get('leads', row.leadId);
+    if (lead && ['new', 'contacted'].includes(lead.stage)) {
+      moveLead(ctx, lead, 'quoted');
+    }
+    return { ...row, number: await takeNumber(ctx, 'quote') };
+  },
+  async removing(ctx, quote) {
+    checkUnconverted(quote);
+    await ctx.records.removeAll('lineItems', { parentId: quote.id });
+    await ctx.records.removeAll('tasks', { quoteId: quote.id });
+    await ctx.records.removeAll('files', { quoteId: quote.id });
+    await ctx.records.removeAll('history', { parentId: quote.id });
+  },
+});
+
+/** Notes an event on the quote's lead, or on its client where it has no lead. */
+export function noteOnRecipient(ctx: Context, quote: Row<'quotes'>, text: string): void {
+  const parentId = quote.leadId ?? quote.clientId;
+  if (parentId) {
+    addHistory(ctx, {
+      parentType: quote.leadId ? 'lead' : 'client',
+      parentId,
+      kind: 'quote',
+      text,
+    });
+  }
+}
+
+const answer = (verb: 'accept' | 'decline', status: 'accepted' | 'declined') =>
+  operation({
+    route: `POST /quotes/:id/${verb}`,
+    title: say(`quotes.${verb}`),
+    kind: 'quotes',
+    roles: officeStaff,
+    input: byId,
+    async run(ctx, { id }) {
+      const quote = await ctx.find('quotes', id);
+      checkUnconverted(quote);
+      if (quote.status !== status) {
+        ctx.update('quotes', quote, { status });
+        noteOnRecipient(ctx, quote, say(`quotes.${status}`, { number: quote.number ?? '' }));
+      }
+      return id;
+    },
+  });
+
+export const acceptQuote = answer('accept', 'accepted');
+export const declineQuote = answer('decline', 'declined');

@@ -1,0 +1,94 @@
+import { isEqual } from 'es-toolkit';
+import { fieldOf, type Change, type Kind, type Row } from './collections';
+import { matcher, type Source, type Where } from './source';
+
+/** Changes laid over a source. Nothing reaches the source, so a refused write leaves no trace. */
+export class Draft implements Source {
+  readonly base: Source;
+  private readonly written = new Map<Kind, Map<string, Row | null>>();
+
+  constructor(base: Source) {
+    this.base = base;
+  }
+
+  async get<K extends Kind>(kind: K, id: string | null): Promise<Row<K> | undefined> {
+    const own = id === null ? null : this.rowsOf(kind).get(id);
+    return own === undefined ? this.base.get(kind, id) : (own ?? undefined);
+  }
+
+  async list<K extends Kind>(kind: K, where?: Where<K>): Promise<Row<K>[]> {
+    const own = this.rowsOf(kind);
+    const rows = (await this.base.list(kind, where)).filter(row => !own.has(row.id));
+    const matches = matcher(where);
+    for (const row of own.values()) {
+      if (row && matches(row)) {
+        rows.push(row);
+      }
+    }
+    return rows;
+  }
+
+  put<K extends Kind>(kind: K, row: Row<K>): Row<K> {
+    this.rowsOf(kind).set(row.id, row);
+    return row;
+  }
+
+  /** Sets derived fields, and writes nothing where they already hold those values. */
+  derive<K extends Kind>(kind: K, row: Row<K>, values: Partial<Row<K>>): void {
+    if (Object.entries(values).some(([field, value]) => !isEqual(fieldOf(row, field), value))) {
+      this.put(kind, { ...row, ...values });
+    }
+  }
+
+  remove(kind: Kind, id: string): void {
+    this.rowsOf(kind).set(id, null);
+  }
+
+  async removeAll<K extends Kind>(kind: K, where: Where<K>): Promise<void> {
+    for (const row of await this.list(kind, where)) {
+      this.remove(kind, row.id);
+    }
+  }
+
+  apply(changes: Change[]): void {
+    for (const { kind, id, row } of changes) {
+      this.rowsOf(kind).set(id, row);
+    }
+  }
+
+  /** The same changes over another source. */
+  over(base: Source): Draft {
+    const draft = new Draft(base);
+    draft.apply(this.changes());
+    return draft;
+  }
+
+  changes(): Change[] {
+    return [...this.written].flatMap(([kind, rows]) =>
+      [...rows].map(([id, row]) => ({ kind, id, row })),
+    );
+  }
+
+  /** Each changed record of a kind, as it was and as it is. */
+  changesOf<K extends Kind>(kind: K): Promise<{ before?: Row<K>; after?: Row<K> }[]> {
+    return Promise.all(
+      [...this.rowsOf(kind)].map(async ([id, row]) => ({
+        before: await this.base.get(kind, id),
+        after: row ?? undefined,
+      })),
+    );
+  }
+
+  /** The ids that changed records of a kind point to, before or after the change. */
+  async touched<K extends Kind>(kind: K, idOf: (row: Row<K>) => string | null): Promise<string[]> {
+    const rows = (await this.changesOf(kind)).flatMap(({ before, after }) => [before, after]);
+    return [...new Set(rows.flatMap(row => (row && idOf(row)) ?? []))];
+  }
+
+  private rowsOf<K extends Kind>(kind: K) {
+    if (!this.written.has(kind)) {
+      this.written.set(kind, new Map());
+    }
+    return this.written.get(kind) as Map<string, Row<K> | null>;
+  }
+}

@@ -1,0 +1,54 @@
+import { memoize } from 'es-toolkit';
+import { dayOf, wallTimeOf } from '../time/zone';
+
+interface Region {
+  locale: string;
+  currency: string;
+  timeZone: string;
+}
+
+function buildFormats({ locale, currency, timeZone }: Region) {
+  const numbers = (options: Intl.NumberFormatOptions) => {
+    const format = new Intl.NumberFormat(locale, options);
+    return (value: string | number) => format.format(Number(value));
+  };
+  // Intl only ever sees UTC here; the zone has been applied already.
+  const dates = (options: Intl.DateTimeFormatOptions) => {
+    const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    return (dayOrInstant: string) => {
+      const wall = dayOrInstant.includes('T')
+        ? `${dayOf(dayOrInstant, timeZone)}T${wallTimeOf(dayOrInstant, timeZone)}`
+        : `${dayOrInstant}T00:00`;
+      return format.format(new Date(`${wall}:00Z`));
+    };
+  };
+  const inCurrency = { style: 'currency', currency, minimumFractionDigits: 2 } as const;
+  const day = dates({ weekday: 'short', day: 'numeric', month: 'short' });
+  const time = dates({ hour: 'numeric', minute: '2-digit' });
+  const dayAndTime = (instant: string) => `${day(instant)}, ${time(instant)}`;
+
+  return {
+    money: numbers({ ...inCurrency, maximumFractionDigits: 2 }),
+    unitPrice: numbers({ ...inCurrency, maximumFractionDigits: 6 }),
+    number: numbers({ maximumFractionDigits: 4 }),
+    hours: numbers({ maximumFractionDigits: 2 }),
+    date: dates({ day: 'numeric', month: 'short', year: 'numeric' }),
+    day,
+    time,
+    dayAndTime,
+    span(start: string, end: string | null) {
+      if (!end) {
+        return dayAndTime(start);
+      }
+      const sameDay = dayOf(start, timeZone) === dayOf(end, timeZone);
+      return `${dayAndTime(start)} – ${sameDay ? time(end) : dayAndTime(end)}`;
+    },
+  };
+}
+
+export type Formats = ReturnType<typeof buildFormats>;
+
+/** Money and dates as this business reads them, on screen and on paper alike. */
+export const formatsFor: (region: Region) => Formats = memoize(buildFormats, {
+  getCacheKey: region => `${region.locale} ${region.currency} ${region.timeZone}`,
+});

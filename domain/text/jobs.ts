@@ -1,0 +1,16 @@
+export const jobs = {
+  clockIn: 'Clock in',
+  clockOut: 'Clock out',
+  setTaskStatus: 'Change task status',
+  alreadyClockedIn: 'You are already clocked in. Clock out first.',
+  alreadyClockedOut: 'This time entry has already been closed.',
+  timeApproved: 'This time has been approved. Ask your admin to change it.',
+  timeEdited: 'Time changed from {{from}} to {{to}}',
+  spanTooLong: 'This can cover at most {{days}} days.',
+  workBilled: 'This work record is on an invoice. Take it off the invoice first.',
+  taskHasWork: 'Work has been recorded on this task, so it cannot be deleted.',
+  taskOfOtherJob: 'This task belongs to another job.',
+  taskNeedsJob: 'Work can be recorded only on a task of a job.',
+  taskHasTwoParents: 'A task belongs to a quote or to a job, not both.',
+  dependencyCycle: 'These tasks would wait for each other: {{names}}.',
+};

@@ -1,0 +1,26 @@
+import { createInstance } from 'i18next';
+import { auth } from './auth';
+import { common } from './common';
+import { invoices } from './invoices';
+import { jobs } from './jobs';
+import { quotes } from './quotes';
+import { sales } from './sales';
+
+const english = { auth, common, invoices, jobs, quotes, sales };
+
+type Paths<T> = {
+  [K in keyof T & string]: T[K] extends string ? K : `${K}.${Paths<T[K]>}`;
+}[keyof T & string];
+export type TextKey = Paths<typeof english>;
+export type TextValues = Record<string, string | number>;
+
+const catalogue = createInstance();
+catalogue.init({
+  lng: 'en',
+  resources: { en: { translation: english } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+/** Words that the phone and the server share: refusals, history notes, documents and mail. */
+export const say = catalogue.t as unknown as (key: TextKey, values?: TextValues) => string;
