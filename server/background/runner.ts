@@ -1,0 +1,31 @@
+import { mapValues } from 'es-toolkit';
+import { Logger, run, type Task } from 'graphile-worker';
+import { deliverMail } from '../mail/deliver';
+import type { Services } from '../services';
+import type { BackgroundTask, Subject } from './task';
+import type { TaskName } from './triggers';
+
+const tasks: Record<TaskName, BackgroundTask> = {
+  deliverMail,
+};
+
+export function startBackgroundJobs(services: Services) {
+  return run({
+    connectionString: services.settings.DATABASE_URL,
+    concurrency: 4,
+    maxPoolSize: 5,
+    noHandleSignals: true,
+    parsedCronItems: [],
+    logger: new Logger(() => (level, message) => {
+      if (level === 'error' || level === 'warning') {
+        services.log.warn(message);
+      }
+    }),
+    taskList: mapValues(
+      tasks,
+      (task): Task =>
+        (subject, { job }) =>
+          task(services, subject as Subject, job.attempts),
+    ),
+  });
+}

@@ -1,0 +1,30 @@
+import type { Kind, Row } from '@jobwren/domain/records/collections';
+import type { Draft } from '@jobwren/domain/records/draft';
+
+/** When a record calls for its task to run, or null where it does not. */
+const trigger =
+  <K extends Kind>(kind: K, dueAt: (row: Row<K>) => string | null) =>
+  async (draft: Draft) =>
+    (await draft.changesOf(kind)).flatMap(({ before, after }) => {
+      const runAt = after && dueAt(after);
+      return runAt && runAt !== (before && dueAt(before))
+        ? { businessId: after.businessId, id: after.id, runAt }
+        : [];
+    });
+
+const triggers = {
+  deliverMail: trigger('mails', mail => (mail.status === 'queued' ? mail.createdAt : null)),
+};
+
+export type TaskName = keyof typeof triggers;
+
+/** The jobs that a draft's records call for. A record has one job a task, so a new time replaces the old. */
+export async function jobsFor(draft: Draft) {
+  const jobs = [];
+  for (const [task, dueIn] of Object.entries(triggers)) {
+    for (const { runAt, ...payload } of await dueIn(draft)) {
+      jobs.push({ task, payload, runAt, key: `${task} ${payload.businessId} ${payload.id}` });
+    }
+  }
+  return jobs;
+}

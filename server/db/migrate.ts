@@ -1,0 +1,26 @@
+import type { Knex } from 'knex';
+import * as people from '../migrations/001_people';
+import * as sync from '../migrations/002_sync';
+import * as sales from '../migrations/003_sales';
+import * as work from '../migrations/004_work';
+
+// Listed here, and not read from a folder, because the server is built into one file.
+const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
+  '001_people': people,
+  '002_sync': sync,
+  '003_sales': sales,
+  '004_work': work,
+};
+
+type Entry = [name: string, migration: Pick<Knex.Migration, 'up'>];
+
+const migrationSource: Knex.MigrationSource<Entry> = {
+  getMigrations: async () => Object.entries(migrations),
+  getMigrationName: ([name]) => name,
+  getMigration: async ([, { up }]) => ({
+    up,
+    down: () => Promise.reject(new Error('Migrations only go forward. Restore a backup instead.')),
+  }),
+};
+
+export const migrate = (db: Knex) => db.migrate.latest({ migrationSource });

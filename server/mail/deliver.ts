@@ -1,0 +1,45 @@
+import { Refusal } from '@jobwren/domain/core/refusal';
+import type { BackgroundTask } from '../background/task';
+import { needed } from './letter';
+import { letters } from './letters';
+
+const isFinal = (error: Error & { responseCode?: number }) =>
+  error instanceof Refusal || (error.responseCode ?? 0) >= 500;
+
+/** Sends one queued mail, and records the result on the mail and on what it is about. */
+export const deliverMail: BackgroundTask = async (services, subject, attempt) => {
+  const records = services.ledger.recordsOf(subject);
+  const mail = await records.get('mails', subject.id);
+  if (mail?.status !== 'queued') {
+    return;
+  }
+  const letter = letters[mail.kind];
+  const business = await needed(records, 'business', mail.businessId);
+  const sender = await needed(records, 'users', mail.senderId);
+
+  let failure: Error | undefined;
+  try {
+    await services.postbox.send(
+      mail,
+      business,
+      await letter.write({ mail, business, records, services }),
+    );
+  } catch (error) {
+    failure = error as Error;
+    if (!isFinal(failure) && attempt < (letter.attempts ?? 2)) {
+      throw error;
+    }
+    services.log.warn({ err: error, kind: mail.kind }, 'A mail could not be sent');
+  }
+
+  await services.ledger.write(sender, async ctx => {
+    const result = ctx.update(
+      'mails',
+      await ctx.related('mails', mail.id),
+      failure
+        ? { status: 'failed', error: failure.message.slice(0, 200) }
+        : { status: 'sent', sentAt: ctx.at },
+    );
+    await letter.recordResult?.(ctx, result);
+  });
+};

@@ -1,0 +1,10 @@
+import type { Row } from '@jobwren/domain/records/collections';
+import { inviteLetter, resetLetter } from '../auth/letters';
+import { invoiceLetter } from '../invoices/letter';
+import type { Letter } from './letter';
+
+export const letters: Record<Row<'mails'>['kind'], Letter> = {
+  invite: inviteLetter,
+  reset: resetLetter,
+  invoice: invoiceLetter,
+};

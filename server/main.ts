@@ -1,0 +1,16 @@
+import dotenv from 'dotenv';
+import { readSettings } from './settings';
+import { startServer } from './start';
+
+dotenv.config({ quiet: true });
+
+try {
+  const server = await startServer(readSettings(process.env));
+  server.services.log.info(`Jobwren is listening at ${server.url}`);
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => server.stop());
+  }
+} catch (error) {
+  console.error(`Jobwren could not start.\n${error instanceof Error ? error.message : error}`);
+  process.exit(1);
+}

@@ -1,0 +1,99 @@
+import { compact } from 'es-toolkit';
+import { z } from 'zod';
+import { present, sightOf } from '@jobwren/domain/access/present';
+import type { Actor } from '@jobwren/domain/access/roles';
+import * as field from '@jobwren/domain/core/fields';
+import { refuseField } from '@jobwren/domain/core/refusal';
+import { collections, fieldOf, type Kind, type Row } from '@jobwren/domain/records/collections';
+import { matcher } from '@jobwren/domain/records/source';
+import type { Ledger, PageQuery } from '../sync/ledger';
+
+export const listInput = z.looseObject({
+  q: field.text(200),
+  limit: field.whole(1, 500).default(50),
+  cursor: field.text(200),
+});
+
+const SEARCHED = [
+  'number',
+  'name',
+  'title',
+  'contactName',
+  'email',
+  'phone',
+  'address',
+  'code',
+  'description',
+  'text',
+];
+const WORDS: Record<string, unknown> = { true: true, false: false, null: null };
+
+/** A filter's text as a value of its field. A field that the role cannot see is no filter. */
+function filterValue(actor: Actor, kind: Kind, name: string, given: unknown): unknown {
+  const { shape } = collections[kind];
+  const hidden: string[] = sightOf(actor, kind)?.hide ?? [];
+  const schema = Object.hasOwn(shape, name) && !hidden.includes(name) ? shape[name] : undefined;
+  const text = field.requiredText().safeParse(given).data;
+  const readings =
+    text === undefined ? [] : Object.hasOwn(WORDS, text) ? [WORDS[text], text] : [text, [text]];
+  const value = readings.map(reading => schema?.safeParse(reading)).find(result => result?.success);
+  return value ? [value.data].flat()[0] : refuseField(name, 'common.field.invalid');
+}
+
+function readCursor(cursor: string, { field: orderedBy }: PageQuery['order']): PageQuery['after'] {
+  const value = orderedBy === 'position' ? z.coerce.number() : field.instant;
+  return (
+    z.tuple([value, field.id]).safeParse(cursor.split('_')).data ??
+    refuseField('cursor', 'common.field.invalid')
+  );
+}
+
+/** One page of what the actor may see: lines and tasks in their order, other records newest first. */
+export async function listRecords(
+  ledger: Ledger,
+  actor: Actor,
+  kind: Kind,
+  input: z.output<typeof listInput>,
+) {
+  const { q, limit, cursor, ...filters } = input;
+  const { shape } = collections[kind];
+  const asked = Object.fromEntries(
+    Object.entries(filters).map(([name, text]) => [name, filterValue(actor, kind, name, text)]),
+  );
+  const order: PageQuery['order'] =
+    'position' in shape
+      ? { field: 'position', direction: 'asc' }
+      : { field: 'createdAt', direction: 'desc' };
+  const placeOf = (row: Row): PageQuery['after'] => [
+    fieldOf(row, order.field) as string | number,
+    row.id,
+  ];
+  const query: PageQuery = {
+    where: { ...asked, ...sightOf(actor, kind)?.where?.(actor) },
+    search: { words: compact(q.split(/\s+/)), fields: SEARCHED.filter(name => name in shape) },
+    order,
+    after: cursor ? readCursor(cursor, order) : undefined,
+    limit: limit + 1,
+  };
+
+  const records = ledger.recordsOf(actor);
+  const found: { item: Row; stored: Row }[] = [];
+  // Rows out of sight leave gaps, so reading goes on until the page is full.
+  do {
+    const rows = await ledger.page(actor, kind, query);
+    const wanted = rows.filter(matcher(asked));
+    const items = await Promise.all(
+      wanted.map(async stored => ({ stored, item: await present(records, actor, kind, stored) })),
+    );
+    found.push(...items.flatMap(({ item, stored }) => (item ? { item, stored } : [])));
+    const last = rows[limit];
+    query.after = last && placeOf(last);
+  } while (query.after && found.length <= limit);
+
+  const page = found.slice(0, limit);
+  const last = found.length > limit && page.at(-1);
+  return {
+    items: page.map(({ item }) => item),
+    next: last ? placeOf(last.stored)?.join('_') : null,
+  };
+}

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { present } from '@jobwren/domain/access/present';
+import { roles as allRoles, type Actor } from '@jobwren/domain/access/roles';
+import { sights } from '@jobwren/domain/access/sights';
+import { refuse } from '@jobwren/domain/core/refusal';
+import { operations } from '@jobwren/domain/operations/catalogue';
+import { nameOf } from '@jobwren/domain/operations/context';
+import { byId } from '@jobwren/domain/operations/operation';
+import { collections, kinds, type Kind } from '@jobwren/domain/records/collections';
+import { rootOf } from '@jobwren/domain/records/families';
+import type { Source } from '@jobwren/domain/records/source';
+import { route, type Route } from '../http/route';
+import type { Ledger } from '../sync/ledger';
+import { listInput, listRecords } from './listing';
+import { writeRoute } from './writeRoutes';
+
+/** A record as the actor may see it, or a 404. */
+export async function findVisible<K extends Kind>(
+  records: Source,
+  actor: Actor,
+  kind: K,
+  id: string,
+) {
+  const visible = await present(records, actor, kind, await records.get(kind, id));
+  return visible ?? refuse(404, 'common.notFound', nameOf(kind));
+}
+
+function readRoutes(ledger: Ledger, kind: Kind): Route[] {
+  const { path, schema: output } = collections[kind];
+  const { thing } = nameOf(kind);
+  const roles = allRoles.filter(role => sights[role][kind]);
+  const find = (actor: Actor, id: string) => findVisible(ledger.recordsOf(actor), actor, kind, id);
+  if (kind === 'business') {
+    return [
+      route({
+        route: `GET ${path}`,
+        title: 'The business',
+        roles,
+        output,
+        handle: ({ actor }) => find(actor, actor.businessId),
+      }),
+    ];
+  }
+  return [
+    route({
+      route: `GET ${path}`,
+      title: `List each ${thing}, filtered by any field`,
+      roles,
+      input: listInput,
+      output: z.object({ items: z.array(output), next: z.string().nullable() }),
+      handle: ({ actor, input }) => listRecords(ledger, actor, kind, input),
+    }),
+    route({
+      route: `GET ${path}/:id`,
+      title: `One ${thing}`,
+      roles,
+      input: byId,
+      output,
+      handle: ({ actor, input }) => find(actor, input.id),
+    }),
+    route({
+      route: `GET ${path}/:id/family`,
+      title: `One ${thing}, with all that belongs to the same lead, quote or job`,
+      roles,
+      input: byId,
+      async handle({ actor, input: { id } }) {
+        const row = await find(actor, id);
+        return {
+          changes: [{ kind, id, row }, ...(await ledger.family(actor, rootOf(kind, row) ?? id))],
+        };
+      },
+    }),
+  ];
+}
+
+export const recordRoutes = (ledger: Ledger): Route[] => [
+  ...operations.map(operation => writeRoute(ledger, operation)),
+  ...kinds.flatMap(kind => readRoutes(ledger, kind)),
+];

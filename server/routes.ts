@@ -1,0 +1,27 @@
+import { authRoutes } from './auth/routes';
+import { openApiRoute } from './http/openApi';
+import { publicRoute, type Route } from './http/route';
+import { pdfRoutes } from './pdf/routes';
+import { recordRoutes } from './records/routes';
+import type { Services } from './services';
+import { syncRoutes } from './sync/routes';
+
+/** The route table: everything that the server answers. */
+export function allRoutes(services: Services): Route[] {
+  const health = publicRoute({
+    route: 'GET /health',
+    title: 'Whether the server can reach its database',
+    async handle() {
+      await services.db.raw('select 1');
+      return { status: 'ok' };
+    },
+  });
+  const routes = [
+    health,
+    ...authRoutes(services),
+    ...syncRoutes(services.ledger),
+    ...pdfRoutes(services),
+    ...recordRoutes(services.ledger),
+  ];
+  return [...routes, openApiRoute(routes)];
+}

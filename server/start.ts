@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { pino } from 'pino';
+import { createSessions } from './auth/sessions';
+import { startBackgroundJobs } from './background/runner';
+import { connect } from './db/connect';
+import { migrate } from './db/migrate';
+import { createApp } from './http/app';
+import { createPostbox } from './mail/postbox';
+import { PdfPrinter } from './pdf/printer';
+import { allRoutes } from './routes';
+import type { Services } from './services';
+import type { Settings } from './settings';
+import { News } from './sync/news';
+import { SqlLedger } from './sync/sqlLedger';
+
+export async function startServer(settings: Settings) {
+  const log = pino({ level: settings.LOG_LEVEL });
+  const db = connect(settings.DATABASE_URL, log);
+  await migrate(db);
+  const news = new News(settings.DATABASE_URL, log);
+  await news.listen();
+
+  const services: Services = {
+    settings,
+    log,
+    db,
+    ledger: new SqlLedger(db, news, log),
+    sessions: await createSessions(db, settings.JWT_SECRET),
+    postbox: createPostbox(settings),
+    printer: new PdfPrinter(settings.CHROMIUM_PATH),
+  };
+  const background = await startBackgroundJobs(services);
+  const app = createApp(allRoutes(services), services.sessions.authenticate, log);
+  app.set('trust proxy', settings.TRUSTED_PROXIES);
+  const http = app.listen(settings.PORT, settings.HOST);
+  await once(http, 'listening');
+
+  async function stop() {
+    const closed = once(http.close(), 'close');
+    // Phones that wait for news are answered now, and their connections then fall idle.
+    await news.close();
+    const sweep = setInterval(() => http.closeIdleConnections(), 20);
+    await Promise.all([closed, background.stop()]);
+    clearInterval(sweep);
+    await Promise.all([services.printer.close(), db.destroy()]);
+  }
+
+  return {
+    url: `http://${settings.HOST}:${(http.address() as AddressInfo).port}`,
+    app,
+    services,
+    stop,
+  };
+}

@@ -1,0 +1,30 @@
+import type { Actor } from '@jobwren/domain/access/roles';
+import type { Origin } from '@jobwren/domain/operations/context';
+import type { Change, Kind, Row } from '@jobwren/domain/records/collections';
+import type { Source } from '@jobwren/domain/records/source';
+import type { Applied, ChangePage, Outcome, Write } from '@jobwren/domain/sync/protocol';
+
+export interface PageQuery {
+  where: object;
+  /** Each word must appear in one of the fields. */
+  search: { words: string[]; fields: string[] };
+  /** Rows come by this field, then by id. */
+  order: { field: string; direction: 'asc' | 'desc' };
+  after?: [value: string | number, id: string];
+  limit: number;
+}
+
+/** Where the record and sync routes keep their data. */
+export interface Ledger {
+  recordsOf(actor: Actor): Source;
+  page(actor: Actor, kind: Kind, query: PageQuery): Promise<Row[]>;
+  /** Gives the outcomes, and the records as the writes left them. */
+  apply(origin: Origin, writes: Write[]): Promise<{ outcomes: Outcome[]; records: Source }>;
+  appliedAmong(actor: Actor, ids: string[]): Promise<Applied[]>;
+  /** What the actor may see of all that changed since a cursor. */
+  changes(actor: Actor, since?: string): Promise<ChangePage>;
+  /** What the actor may see of one lead, quote or job, with all its children. */
+  family(actor: Actor, rootId: string): Promise<Change[]>;
+  /** Ends at the business's next write, or when the signal fires. */
+  nextWrite(actor: Actor, signal: AbortSignal): Promise<void>;
+}

@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+import type { Knex } from 'knex';
+import type { Logger } from 'pino';
+import type { Actor } from '@jobwren/domain/access/roles';
+import { problem, refuse, Refusal } from '@jobwren/domain/core/refusal';
+import { applyBatch } from '@jobwren/domain/operations/apply';
+import { Context, type Origin, type ServerKnowledge } from '@jobwren/domain/operations/context';
+import { settleBatch, settleWrite } from '@jobwren/domain/operations/settle';
+import type { Kind, Row } from '@jobwren/domain/records/collections';
+import type { Applied, Outcome, Write } from '@jobwren/domain/sync/protocol';
+import { isOutage } from '../db/connect';
+import { SqlSource } from '../db/sqlSource';
+import { selectRows, sqlName } from '../db/tables';
+import { priceFinder } from '../purchasing/prices';
+import { changesSince } from './changes';
+import { commit } from './commit';
+import type { Ledger, PageQuery } from './ledger';
+import type { News } from './news';
+import { Reader } from './reader';
+
+/**
+ * Takes the business's version counter for the rest of the transaction. One business's writes
+ * therefore commit in the order of their versions, and a cursor never skips a row.
+ */
+async function lock(trx: Knex, businessId: string): Promise<ServerKnowledge> {
+  const head = await trx('sync_heads')
+    .where('business_id', businessId)
+    .forNoKeyUpdate()
+    .first('version');
+  return {
+    version: (head ?? refuse(401, 'auth.signIn')).version + 1,
+    hasAccount: async email => !!(await trx('users').where({ email }).first('id')),
+    findPrice: priceFinder(trx, businessId),
+  };
+}
+
+export class SqlLedger implements Ledger {
+  constructor(
+    private readonly db: Knex,
+    private readonly news: News,
+    private readonly log: Logger,
+  ) {}
+
+  recordsOf({ businessId }: Pick<Actor, 'businessId'>) {
+    return new SqlSource(this.db, businessId);
+  }
+
+  async page(
+    actor: Actor,
+    kind: Kind,
+    { where, search, order, after, limit }: PageQuery,
+  ): Promise<Row[]> {
+    const column = sqlName(order.field);
+    const query = selectRows(this.db, actor.businessId, kind, where);
+    const searched = `lower(concat_ws(' ', ${search.fields.map(field => `"${sqlName(field)}"`).join(', ') || "''"}))`;
+    for (const word of search.words) {
+      query.whereRaw(`strpos(${searched}, lower(?)) > 0`, [word]);
+    }
+    if (after) {
+      query.whereRaw(`(??, id) ${order.direction === 'asc' ? '>' : '<'} (?, ?)`, [
+        column,
+        ...after,
+      ]);
+    }
+    return query.orderBy(column, order.direction).orderBy('id', order.direction).limit(limit);
+  }
+
+  async apply(origin: Origin, writes: Write[]): ReturnType<Ledger['apply']> {
+    try {
+      return await this.applyTogether(origin, writes);
+    } catch (error) {
+      if (error instanceof Refusal || isOutage(error)) {
+        throw error;
+      }
+      this.log.error(
+        { err: error, routes: writes.slice(0, 10).map(write => write.route) },
+        'A batch failed',
+      );
+      return {
+        outcomes: await this.applySingly(origin, writes),
+        records: this.recordsOf(origin.actor),
+      };
+    }
+  }
+
+  async appliedAmong(actor: Actor, ids: string[], db = this.db): Promise<Applied[]> {
+    return db('applied_writes')
+      .where({ business_id: actor.businessId, user_id: actor.id })
+      .whereRaw('id = any(?)', [ids])
+      .select('id', 'route', 'record_id as recordId', 'version', db.raw("'applied' as status"));
+  }
+
+  /** A write that the server begins by itself, on a user's behalf. It is settled and synced like any other. */
+  write<T>(
+    actor: Actor,
+    run: (ctx: Context, trx: Knex) => T | Promise<T>,
+    db = this.db,
+  ): Promise<T> {
+    return db.transaction(async trx => {
+      const server = await lock(trx, actor.businessId);
+      const header = { id: randomUUID(), updatedAt: new Date().toISOString() };
+      const ctx = new Context(new SqlSource(trx, actor.businessId), { actor, server }, header);
+      const result = await run(ctx, trx);
+      await settleWrite(ctx);
+      await settleBatch(ctx.records);
+      await commit(trx, actor, server.version, ctx.records);
+      return result;
+    });
+  }
+
+  changes(actor: Actor, since?: string) {
+    return this.consistently(trx => changesSince(trx, actor, since));
+  }
+
+  family(actor: Actor, rootId: string) {
+    return this.consistently(trx => new Reader(trx, actor).families([rootId]));
+  }
+
+  nextWrite(actor: Actor, signal: AbortSignal) {
+    return this.news.next(actor.businessId, signal);
+  }
+
+  /** Reads records that must agree with each other, such as a document's lines and its total. */
+  read<T>(
+    { businessId }: Pick<Actor, 'businessId'>,
+    read: (records: SqlSource) => Promise<T>,
+  ): Promise<T> {
+    return this.consistently(trx => read(new SqlSource(trx, businessId)));
+  }
+
+  private consistently<T>(read: (trx: Knex) => Promise<T>): Promise<T> {
+    return this.db.transaction(read, { isolationLevel: 'repeatable read', readOnly: true });
+  }
+
+  private applyTogether({ actor, deviceId }: Origin, writes: Write[]) {
+    return this.db.transaction(async trx => {
+      const server = await lock(trx, actor.businessId);
+      const earlier = await this.appliedAmong(
+        actor,
+        writes.flatMap(({ id, after = [] }) => [id, ...after]),
+        trx,
+      );
+      const source = new SqlSource(trx, actor.businessId);
+      const { batch, outcomes, fresh } = await applyBatch(
+        source,
+        { actor, deviceId, server },
+        writes,
+        earlier,
+      );
+      await commit(trx, actor, server.version, batch, fresh);
+      return { outcomes, records: batch.over(this.recordsOf(actor)) };
+    });
+  }
+
+  /** Finds the write that spoiled a batch, and applies those before it. */
+  private async applySingly(origin: Origin, writes: Write[]): Promise<Outcome[]> {
+    if (writes.length === 1) {
+      return writes.map(({ id }) => ({
+        id,
+        status: 'crashed',
+        problem: problem(500, 'common.crashed'),
+      }));
+    }
+    const outcomes: Outcome[] = [];
+    for (const write of writes) {
+      if (outcomes.at(-1)?.status !== 'crashed') {
+        outcomes.push(...(await this.apply(origin, [write])).outcomes);
+      }
+    }
+    return outcomes;
+  }
+}
