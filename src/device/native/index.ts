@@ -1,0 +1,18 @@
+// Hermes has no crypto.getRandomValues, which uuid needs.
+import 'react-native-get-random-values';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Device } from '../device';
+import { connectivity } from './connectivity';
+import { DatePicker } from './DatePicker';
+import { keychain } from './keychain';
+import { printer } from './printer';
+import { sharing } from './sharing';
+
+export const nativeDevice: Device = {
+  keychain,
+  openStorage: createAsyncStorage,
+  connectivity,
+  printer,
+  sharing,
+  DatePicker,
+};

@@ -1,0 +1,100 @@
+import { groupBy, Mutex } from 'es-toolkit';
+import {
+  collections,
+  withDefaults,
+  type Change,
+  type Kind,
+  type Row,
+} from '@jobwren/domain/records/collections';
+import type { Storage } from '../device/device';
+import { RecordStore } from './recordStore';
+import { keysUnder, readAllJson, readJson } from './storedJson';
+
+export interface Mark {
+  cursor: string;
+  version: number;
+  /** When the copy was last taken afresh. */
+  takenAt: number;
+}
+
+interface Bucket {
+  kind: Kind;
+  rows: Row[];
+}
+
+const ROWS = 'copy/';
+const MARK = 'mark';
+
+// A key for each record would make opening slow, and one key for all would make each pull slow.
+const BUCKETS = 64;
+const bucketOf = (id: string) => parseInt(id.slice(-2), 16) % BUCKETS;
+
+/** The records that the server has confirmed, in memory and in storage. */
+export class LocalCopy {
+  readonly records = new RecordStore();
+  mark?: Mark;
+  private readonly turn = new Mutex();
+
+  constructor(private readonly storage: Storage) {}
+
+  async open(): Promise<void> {
+    this.mark = await readJson(this.storage, MARK);
+    for (const { kind, rows } of await readAllJson<Bucket>(this.storage, ROWS)) {
+      this.records.apply(rows.map(row => ({ kind, id: row.id, row: withDefaults(kind, row) })));
+    }
+  }
+
+  /** Stores rows first and the mark last: a kill in between only makes the server send them again. */
+  add(changes: Change[], mark?: Mark): Promise<Change[]> {
+    const isNews = ({ kind, id, row }: Change) =>
+      !row || row.version >= (this.records.get(kind, id)?.version ?? 0);
+    return this.store(changes.filter(isNews), mark);
+  }
+
+  /** Drops the mark first, so that a copy left half replaced by a kill is taken afresh. */
+  async replace(changes: Change[], mark: Mark): Promise<Change[]> {
+    await this.storage.removeMany([MARK]);
+    this.mark = undefined;
+    return this.store(
+      [...this.records.all().map(held => ({ ...held, row: null })), ...changes],
+      mark,
+    );
+  }
+
+  async erase(): Promise<void> {
+    await this.storage.removeMany([MARK]);
+    await this.storage.removeMany(await keysUnder(this.storage, ROWS));
+  }
+
+  private async store(received: Change[], mark?: Mark): Promise<Change[]> {
+    // A newer server may send kinds that this app does not know yet.
+    const changes = received
+      .filter(({ kind }) => kind in collections)
+      .map(({ kind, id, row }) => ({ kind, id, row: row && withDefaults(kind, row) }));
+    this.records.apply(changes);
+    await this.turn.acquire();
+    try {
+      if (changes.length > 0) {
+        await this.storage.setMany(this.bucketsHolding(changes));
+      }
+      if (mark) {
+        await this.storage.setItem(MARK, JSON.stringify(mark));
+        this.mark = mark;
+      }
+    } finally {
+      this.turn.release();
+    }
+    return changes;
+  }
+
+  private bucketsHolding(changes: Change[]): Record<string, string> {
+    const buckets: Record<string, string> = {};
+    for (const [kind, ofKind] of Object.entries(groupBy(changes, change => change.kind))) {
+      const held = groupBy(this.records.list(kind as Kind), row => bucketOf(row.id));
+      for (const bucket of new Set(ofKind.map(change => bucketOf(change.id)))) {
+        buckets[`${ROWS}${kind}/${bucket}`] = JSON.stringify({ kind, rows: held[bucket] ?? [] });
+      }
+    }
+    return buckets;
+  }
+}

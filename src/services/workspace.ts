@@ -1,0 +1,47 @@
+import { v4 as uuid } from 'uuid';
+import type { Account, Api } from '../api/api';
+import type { Storage } from '../device/device';
+import { Exchange } from './exchange';
+import { LocalCopy } from './localCopy';
+import { Outbox } from './outbox';
+import { Replica } from './replica';
+import { readJson } from './storedJson';
+import { Syncer } from './syncer';
+
+/** The version of all that one user's storage holds. A change to it needs a migration here. */
+const FORMAT = 1;
+
+async function identify(storage: Storage): Promise<string> {
+  const stored = await readJson<{ deviceId: string }>(storage, 'about');
+  const about = stored ?? { format: FORMAT, deviceId: uuid() };
+  if (!stored) {
+    await storage.setItem('about', JSON.stringify(about));
+  }
+  return about.deviceId;
+}
+
+/** Opens one user's copy and queue on this phone. It needs no network. */
+export async function openWorkspace(
+  storage: Storage,
+  api: Api,
+  { user, business }: Account,
+  now = () => Date.now(),
+) {
+  const phone = { user, deviceId: await identify(storage), now };
+  const copy = new LocalCopy(storage);
+  const outbox = new Outbox(storage);
+  await Promise.all([copy.open(), outbox.open(now())]);
+  if (!copy.mark) {
+    await copy.add([
+      { kind: 'users', id: user.id, row: user },
+      { kind: 'business', id: business.id, row: business },
+    ]);
+  }
+  const replica = new Replica(copy, outbox, phone);
+  await replica.refresh(copy.records.all());
+  const exchange = new Exchange(api, copy, outbox, replica, phone);
+  const syncer = new Syncer(exchange, copy, outbox);
+  return { account: { user, business }, api, storage, copy, outbox, replica, exchange, syncer };
+}
+
+export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
