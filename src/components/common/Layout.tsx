@@ -1,0 +1,52 @@
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { size, space } from '../../theme';
+
+interface LayoutProps extends ViewProps {
+  gap?: keyof typeof space;
+  grow?: boolean;
+}
+
+export const useIsWide = () => useWindowDimensions().width >= size.wideScreen;
+
+export function Stack({ gap = 'md', grow, style, ...props }: LayoutProps) {
+  return <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...props} />;
+}
+
+export function Inline({
+  gap = 'sm',
+  wrap,
+  top,
+  style,
+  ...props
+}: LayoutProps & { wrap?: boolean; top?: boolean }) {
+  return (
+    <Stack
+      gap={gap}
+      style={[styles.inline, wrap && styles.wrap, top && styles.top, style]}
+      {...props}
+    />
+  );
+}
+
+/** Side by side on a wide screen, and one after the other on a phone. */
+export function TwoColumns({ first, second }: { first: ReactNode; second: ReactNode }) {
+  return useIsWide() ? (
+    <Inline gap="lg" top>
+      <Stack grow>{first}</Stack>
+      <Stack grow>{second}</Stack>
+    </Inline>
+  ) : (
+    <>
+      {first}
+      {second}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  top: { alignItems: 'flex-start' },
+});

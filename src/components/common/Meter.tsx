@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, meterColors, radius } from '../../theme';
+import { Inline, Stack } from './Layout';
+import { Txt } from './Txt';
+
+interface MeterProps {
+  label: string;
+  /** The figures that the bar stands for, in words. */
+  figures: string;
+  used: number;
+  /** 0 means that there is no budget. */
+  budget: number;
+}
+
+export function Meter({ label, figures, used, budget }: MeterProps) {
+  const share = budget > 0 ? used / budget : 0;
+  const level = share > 1 ? 'over' : share >= 0.8 ? 'near' : 'under';
+  const percent = Math.round(Math.min(share, 1) * 100);
+  return (
+    <Stack gap="xs">
+      <Inline>
+        <Txt variant="meta" grow>
+          {label}
+        </Txt>
+        <Txt variant="label" figures color={level === 'over' ? colors.danger : undefined}>
+          {figures}
+        </Txt>
+      </Inline>
+      <View
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
+        <View
+          style={[styles.fill, { width: `${percent}%`, backgroundColor: meterColors[level] }]}
+        />
+      </View>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 6, borderRadius: radius.round, backgroundColor: colors.border },
+  fill: { height: 6, borderRadius: radius.round },
+});

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space, tones, type Tone } from '../../theme';
+import { Txt } from './Txt';
+
+export interface PillProps {
+  label: string;
+  tone?: Tone;
+}
+
+export function Pill({ label, tone = 'neutral' }: PillProps) {
+  return (
+    <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
+      <Txt variant="caption" color={tones[tone].strong}>
+        {label}
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: radius.round, paddingHorizontal: 10, paddingVertical: space.xs },
+});

@@ -1,0 +1,24 @@
+import Search from 'lucide-react-native/icons/search';
+import { colors, size } from '../../theme';
+import { TextBox } from './TextBox';
+
+export interface SearchBoxProps {
+  label: string;
+  value: string;
+  onChange(query: string): void;
+}
+
+export function SearchBox({ label, value, onChange }: SearchBoxProps) {
+  return (
+    <TextBox
+      aria-label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      autoCorrect={false}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      before={<Search size={size.icon} color={colors.quiet} />}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import type { sendInput } from '@jobwren/domain/documents/shownTotal';
+import type { Operation } from '@jobwren/domain/operations/operation';
+import type { Row } from '@jobwren/domain/records/collections';
+import { useEntryForm } from '../../hooks/forms';
+import { usePerform } from '../../hooks/local';
+import { useGo } from '../../hooks/navigation';
+import { Surface } from '../common';
+import { FormPage, TextField } from '../form';
+import { Sums } from './Sums';
+
+interface SendFormProps {
+  operation: Operation<z.input<typeof sendInput>>;
+  document: Row<'quotes' | 'invoices'>;
+  recipient?: { name: string; email: string };
+}
+
+/** Emails a document. The total shown here goes with the write, and the server holds it to that. */
+export function SendForm({ operation, document, recipient }: SendFormProps) {
+  const { t } = useTranslation();
+  const [perform, go] = [usePerform(), useGo()];
+  const form = useEntryForm({
+    initial: { to: recipient?.email ?? '', message: '' },
+    draftKey: `send/${document.id}`,
+    submit: values =>
+      perform(operation, { ...values, id: document.id, expectedTotal: document.total }).then(
+        go.goBack,
+      ),
+  });
+  return (
+    <FormPage
+      form={form}
+      title={operation.title}
+      subtitle={recipient?.name}
+      submitLabel={t('documents.send')}
+    >
+      <Surface>
+        <TextField {...form.field('to')} label={t('documents.to')} kind="email" />
+        <TextField
+          {...form.field('message')}
+          label={t('documents.message')}
+          hint={t('documents.messageHint')}
+          kind="long"
+        />
+      </Surface>
+      <Surface>
+        <Sums document={document} />
+      </Surface>
+    </FormPage>
+  );
+}

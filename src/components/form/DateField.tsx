@@ -1,0 +1,76 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dayOf, instantAt, wallTimeOf } from '@jobwren/domain/time/zone';
+import { useBusiness, useFormats } from '../../hooks/business';
+import { useDevice } from '../../hooks/contexts';
+import { useToday } from '../../hooks/time';
+import { Inline, RoundButton } from '../common';
+import { Labelled, useField, type FieldProps } from './Labelled';
+import { PickerBox } from './PickerBox';
+
+interface DateFieldProps extends FieldProps {
+  /** Holds an instant, picked in the business's zone, and starts at this time of day. Without it, a plain date. */
+  withTime?: string;
+  clearable?: boolean;
+}
+
+export function DateField({ withTime, clearable, ...field }: DateFieldProps) {
+  const { t } = useTranslation();
+  const { DatePicker } = useDevice();
+  const { timeZone } = useBusiness();
+  const formats = useFormats();
+  const today = useToday();
+  const { value, change, error } = useField<string | null>(field);
+  const [mode, setMode] = useState<'date' | 'time'>();
+  const { label } = field;
+
+  const wall =
+    withTime && value
+      ? { date: dayOf(value, timeZone), time: wallTimeOf(value, timeZone) }
+      : { date: value || today, time: withTime ?? '' };
+
+  function pick(part: 'date' | 'time', picked: string) {
+    const { date, time }: typeof wall = { ...wall, [part]: picked };
+    setMode(undefined);
+    change(withTime ? instantAt(date, time, timeZone) : date);
+  }
+
+  return (
+    <Labelled {...field} error={error}>
+      <Inline>
+        <PickerBox
+          label={label}
+          text={value && formats.date(value)}
+          placeholder={t('common.date')}
+          icon={Calendar}
+          invalid={!!error}
+          onPress={() => setMode('date')}
+        />
+        {!!withTime && (
+          <PickerBox
+            label={t('common.timeOf', { label })}
+            text={value && formats.time(value)}
+            placeholder={t('common.time')}
+            icon={Clock}
+            invalid={!!error}
+            onPress={() => setMode('time')}
+          />
+        )}
+        {clearable && !!value && (
+          <RoundButton label={t('common.clear', { label })} icon={X} onPress={() => change(null)} />
+        )}
+      </Inline>
+      {mode && (
+        <DatePicker
+          mode={mode}
+          value={wall[mode]}
+          onPick={picked => pick(mode, picked)}
+          onCancel={() => setMode(undefined)}
+        />
+      )}
+    </Labelled>
+  );
+}

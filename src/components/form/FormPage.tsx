@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import type { EntryForm } from '../../hooks/forms';
+import { ActionButton, Banner, Page } from '../common';
+import type { PageProps } from '../common/Page';
+
+interface FormPageProps extends Omit<PageProps, 'layout'> {
+  form: Pick<EntryForm, 'submit' | 'failure' | 'restored' | 'startOver'>;
+  submitLabel?: string;
+}
+
+export function FormPage({ form, submitLabel, footer, children, ...page }: FormPageProps) {
+  const { t } = useTranslation();
+  const foot = (
+    <>
+      {!!form.failure && <Banner tone="danger" text={form.failure} />}
+      {footer}
+      <ActionButton label={submitLabel ?? t('common.save')} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Page {...page} layout="form" footer={foot}>
+      {form.restored && (
+        <Banner
+          text={t('common.draftRestored')}
+          action={{ label: t('common.startOver'), onPress: form.startOver }}
+        />
+      )}
+      {children}
+    </Page>
+  );
+}

@@ -1,0 +1,19 @@
+import { StackActions } from '@react-navigation/native';
+import type { Kind } from '@jobwren/domain/records/collections';
+import { useGo, type Routes } from './navigation';
+
+const screenOf: Partial<Record<Kind, keyof Routes>> = {
+  users: 'StaffMember',
+  leads: 'Lead',
+  quotes: 'Quote',
+  jobs: 'Job',
+  tasks: 'Task',
+  invoices: 'Invoice',
+};
+
+/** Opens the screen of a record whose kind is known only at run time. */
+export function useOpenRecord() {
+  const go = useGo();
+  return (kind: Kind, id: string) =>
+    screenOf[kind] && go.dispatch(StackActions.push(screenOf[kind], { id }));
+}

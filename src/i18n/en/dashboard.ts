@@ -1,0 +1,16 @@
+export const dashboard = {
+  hello: 'Hello, {{name}}',
+  notClockedIn: 'Not clocked in',
+  clockedInSince: 'Clocked in since {{time}}',
+  clockIn: 'Clock in',
+  clockOut: 'Clock out',
+  lastEntry: 'Last entry',
+  minutes: '{{count}} min',
+  today: 'Today’s tasks',
+  noTasks: 'No tasks today',
+  noTasksHint: 'Tasks that are assigned to you show here.',
+  start: 'Start {{name}}',
+  budgets: 'Job budgets',
+  noBudgets: 'No jobs under way.',
+  failedMail: 'Emails that failed',
+};

@@ -1,0 +1,15 @@
+export const sales = {
+  searchLeads: 'Search leads',
+  noLeads: 'No leads yet',
+  noLeadsHint: 'Add one when the phone rings. A few words are enough.',
+  addLead: 'Add lead',
+  editLead: 'Edit lead',
+  title: 'What is the work?',
+  contact: 'Contact name',
+  manualValue: 'Estimated value',
+  manualValueHint: 'Used until the lead has a quote.',
+  value: 'Value, tax included',
+  quotes: 'Quotes',
+  noQuotes: 'No quotes yet.',
+  addQuote: 'Add quote',
+};

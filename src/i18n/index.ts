@@ -1,0 +1,40 @@
+import { createInstance } from 'i18next';
+import { auth } from './en/auth';
+import { business } from './en/business';
+import { common } from './en/common';
+import { dashboard } from './en/dashboard';
+import { documents } from './en/documents';
+import { invoices } from './en/invoices';
+import { jobs } from './en/jobs';
+import { map } from './en/map';
+import { more } from './en/more';
+import { quotes } from './en/quotes';
+import { sales } from './en/sales';
+
+const translation = {
+  auth,
+  business,
+  common,
+  dashboard,
+  documents,
+  invoices,
+  jobs,
+  map,
+  more,
+  quotes,
+  sales,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+export const i18n = createInstance();
+i18n.init({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
