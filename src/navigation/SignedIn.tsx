@@ -1,0 +1,58 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { ConfirmProvider } from '../components/common/Confirm';
+import { useMe } from '../hooks/business';
+import { AccentContext, useAppStore, useDevice, WorkspaceContext } from '../hooks/contexts';
+import { flash, flashNotStored } from '../hooks/feedback';
+import { rereadLocal } from '../hooks/local';
+import { i18n } from '../i18n';
+import type { Workspace } from '../services/workspace';
+import { session } from '../store/session';
+import { keepSlice } from '../store/store';
+import { accents } from '../theme';
+import { signedInScreens } from './screens';
+import { ScreenStack } from './ScreenStack';
+
+// Our own calls find out whether the server can be reached, and the screen offers the retry.
+const defaultOptions = { queries: { networkMode: 'always', retry: false } } as const;
+
+function ScreensOfRole() {
+  const { role } = useMe();
+  return (
+    <AccentContext value={accents[role]}>
+      <ConfirmProvider>
+        <ScreenStack key={role} screens={signedInScreens} />
+      </ConfirmProvider>
+    </AccentContext>
+  );
+}
+
+/** One user's screens, with their workspace syncing behind them. */
+export function SignedIn({ workspace }: { workspace: Workspace }) {
+  const store = useAppStore();
+  const { connectivity } = useDevice();
+  const [client] = useState(() => new QueryClient({ defaultOptions }));
+
+  useEffect(() => {
+    const { replica, exchange, syncer, storage } = workspace;
+    const stops = [
+      replica.changed.subscribe(kinds => rereadLocal(client, kinds)),
+      exchange.refused.subscribe(({ detail }) =>
+        flash(i18n.t('more.refusedFlash', { detail }), 'danger'),
+      ),
+      syncer.sessionEnded.subscribe(() => store.dispatch(session.actions.expired())),
+      keepSlice(store, 'ui', storage, flashNotStored),
+      () => syncer.stop(),
+    ];
+    syncer.start(connectivity);
+    return () => stops.forEach(stop => stop());
+  }, [workspace, client, connectivity, store]);
+
+  return (
+    <WorkspaceContext value={workspace}>
+      <QueryClientProvider client={client}>
+        <ScreensOfRole />
+      </QueryClientProvider>
+    </WorkspaceContext>
+  );
+}

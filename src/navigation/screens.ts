@@ -1,0 +1,19 @@
+import type { Screens } from '../hooks/navigation';
+import { businessScreens } from '../screens/business';
+import { invoiceScreens } from '../screens/invoices';
+import { jobScreens } from '../screens/jobs';
+import { moreScreens } from '../screens/more';
+import { quoteScreens } from '../screens/quotes';
+import { salesScreens } from '../screens/sales';
+import { Tabs } from './Tabs';
+
+/** The tabs, and every screen that can be pushed over them. */
+export const signedInScreens: Screens = {
+  Tabs,
+  ...salesScreens,
+  ...quoteScreens,
+  ...jobScreens,
+  ...invoiceScreens,
+  ...businessScreens,
+  ...moreScreens,
+};

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { parse } from '@jobwren/domain/core/parse';
+import { TextField } from '../../components/form';
+import { useAppDispatch, useBackend } from '../../hooks/contexts';
+import { useEntryForm } from '../../hooks/forms';
+import type { ScreenProps } from '../../hooks/navigation';
+import { i18n } from '../../i18n';
+import { session } from '../../store/session';
+import { AuthPage } from './AuthPage';
+
+const serverInput = z.object({
+  address: z
+    .string()
+    .trim()
+    .overwrite(typed => (typed.includes('://') ? typed : `https://${typed}`).replace(/\/+$/, ''))
+    .regex(/^https?:\/\/[\w.-]+(:\d+)?(\/[\w./-]*)?$/i, i18n.t('auth.serverInvalid')),
+});
+
+export function ServerScreen({ navigation }: ScreenProps<'Server'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const form = useEntryForm({
+    initial: { address: useBackend().serverUrl },
+    async submit(values) {
+      dispatch(session.actions.serverChosen(parse(serverInput, values).address));
+      navigation.goBack();
+    },
+  });
+  return (
+    <AuthPage
+      title={t('auth.server')}
+      hint={t('auth.serverHint')}
+      form={form}
+      submitLabel={t('common.save')}
+    >
+      <TextField
+        {...form.field('address')}
+        label={t('common.address')}
+        kind="url"
+        onEnter={form.submit}
+      />
+    </AuthPage>
+  );
+}

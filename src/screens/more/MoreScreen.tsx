@@ -1,0 +1,38 @@
+import { CommonActions } from '@react-navigation/native';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Glyph, Initials, ItemRow, Page, Section } from '../../components/common';
+import { useBusiness, useMe } from '../../hooks/business';
+import { useGo } from '../../hooks/navigation';
+import { menu } from './menu';
+import { useSignOut } from './useSignOut';
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  const [me, go, signOut] = [useMe(), useGo(), useSignOut()];
+  return (
+    <Page title={t('common.tabs.More')} subtitle={useBusiness().name} layout="form">
+      <Section>
+        <ItemRow
+          leading={<Initials name={me.name} />}
+          title={me.name}
+          meta={[t(`common.roles.${me.role}`), me.email]}
+        />
+      </Section>
+      <Section>
+        {menu
+          .filter(item => item.roles.includes(me.role))
+          .map(({ screen, title, hint, icon }) => (
+            <ItemRow
+              key={screen}
+              leading={<Glyph icon={icon} />}
+              title={t(title)}
+              meta={[t(hint)]}
+              onPress={() => go.dispatch(CommonActions.navigate(screen))}
+            />
+          ))}
+      </Section>
+      <ActionButton look="tinted" icon={LogOut} label={t('more.signOut')} onPress={signOut} />
+    </Page>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ParseKeys } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import { adminOnly, everyone, type Role } from '@jobwren/domain/access/roles';
+import type { Routes } from '../../hooks/navigation';
+
+interface MenuItem {
+  screen: { [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never }[keyof Routes];
+  title: ParseKeys;
+  hint: ParseKeys;
+  icon: LucideIcon;
+  roles: readonly Role[];
+}
+
+export const menu: MenuItem[] = [
+  {
+    screen: 'Staff',
+    title: 'business.staff',
+    hint: 'business.staffHint',
+    icon: Users,
+    roles: adminOnly,
+  },
+  {
+    screen: 'Business',
+    title: 'business.settings',
+    hint: 'business.settingsHint',
+    icon: Settings,
+    roles: adminOnly,
+  },
+  { screen: 'Sync', title: 'more.sync', hint: 'more.syncHint', icon: RefreshCw, roles: everyone },
+];

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '../../components/common';
+import { useAppDispatch, useBackend, useWorkspace } from '../../hooks/contexts';
+import { session } from '../../store/session';
+
+/** Asks first. The business's records leave the phone; the user's own unsent work stays. */
+export function useSignOut() {
+  const { t } = useTranslation();
+  const [confirm, dispatch] = [useConfirm(), useAppDispatch()];
+  const { auth } = useBackend();
+  const { syncer, copy } = useWorkspace();
+  return async () => {
+    const count = syncer.state.unsent + syncer.state.refused;
+    const text = count > 0 ? t('more.signOutUnsent', { count }) : t('more.signOutText');
+    if (
+      await confirm({
+        title: t('more.signOutTitle'),
+        text,
+        yes: t('more.signOut'),
+        destructive: count > 0,
+      })
+    ) {
+      await syncer.stop();
+      await Promise.all([auth.signOut(), copy.erase()]).finally(() =>
+        dispatch(session.actions.signedOut()),
+      );
+    }
+  };
+}
