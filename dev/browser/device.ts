@@ -1,0 +1,43 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { del, get, set } from 'idb-keyval';
+import { Unreachable } from '../../src/api/api';
+import type { Device } from '../../src/device/device';
+import { DatePicker } from './DatePicker';
+
+/** Stand-ins that really work, for each thing that the app asks of a phone. */
+export const browserDevice: Device = {
+  keychain: {
+    read: async () => (await get<string>('tokens')) ?? null,
+    write: secret => set('tokens', secret),
+    clear: () => del('tokens'),
+  },
+  openStorage: createAsyncStorage,
+  connectivity: {
+    watch(listener) {
+      const watching = new AbortController();
+      for (const change of ['online', 'offline']) {
+        window.addEventListener(change, () => listener(), { signal: watching.signal });
+      }
+      return () => watching.abort();
+    },
+  },
+  printer: {
+    async toPdf(html) {
+      const printed = await fetch('/print', { method: 'POST', body: html }).catch(() =>
+        Promise.reject(new Unreachable()),
+      );
+      if (!printed.ok) {
+        throw new Error(await printed.text());
+      }
+      return URL.createObjectURL(await printed.blob());
+    },
+  },
+  sharing: {
+    async share(file) {
+      const href =
+        'uri' in file ? file.uri : URL.createObjectURL(new Blob([file.text], { type: file.mime }));
+      Object.assign(document.createElement('a'), { href, download: file.fileName }).click();
+    },
+  },
+  DatePicker,
+};

@@ -1,0 +1,11 @@
+import { demoStaff, foundFirm, type DemoServer } from './firm';
+import { seedWonWork } from './wonWork';
+
+/** Fills in the demo business once, through the API, as its staff would have. */
+export async function seedDemo(server: DemoServer): Promise<void> {
+  if (await server.services.db('users').where({ email: demoStaff.admin.email }).first()) {
+    return;
+  }
+  const firm = await foundFirm(server);
+  await seedWonWork(firm);
+}

@@ -1,0 +1,11 @@
+// Debug builds for a phone start here.
+import 'expo';
+import { registerApp } from '../App';
+import { httpBackend } from '../src/api/client';
+import { nativeDevice } from '../src/device/native';
+
+registerApp({
+  device: nativeDevice,
+  connect: httpBackend,
+  defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL || 'http://localhost:4000',
+});
