@@ -1,0 +1,47 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+/** A real SMTP server on loopback. It turns away the addresses in `refused`. */
+export async function startMailbox() {
+  const received = [];
+  const refused = new Set();
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onRcptTo: ({ address }, _session, done) =>
+      done(
+        refused.has(address)
+          ? Object.assign(new Error('No such mailbox'), { responseCode: 550 })
+          : undefined,
+      ),
+    async onData(stream, _session, done) {
+      received.push(await simpleParser(stream));
+      done();
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  const to = address =>
+    received.filter(mail => mail.to.value.some(each => each.address === address));
+
+  return {
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    refused,
+    to,
+    /** Waits for the nth mail to an address. */
+    async waitFor(address, nth = 1) {
+      for (let waited = 0; to(address).length < nth; waited += 25) {
+        if (waited > 30_000) {
+          throw new Error(`Mail ${nth} to ${address} did not arrive`);
+        }
+        await sleep(25);
+      }
+      return to(address)[nth - 1];
+    },
+    stop: () => new Promise(resolve => smtp.close(resolve)),
+  };
+}
+
+export const codeIn = mail => mail.text.match(/^[A-Z2-9]{4}-[A-Z2-9]{4}$/m)[0];

@@ -1,0 +1,49 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { dropDatabase, ensureDatabase } from '../../dev/postgres';
+import { readSettings } from '../../server/settings';
+import { startServer } from '../../server/start';
+import { codeIn, startMailbox } from './mailbox';
+
+/** The production server, on a throwaway database and a mailbox of its own. */
+export async function startRealServer(overrides = {}) {
+  const database = `jobwren_test_${randomBytes(6).toString('hex')}`;
+  const mailbox = await startMailbox();
+  const settings = readSettings({
+    DATABASE_URL: await ensureDatabase(database),
+    PORT: '0',
+    JWT_SECRET: randomBytes(32).toString('hex'),
+    SMTP_URL: mailbox.url,
+    MAIL_FROM: 'mail@jobwren.example',
+    FILES_DIR: await mkdtemp(join(tmpdir(), 'jobwren-')),
+    CHROMIUM_PATH: process.env.CHROMIUM_PATH,
+    SIGNUP: 'open',
+    LOG_LEVEL: 'error',
+    ...overrides,
+  });
+  let running = await startServer(settings);
+
+  const server = {
+    ...running,
+    mailbox,
+    codeFor: async email => codeIn(await mailbox.waitFor(email)),
+    /** Stops the server, does something while it is down, and starts it at the same address. */
+    async restart(meanwhile = () => {}) {
+      await running.stop();
+      await meanwhile();
+      running = await startServer({ ...settings, PORT: Number(new URL(server.url).port) });
+      Object.assign(server, { app: running.app, services: running.services });
+    },
+    async stop() {
+      await running.stop();
+      await Promise.all([
+        mailbox.stop(),
+        dropDatabase(database),
+        rm(settings.FILES_DIR, { recursive: true }),
+      ]);
+    },
+  };
+  return server;
+}
