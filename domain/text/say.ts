@@ -6,7 +6,14 @@ import { jobs } from './jobs';
 import { quotes } from './quotes';
 import { sales } from './sales';
 
-const english = { auth, common, invoices, jobs, quotes, sales };
+const english = {
+  auth,
+  common,
+  invoices,
+  jobs,
+  quotes,
+  sales,
+};
 
 type Paths<T> = {
   [K in keyof T & string]: T[K] extends string ? K : `${K}.${Paths<T[K]>}`;
