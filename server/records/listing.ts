@@ -12,6 +12,7 @@ export const listInput = z.looseObject({
   q: field.text(200),
   limit: field.whole(1, 500).default(50),
   cursor: field.text(200),
+  archived: z.stringbool().default(false),
 });
 
 const SEARCHED = [
@@ -55,7 +56,7 @@ export async function listRecords(
   kind: Kind,
   input: z.output<typeof listInput>,
 ) {
-  const { q, limit, cursor, ...filters } = input;
+  const { q, limit, cursor, archived, ...filters } = input;
   const { shape } = collections[kind];
   const asked = Object.fromEntries(
     Object.entries(filters).map(([name, text]) => [name, filterValue(actor, kind, name, text)]),
@@ -71,6 +72,7 @@ export async function listRecords(
   const query: PageQuery = {
     where: { ...asked, ...sightOf(actor, kind)?.where?.(actor) },
     search: { words: compact(q.split(/\s+/)), fields: SEARCHED.filter(name => name in shape) },
+    archivedOnly: archived,
     order,
     after: cursor ? readCursor(cursor, order) : undefined,
     limit: limit + 1,

@@ -8,6 +8,8 @@ export interface PageQuery {
   where: object;
   /** Each word must appear in one of the fields. */
   search: { words: string[]; fields: string[] };
+  /** Excludes the rows that are in the phones' working set. */
+  archivedOnly?: boolean;
   /** Rows come by this field, then by id. */
   order: { field: string; direction: 'asc' | 'desc' };
   after?: [value: string | number, id: string];

@@ -10,8 +10,8 @@ import type { Kind, Row } from '@jobwren/domain/records/collections';
 import type { Applied, Outcome, Write } from '@jobwren/domain/sync/protocol';
 import { isOutage } from '../db/connect';
 import { SqlSource } from '../db/sqlSource';
-import { selectRows, sqlName } from '../db/tables';
 import { priceFinder } from '../purchasing/prices';
+import { selectPage } from '../records/pageQuery';
 import { changesSince } from './changes';
 import { commit } from './commit';
 import type { Ledger, PageQuery } from './ledger';
@@ -45,24 +45,8 @@ export class SqlLedger implements Ledger {
     return new SqlSource(this.db, businessId);
   }
 
-  async page(
-    actor: Actor,
-    kind: Kind,
-    { where, search, order, after, limit }: PageQuery,
-  ): Promise<Row[]> {
-    const column = sqlName(order.field);
-    const query = selectRows(this.db, actor.businessId, kind, where);
-    const searched = `lower(concat_ws(' ', ${search.fields.map(field => `"${sqlName(field)}"`).join(', ') || "''"}))`;
-    for (const word of search.words) {
-      query.whereRaw(`strpos(${searched}, lower(?)) > 0`, [word]);
-    }
-    if (after) {
-      query.whereRaw(`(??, id) ${order.direction === 'asc' ? '>' : '<'} (?, ?)`, [
-        column,
-        ...after,
-      ]);
-    }
-    return query.orderBy(column, order.direction).orderBy('id', order.direction).limit(limit);
+  async page(actor: Actor, kind: Kind, query: PageQuery): Promise<Row[]> {
+    return selectPage(this.db, actor.businessId, kind, query);
   }
 
   async apply(origin: Origin, writes: Write[]): ReturnType<Ledger['apply']> {

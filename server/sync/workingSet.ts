@@ -8,7 +8,7 @@ import type { Reader } from './reader';
 export const PAGE_ROWS = 2000;
 
 const lately = `now() - interval '${RECENT_DAYS} days'`;
-const IN_WORKING_SET = `(is_open or updated_at > ${lately} or root_id in (
+export const IN_WORKING_SET = `(is_open or updated_at > ${lately} or root_id in (
   select id from families where business_id = ? and (is_open or changed_at > ${lately})))`;
 
 /**

@@ -48,6 +48,20 @@ test('an older record that was looked at once opens offline', async () => {
   expect(phone.view.list('lineItems', { parentId: id })).toHaveLength(1);
 });
 
+test('?archived=true lists only the records outside the working set', async () => {
+  const admin = await signUp(server);
+  const { id } = await quoteDeclinedLongAgo(admin);
+  expect((await admin.get('/quotes?archived=true')).items).toMatchObject([{ id }]);
+});
+
+test('?q= matches a job by the name of its client', async () => {
+  const admin = await signUp(server);
+  const client = await admin.post('/clients', { name: 'Harbour Dental' });
+  const { id } = await admin.post('/jobs', { clientId: client.id, title: 'Rewire' });
+  await openJob(admin);
+  expect((await admin.get('/jobs?q=dental+rewire')).items).toMatchObject([{ id }]);
+});
+
 test('a copy of several pages misses nothing that changes between them', async () => {
   const admin = await signUp(server);
   const phone = await openPhone(server, admin);

@@ -1,4 +1,5 @@
 export { ActionButton, type Action } from './ActionButton';
+export { ArchiveFooter } from './ArchiveFooter';
 export { Banner } from './Banner';
 export { Blank, Waiting } from './Blank';
 export { Chips, type Option } from './Chips';
