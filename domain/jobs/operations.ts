@@ -1,3 +1,4 @@
+import { takeTask } from './assignment';
 import { jobWrites } from './jobs';
 import { setTaskStatus, taskWrites } from './tasks';
 
@@ -6,4 +7,5 @@ export const jobOperations = [
   jobWrites.update,
   ...Object.values(taskWrites),
   setTaskStatus,
+  takeTask,
 ];

@@ -1,7 +1,8 @@
 import { orderBy, sortBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
 import { dayOf } from '@jobwren/domain/time/zone';
-import { useBusiness, useMe } from './business';
+import { useBusiness, useMe, useStaff } from './business';
 import { useLocal, useRecords } from './local';
 import { useToday } from './time';
 
@@ -38,4 +39,12 @@ export function useTodaysTasks() {
 export function useRunningEntry() {
   const open = useRecords('timeEntries', { clockOut: null, userId: useMe().id });
   return orderBy(open, ['clockIn'], ['desc'])[0];
+}
+
+/** Active staff as picker options, plus any deactivated user who is in `assigneeIds`. */
+export function useAssigneeOptions(assigneeIds: string[] = []) {
+  const { t } = useTranslation();
+  return useStaff()
+    .filter(user => user.active || assigneeIds.includes(user.id))
+    .map(user => ({ value: user.id, label: user.name, detail: t(`common.roles.${user.role}`) }));
 }

@@ -1,51 +1,93 @@
 import { useTranslation } from 'react-i18next';
 import { taskWrites } from '@jobwren/domain/jobs/tasks';
+import { inOrder } from '@jobwren/domain/records/order';
 import { DeleteButton, Surface } from '../../components/common';
 import { ChoiceField, DateField, FormPage, TextField } from '../../components/form';
-import { useStaff } from '../../hooks/business';
 import { useRecordForm } from '../../hooks/forms';
-import { useRecord } from '../../hooks/local';
+import { useAssigneeOptions } from '../../hooks/jobs';
+import { useLocal, useRecord } from '../../hooks/local';
 import type { ScreenProps } from '../../hooks/navigation';
+
+interface TaskParent {
+  jobId: string | null;
+  quoteId: string | null;
+}
+
+/** The other tasks of the same job or quote, as picker options. An event has none. */
+function useDependencyOptions({ jobId, quoteId }: TaskParent, taskId?: string) {
+  const siblings = useLocal(['siblingTasks', jobId, quoteId], records =>
+    jobId || quoteId ? inOrder(records.list('tasks', jobId ? { jobId } : { quoteId })) : [],
+  );
+  return siblings
+    .filter(sibling => sibling.id !== taskId)
+    .map(sibling => ({ value: sibling.id, label: sibling.name }));
+}
 
 export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>) {
   const { t } = useTranslation();
-  const { id, ...parent } = route.params;
+  const { id, start = null, end = null, assigneeIds = [] } = route.params;
   const record = useRecord('tasks', id);
-  const staff = useStaff().filter(user => user.active || record?.assigneeIds.includes(user.id));
+  const { jobId = null, quoteId = null } = record ?? route.params;
+  const job = useRecord('jobs', jobId);
+  const isEvent = !jobId && !quoteId;
+  const assigneeOptions = useAssigneeOptions(record?.assigneeIds);
+  const dependencyOptions = useDependencyOptions({ jobId, quoteId }, id);
   const form = useRecordForm('tasks', {
     writes: taskWrites,
     record,
-    blank: { name: '', estHours: '0', assigneeIds: [], start: null, end: null, notes: '' },
-    fixed: parent,
+    blank: { name: '', estHours: '0', assigneeIds, start, end, dependsOn: [], notes: '' },
+    fixed: { jobId, quoteId },
     onSaved: navigation.goBack,
   });
+  const isOverTaskScreen = navigation.getState().routes.at(-2)?.name === 'Task';
+
   return (
-    <FormPage form={form} title={t(id ? 'jobs.editTask' : 'jobs.addTask')}>
+    <FormPage
+      form={form}
+      title={t(`jobs.${id ? 'edit' : 'add'}${isEvent ? 'Event' : 'Task'}`)}
+      subtitle={job?.title}
+    >
       <Surface>
-        <TextField {...form.field('name')} label={t('jobs.taskName')} autoFocus={!id} />
         <TextField
-          {...form.field('estHours')}
-          label={t('jobs.estimate')}
-          kind="decimal"
-          unit={t('common.hourUnit')}
+          {...form.field('name')}
+          label={t(isEvent ? 'jobs.eventName' : 'jobs.taskName')}
+          hint={isEvent ? t('jobs.eventNameHint') : undefined}
+          autoFocus={!id}
         />
+        {!isEvent && (
+          <TextField
+            {...form.field('estHours')}
+            label={t('jobs.estimate')}
+            kind="decimal"
+            unit={t('common.hourUnit')}
+          />
+        )}
         <ChoiceField
           {...form.field('assigneeIds')}
           multiple
           label={t('jobs.assignees')}
           none={t('jobs.unassigned')}
-          options={staff.map(user => ({
-            value: user.id,
-            label: user.name,
-            detail: t(`common.roles.${user.role}`),
-          }))}
+          options={assigneeOptions}
         />
         <DateField {...form.field('start')} label={t('jobs.start')} withTime="08:00" clearable />
         <DateField {...form.field('end')} label={t('jobs.end')} withTime="16:00" clearable />
+        {dependencyOptions.length > 0 && (
+          <ChoiceField
+            {...form.field('dependsOn')}
+            multiple
+            label={t('jobs.dependsOn')}
+            none={t('jobs.noDependencies')}
+            options={dependencyOptions}
+          />
+        )}
         <TextField {...form.field('notes')} label={t('common.notes')} kind="long" />
       </Surface>
       {record && (
-        <DeleteButton operation={taskWrites.remove} id={record.id} back={record.quoteId ? 1 : 2} />
+        <DeleteButton
+          operation={taskWrites.remove}
+          id={record.id}
+          back={isOverTaskScreen ? 2 : 1}
+        />
       )}
     </FormPage>
   );

@@ -9,7 +9,15 @@ declare global {
     interface RootParamList {
       Job: { id: string };
       Task: { id: string };
-      TaskForm: { id?: string; jobId?: string; quoteId?: string };
+      /** Without `jobId` or `quoteId` a new task is an event. `start`, `end` and `assigneeIds` prefill it. */
+      TaskForm: {
+        id?: string;
+        jobId?: string;
+        quoteId?: string;
+        start?: string;
+        end?: string;
+        assigneeIds?: string[];
+      };
       WorkForm: { id?: string; jobId: string; taskId?: string };
     }
   }
