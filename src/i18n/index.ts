@@ -3,6 +3,7 @@ import { auth } from './en/auth';
 import { business } from './en/business';
 import { common } from './en/common';
 import { dashboard } from './en/dashboard';
+import { dateRange } from './en/dateRange';
 import { documents } from './en/documents';
 import { invoices } from './en/invoices';
 import { jobs } from './en/jobs';
@@ -16,6 +17,7 @@ const translation = {
   business,
   common,
   dashboard,
+  dateRange,
   documents,
   invoices,
   jobs,
