@@ -12,4 +12,28 @@ export const sales = {
   quotes: 'Quotes',
   noQuotes: 'No quotes yet.',
   addQuote: 'Add quote',
+  contactActions: {
+    call: 'Call {{phone}}',
+    email: 'Email {{email}}',
+    noPhoneApp: 'This device cannot make calls.',
+    noEmailApp: 'No email app is set up on this device.',
+  },
+  client: { label: 'Client' },
+  site: { label: 'Site', mainAddress: 'The client’s own address' },
+  history: {
+    title: 'History',
+    empty: 'Nothing has been noted yet.',
+    add: { note: 'Add note', call: 'Log call' },
+    prompts: { note: 'Note', call: 'What was said?' },
+    showMore: 'Show more history',
+    kinds: {
+      note: 'Note',
+      call: 'Call',
+      stage: 'Stage',
+      quote: 'Quote',
+      invoice: 'Invoice',
+      status: 'Update',
+      conflict: 'Sync conflict',
+    },
+  },
 };
