@@ -53,6 +53,8 @@ export const mails = collection({
     ]),
     to: field.email,
     message: field.text(field.LONG_TEXT),
+    /** Stored files to attach, such as a status update's photos. */
+    fileIds: field.ids(),
     senderId: field.id,
     status: mailStatus.default('queued'),
     error: field.text(),

@@ -3,6 +3,7 @@ import * as people from '../migrations/001_people';
 import * as sync from '../migrations/002_sync';
 import * as sales from '../migrations/003_sales';
 import * as work from '../migrations/004_work';
+import * as jobs from '../migrations/008_jobs';
 
 // Listed here, and not read from a folder, because the server is built into one file.
 const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
@@ -10,6 +11,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '002_sync': sync,
   '003_sales': sales,
   '004_work': work,
+  '008_jobs': jobs,
 };
 
 type Entry = [name: string, migration: Pick<Knex.Migration, 'up'>];
