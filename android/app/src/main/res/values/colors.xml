@@ -1,4 +1,4 @@
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
-  <color name="colorPrimary">#023c69</color>
+  <color name="brand_navy">#14284B</color>
+  <color name="brand_teal">#0F766E</color>
 </resources>

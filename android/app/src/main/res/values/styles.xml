@@ -1,11 +1,14 @@
 <resources xmlns:tools="http://schemas.android.com/tools">
-  <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+  <style name="AppTheme" parent="Theme.AppCompat.Light.NoActionBar">
     <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
-    <item name="colorPrimary">@color/colorPrimary</item>
+    <item name="colorPrimary">@color/brand_navy</item>
+    <item name="colorAccent">@color/brand_teal</item>
+    <item name="android:forceDarkAllowed" tools:targetApi="29">false</item>
     <item name="android:statusBarColor">@android:color/transparent</item>
     <item name="android:navigationBarColor">@android:color/transparent</item>
   </style>
   <style name="Theme.App.SplashScreen" parent="AppTheme">
-    <item name="android:windowBackground">@drawable/splashscreen_logo</item>
+    <item name="android:windowBackground">@drawable/launch_screen</item>
+    <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/brand_navy</item>
   </style>
 </resources>
