@@ -1,0 +1,30 @@
+import { isNil } from 'es-toolkit';
+import type { FileSystem, LocalFile } from '../device/files';
+import type { Api, Call } from './api';
+
+const BASE_TIMEOUT_SECONDS = 120;
+const MIN_BYTES_PER_SECOND = 16_000;
+
+export interface UploadRequest extends Pick<Call, 'path' | 'query' | 'signal'> {
+  /** Sent as the part named `file`. */
+  file: LocalFile;
+  /** Null and undefined values are omitted. */
+  fields?: Record<string, string | number | boolean | null | undefined>;
+}
+
+/** Posts a multipart request. Resolves and rejects like `api.request`. */
+export async function uploadFile<T>(
+  api: Api,
+  fileSystem: FileSystem,
+  { file, fields = {}, ...call }: UploadRequest,
+): Promise<T> {
+  const body = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (!isNil(value)) {
+      body.append(name, String(value));
+    }
+  }
+  await fileSystem.appendToForm(body, 'file', file);
+  const timeoutSeconds = BASE_TIMEOUT_SECONDS + Math.ceil(file.size / MIN_BYTES_PER_SECOND);
+  return api.request<T>({ ...call, method: 'POST', body, timeoutSeconds });
+}
