@@ -3,6 +3,8 @@ import { del, get, set } from 'idb-keyval';
 import { Unreachable } from '../../src/api/api';
 import type { Device } from '../../src/device/device';
 import { DatePicker } from './DatePicker';
+import { fileSystem } from './fileSystem';
+import { documentPicker, photoPicker } from './pickers';
 
 /** Stand-ins that really work, for each thing that the app asks of a phone. */
 export const browserDevice: Device = {
@@ -39,5 +41,8 @@ export const browserDevice: Device = {
       Object.assign(document.createElement('a'), { href, download: file.fileName }).click();
     },
   },
+  photoPicker,
+  documentPicker,
+  fileSystem,
   DatePicker,
 };

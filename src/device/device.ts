@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { DocumentPicker, FileSystem, PhotoPicker } from './files';
 
 // What the app needs from the device. An entry point hands in one implementation of each.
 
@@ -49,5 +50,8 @@ export interface Device {
   connectivity: Connectivity;
   printer: Printer;
   sharing: Sharing;
+  photoPicker: PhotoPicker;
+  documentPicker: DocumentPicker;
+  fileSystem: FileSystem;
   DatePicker: ComponentType<DatePickerProps>;
 }

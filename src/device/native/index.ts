@@ -4,7 +4,10 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Device } from '../device';
 import { connectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
+import { documentPicker } from './documentPicker';
+import { fileSystem } from './fileSystem';
 import { keychain } from './keychain';
+import { photoPicker } from './photoPicker';
 import { printer } from './printer';
 import { sharing } from './sharing';
 
@@ -14,5 +17,8 @@ export const nativeDevice: Device = {
   connectivity,
   printer,
   sharing,
+  photoPicker,
+  documentPicker,
+  fileSystem,
   DatePicker,
 };
