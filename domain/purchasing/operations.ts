@@ -1,0 +1,3 @@
+import { supplierWrites } from './suppliers';
+
+export const purchasingOperations = [...Object.values(supplierWrites)];

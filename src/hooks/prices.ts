@@ -1,0 +1,48 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { sortBy } from 'es-toolkit';
+import { useSyncExternalStore } from 'react';
+import { v4 as uuid } from 'uuid';
+import { supplierWrites } from '@jobwren/domain/purchasing/suppliers';
+import { isComplete } from '../services/prices/editionStore';
+import { searchPrices } from '../services/prices/searchPrices';
+import { useIsOffice } from './business';
+import { useWorkspace } from './contexts';
+import { useLocal, usePerform } from './local';
+
+export const useSuppliers = () =>
+  useLocal(['suppliers'], records =>
+    sortBy(records.list('suppliers'), [supplier => supplier.name.toLowerCase()]),
+  );
+
+/** The `options` and `onAdd` props of a supplier picker. */
+export function useSupplierChoices() {
+  const perform = usePerform();
+  const addSupplier = (name: string) => perform(supplierWrites.create, { id: uuid(), name });
+  return {
+    options: useSuppliers().map(({ id, name }) => ({ value: id, label: name })),
+    onAdd: useIsOffice() ? addSupplier : undefined,
+  };
+}
+
+function useCompleteEditions() {
+  const { priceEditions } = useWorkspace();
+  const { subscribe } = priceEditions.changed;
+  return useSyncExternalStore(subscribe, () => priceEditions.editions).filter(isComplete);
+}
+
+/** The suppliers whose current edition is not complete on this phone. */
+export function usePendingSuppliers() {
+  const editionIds = useCompleteEditions().map(edition => edition.editionId);
+  return useSuppliers().filter(({ editionId }) => editionId && !editionIds.includes(editionId));
+}
+
+export function usePriceSearch(searchText: string, supplierId?: string) {
+  const { priceEditions } = useWorkspace();
+  return useQuery({
+    queryKey: ['priceSearch', searchText, supplierId, useCompleteEditions()],
+    queryFn: ({ signal }) => searchPrices(priceEditions, searchText, { supplierId, signal }),
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    gcTime: 30_000,
+  });
+}

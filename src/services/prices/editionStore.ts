@@ -1,0 +1,75 @@
+import { range } from 'es-toolkit';
+import type { EditionPage } from '@jobwren/domain/purchasing/priceItems';
+import type { Storage } from '../../device/device';
+import { Signal } from '../../utils/signal';
+import { keysUnder, readJson } from '../storedJson';
+import { SearchablePage } from './searchablePage';
+
+export interface StoredEdition {
+  supplierId: string;
+  editionId: string;
+  hasCosts: boolean;
+  pageCount: number;
+  /** The `startIndex` of the next page to download, or null once the edition is complete. */
+  nextIndex: number | null;
+}
+
+const MANIFEST_KEY = 'priceEditions';
+const PAGE_KEY_PREFIX = 'pricePages/';
+
+const getEditionKey = ({ editionId, hasCosts }: StoredEdition) => `${editionId}/${hasCosts}`;
+const getPageKey = (edition: StoredEdition, pageIndex: number) =>
+  `${PAGE_KEY_PREFIX}${getEditionKey(edition)}/${pageIndex}`;
+const listPageKeys = (edition: StoredEdition) =>
+  range(edition.pageCount).map(pageIndex => getPageKey(edition, pageIndex));
+
+export const isComplete = (edition: StoredEdition) => edition.nextIndex === null;
+
+/** The price list editions on this phone. Pages are read on the first search, never at start-up. */
+export class EditionStore {
+  editions: StoredEdition[] = [];
+  readonly changed = new Signal();
+  private readonly pageCache = new Map<string, SearchablePage>();
+
+  constructor(private readonly storage: Storage) {}
+
+  async open(): Promise<void> {
+    this.editions = (await readJson(this.storage, MANIFEST_KEY)) ?? [];
+  }
+
+  async loadPage(edition: StoredEdition, pageIndex: number): Promise<SearchablePage | undefined> {
+    const key = getPageKey(edition, pageIndex);
+    if (!this.pageCache.has(key)) {
+      const page = await readJson<EditionPage>(this.storage, key);
+      if (page) {
+        this.pageCache.set(key, new SearchablePage(edition, page));
+      }
+    }
+    return this.pageCache.get(key);
+  }
+
+  /** Writes the page before the manifest, so a kill in between only repeats one download. */
+  async appendPage(edition: StoredEdition, page: EditionPage): Promise<void> {
+    await this.storage.setItem(getPageKey(edition, edition.pageCount), JSON.stringify(page));
+    await this.saveManifest([
+      ...this.editions.filter(other => getEditionKey(other) !== getEditionKey(edition)),
+      { ...edition, pageCount: edition.pageCount + 1, nextIndex: page.nextIndex },
+    ]);
+  }
+
+  /** Deletes every stored page that does not belong to one of `editions`. */
+  async retainEditions(editions: StoredEdition[]): Promise<void> {
+    await this.saveManifest(editions);
+    const retainedKeys = new Set(editions.flatMap(listPageKeys));
+    const storedKeys = await keysUnder(this.storage, PAGE_KEY_PREFIX);
+    const obsoleteKeys = storedKeys.filter(key => !retainedKeys.has(key));
+    await this.storage.removeMany(obsoleteKeys);
+    obsoleteKeys.forEach(key => this.pageCache.delete(key));
+  }
+
+  private async saveManifest(editions: StoredEdition[]): Promise<void> {
+    await this.storage.setItem(MANIFEST_KEY, JSON.stringify(editions));
+    this.editions = editions;
+    this.changed.emit();
+  }
+}
