@@ -2,6 +2,7 @@ import { authRoutes } from './auth/routes';
 import { openApiRoute } from './http/openApi';
 import { publicRoute, type Route } from './http/route';
 import { pdfRoutes } from './pdf/routes';
+import { createPurchasingRoutes } from './purchasing/routes';
 import { recordRoutes } from './records/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
@@ -20,6 +21,7 @@ export function allRoutes(services: Services): Route[] {
     health,
     ...authRoutes(services),
     ...syncRoutes(services.ledger),
+    ...createPurchasingRoutes(services),
     ...pdfRoutes(services),
     ...recordRoutes(services.ledger),
   ];

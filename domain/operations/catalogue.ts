@@ -2,6 +2,7 @@ import { businessOperations } from '../business/operations';
 import { invoiceOperations } from '../invoices/operations';
 import { jobOperations } from '../jobs/operations';
 import { lineOperations } from '../lines/operations';
+import { purchasingOperations } from '../purchasing/operations';
 import { quoteOperations } from '../quotes/operations';
 import { salesOperations } from '../sales/operations';
 import { timeOperations } from '../time/operations';
@@ -13,6 +14,7 @@ export const operations: Operation[] = [
   ...salesOperations,
   ...quoteOperations,
   ...lineOperations,
+  ...purchasingOperations,
   ...jobOperations,
   ...timeOperations,
   ...invoiceOperations,

@@ -3,6 +3,7 @@ import { auth } from './auth';
 import { common } from './common';
 import { invoices } from './invoices';
 import { jobs } from './jobs';
+import { purchasing } from './purchasing';
 import { quotes } from './quotes';
 import { sales } from './sales';
 
@@ -11,6 +12,7 @@ const english = {
   common,
   invoices,
   jobs,
+  purchasing,
   quotes,
   sales,
 };

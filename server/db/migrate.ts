@@ -3,6 +3,7 @@ import * as people from '../migrations/001_people';
 import * as sync from '../migrations/002_sync';
 import * as sales from '../migrations/003_sales';
 import * as work from '../migrations/004_work';
+import * as purchasing from '../migrations/006_purchasing';
 import * as jobs from '../migrations/008_jobs';
 
 // Listed here, and not read from a folder, because the server is built into one file.
@@ -11,6 +12,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '002_sync': sync,
   '003_sales': sales,
   '004_work': work,
+  '006_purchasing': purchasing,
   '008_jobs': jobs,
 };
 

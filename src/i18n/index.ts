@@ -9,6 +9,7 @@ import { invoices } from './en/invoices';
 import { jobs } from './en/jobs';
 import { map } from './en/map';
 import { more } from './en/more';
+import { purchasing } from './en/purchasing';
 import { quotes } from './en/quotes';
 import { sales } from './en/sales';
 
@@ -23,6 +24,7 @@ const translation = {
   jobs,
   map,
   more,
+  purchasing,
   quotes,
   sales,
 };

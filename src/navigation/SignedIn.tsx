@@ -34,7 +34,7 @@ export function SignedIn({ workspace }: { workspace: Workspace }) {
   const [client] = useState(() => new QueryClient({ defaultOptions }));
 
   useEffect(() => {
-    const { replica, exchange, syncer, storage } = workspace;
+    const { replica, exchange, syncer, storage, priceDownloader } = workspace;
     const stops = [
       replica.changed.subscribe(kinds => rereadLocal(client, kinds)),
       exchange.refused.subscribe(({ detail }) =>
@@ -43,8 +43,10 @@ export function SignedIn({ workspace }: { workspace: Workspace }) {
       syncer.sessionEnded.subscribe(() => store.dispatch(session.actions.expired())),
       keepSlice(store, 'ui', storage, flashNotStored),
       () => syncer.stop(),
+      () => priceDownloader.stop(),
     ];
     syncer.start(connectivity);
+    priceDownloader.start(connectivity);
     return () => stops.forEach(stop => stop());
   }, [workspace, client, connectivity, store]);
 

@@ -4,6 +4,8 @@ import type { Storage } from '../device/device';
 import { Exchange } from './exchange';
 import { LocalCopy } from './localCopy';
 import { Outbox } from './outbox';
+import { EditionDownloader } from './prices/editionDownloader';
+import { EditionStore } from './prices/editionStore';
 import { Replica } from './replica';
 import { readJson } from './storedJson';
 import { Syncer } from './syncer';
@@ -30,7 +32,8 @@ export async function openWorkspace(
   const phone = { user, deviceId: await identify(storage), now };
   const copy = new LocalCopy(storage);
   const outbox = new Outbox(storage);
-  await Promise.all([copy.open(), outbox.open(now())]);
+  const priceEditions = new EditionStore(storage);
+  await Promise.all([copy.open(), outbox.open(now()), priceEditions.open()]);
   if (!copy.mark) {
     await copy.add([
       { kind: 'users', id: user.id, row: user },
@@ -39,9 +42,21 @@ export async function openWorkspace(
   }
   const replica = new Replica(copy, outbox, phone);
   await replica.refresh(copy.records.all());
+  const priceDownloader = new EditionDownloader(api, priceEditions, copy, replica, user.id);
   const exchange = new Exchange(api, copy, outbox, replica, phone);
   const syncer = new Syncer(exchange, copy, outbox);
-  return { account: { user, business }, api, storage, copy, outbox, replica, exchange, syncer };
+  return {
+    account: { user, business },
+    api,
+    storage,
+    copy,
+    outbox,
+    replica,
+    exchange,
+    syncer,
+    priceEditions,
+    priceDownloader,
+  };
 }
 
 export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;

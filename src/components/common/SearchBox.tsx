@@ -5,16 +5,18 @@ import { TextBox } from './TextBox';
 export interface SearchBoxProps {
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChange(query: string): void;
 }
 
-export function SearchBox({ label, value, onChange }: SearchBoxProps) {
+export function SearchBox({ label, value, autoFocus, onChange }: SearchBoxProps) {
   return (
     <TextBox
       aria-label={label}
       placeholder={label}
       value={value}
       onChangeText={onChange}
+      autoFocus={autoFocus}
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"

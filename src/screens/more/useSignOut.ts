@@ -8,7 +8,7 @@ export function useSignOut() {
   const { t } = useTranslation();
   const [confirm, dispatch] = [useConfirm(), useAppDispatch()];
   const { auth } = useBackend();
-  const { syncer, copy } = useWorkspace();
+  const { syncer, copy, priceDownloader } = useWorkspace();
   return async () => {
     const count = syncer.state.unsent + syncer.state.refused;
     const text = count > 0 ? t('more.signOutUnsent', { count }) : t('more.signOutText');
@@ -21,8 +21,8 @@ export function useSignOut() {
       })
     ) {
       await syncer.stop();
-      await Promise.all([auth.signOut(), copy.erase()]).finally(() =>
-        dispatch(session.actions.signedOut()),
+      await Promise.all([auth.signOut(), copy.erase(), priceDownloader.eraseEditions()]).finally(
+        () => dispatch(session.actions.signedOut()),
       );
     }
   };

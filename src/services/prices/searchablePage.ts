@@ -57,12 +57,12 @@ export class SearchablePage {
   }
 
   getItem(lineIndex: number): PriceSearchResult {
-    const [code, description, unit, cost = null]: PriceTuple = JSON.parse(
+    const [code, description, unit, cost]: PriceTuple = JSON.parse(
       this.itemLines.getLine(lineIndex),
     );
     const { editionId, supplierId } = this.edition;
     const id = buildPriceItemId(editionId, this.startIndex + lineIndex);
-    return { id, supplierId, code, description, unit, cost };
+    return { id, supplierId, code, description, unit, cost: cost ?? null };
   }
 
   /** Leapfrog intersection: each needle in turn advances `lineIndex`, until all agree on a line. */
