@@ -1,0 +1,137 @@
+import { useImperativeHandle, useMemo, useState, type ComponentType, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import type { Coordinates } from '@jobwren/domain/location/coordinates';
+import type { MapMarker, MapViewProps } from '../../device/mapView';
+import { useDevice } from '../../hooks/contexts';
+import { colors, space } from '../../theme';
+import type { MapInsets, Size } from '../../utils/mapCamera';
+import { Banner, Sheet } from '../common';
+import { indexPins, MAX_EXPANSION_ZOOM, type Cluster } from './clusters';
+import { buildClusterMarker, buildOwnPositionMarker, buildPinMarker, type MapPin } from './markers';
+import { PinList } from './PinList';
+import { useMapCamera } from './useMapCamera';
+
+export interface PinMapHandle {
+  fitTo(points: Coordinates[]): void;
+}
+
+interface PinMapProps<Pin> extends Pick<MapViewProps, 'circle'> {
+  ref?: Ref<PinMapHandle>;
+  /** Keep the array stable between renders: each new one is indexed again. */
+  pins: Pin[];
+  selectedId?: string;
+  ownPosition?: Coordinates | null;
+  /** What the view fits. Defaults to `pins`. */
+  fitPoints?: Coordinates[];
+  /** The view is fitted again whenever this changes. */
+  fitKey?: string;
+  insets?: MapInsets;
+  interactive?: boolean;
+  onPinPress?(pin: Pin): unknown;
+  onMapPress?(coordinates: Coordinates): void;
+}
+
+function ClusteredMap<Pin extends MapPin>({
+  ref,
+  MapView,
+  size,
+  pins,
+  selectedId,
+  ownPosition,
+  circle,
+  fitPoints = pins,
+  fitKey,
+  insets,
+  interactive = true,
+  onPinPress,
+  onMapPress,
+}: PinMapProps<Pin> & { MapView: ComponentType<MapViewProps>; size: Size }) {
+  const { t } = useTranslation();
+  const { targetCamera, camera, setCamera, fitTo } = useMapCamera({
+    size,
+    insets,
+    fitPoints,
+    fitKey,
+  });
+  const [listedPins, setListedPins] = useState<Pin[]>();
+  const getClusters = useMemo(() => indexPins(pins), [pins]);
+  const clusters = useMemo(() => getClusters(camera, size), [getClusters, camera, size]);
+  useImperativeHandle(ref, () => ({ fitTo }));
+
+  function expandCluster(cluster: Cluster<Pin>) {
+    if (cluster.expansionZoom === null) {
+      const members = new Set(cluster.pins);
+      setListedPins(pins.filter(pin => members.has(pin)));
+    } else {
+      fitTo(cluster.pins, { min: cluster.expansionZoom, max: MAX_EXPANSION_ZOOM });
+    }
+  }
+
+  function buildMarker(cluster: Cluster<Pin>): MapMarker {
+    const isSelected = cluster.pins.some(({ id }) => id === selectedId);
+    const [pin] = cluster.pins;
+    return pin && cluster.pins.length === 1
+      ? { ...buildPinMarker(pin, isSelected), onPress: onPinPress && (() => onPinPress(pin)) }
+      : { ...buildClusterMarker(cluster, isSelected), onPress: () => expandCluster(cluster) };
+  }
+
+  const markers = clusters.map(buildMarker);
+  return (
+    <>
+      <MapView
+        targetCamera={targetCamera}
+        markers={ownPosition ? [buildOwnPositionMarker(ownPosition), ...markers] : markers}
+        circle={circle}
+        interactive={interactive}
+        onCameraChange={setCamera}
+        onPress={onMapPress}
+      />
+      {listedPins && (
+        <Sheet title={t('map.atThisSpot')} onClose={() => setListedPins(undefined)}>
+          <PinList
+            pins={listedPins}
+            onPinPress={pin => {
+              setListedPins(undefined);
+              return onPinPress?.(pin);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** A map of clustered pins that fills its parent. A build without a Maps key lists the pins. */
+export function PinMap<Pin extends MapPin>(props: PinMapProps<Pin>) {
+  const { t } = useTranslation();
+  const { MapView } = useDevice();
+  const [size, setSize] = useState<Size>();
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A hidden screen reports an empty layout.
+    if (layout.width > 0 && layout.height > 0) {
+      setSize({ width: layout.width, height: layout.height });
+    }
+  }
+
+  return MapView ? (
+    <View style={styles.map} onLayout={handleLayout}>
+      {size && <ClusteredMap {...props} MapView={MapView} size={size} />}
+    </View>
+  ) : (
+    <View style={styles.fallback}>
+      <Banner tone="neutral" text={t('map.noKeyList')} />
+      <PinList
+        pins={props.pins}
+        onPinPress={props.onPinPress}
+        contentStyle={{ paddingBottom: props.insets?.bottom }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, backgroundColor: colors.sunken },
+  fallback: { flex: 1, paddingHorizontal: space.lg, paddingTop: space.md },
+});
