@@ -4,6 +4,8 @@ import { Unreachable } from '../../src/api/api';
 import type { Device } from '../../src/device/device';
 import { DatePicker } from './DatePicker';
 import { fileSystem } from './fileSystem';
+import { browserLocation } from './location';
+import { GridMapView } from './map/GridMapView';
 import { documentPicker, photoPicker } from './pickers';
 
 /** Stand-ins that really work, for each thing that the app asks of a phone. */
@@ -45,4 +47,6 @@ export const browserDevice: Device = {
   documentPicker,
   fileSystem,
   DatePicker,
+  location: browserLocation,
+  MapView: GridMapView,
 };

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import type { DocumentPicker, FileSystem, PhotoPicker } from './files';
+import type { DeviceLocation } from './location';
+import type { MapViewProps } from './mapView';
 
 // What the app needs from the device. An entry point hands in one implementation of each.
 
@@ -54,4 +56,7 @@ export interface Device {
   documentPicker: DocumentPicker;
   fileSystem: FileSystem;
   DatePicker: ComponentType<DatePickerProps>;
+  location: DeviceLocation;
+  /** Null in a build without a Maps key. */
+  MapView: ComponentType<MapViewProps> | null;
 }

@@ -2,6 +2,7 @@ import type { Screens } from '../hooks/navigation';
 import { businessScreens } from '../screens/business';
 import { invoiceScreens } from '../screens/invoices';
 import { jobScreens } from '../screens/jobs';
+import { mapScreens } from '../screens/map';
 import { moreScreens } from '../screens/more';
 import { quoteScreens } from '../screens/quotes';
 import { salesScreens } from '../screens/sales';
@@ -13,6 +14,7 @@ export const signedInScreens: Screens = {
   ...salesScreens,
   ...quoteScreens,
   ...jobScreens,
+  ...mapScreens,
   ...invoiceScreens,
   ...businessScreens,
   ...moreScreens,

@@ -6,7 +6,9 @@ import { connectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
 import { fileSystem } from './fileSystem';
+import { MapView } from './GoogleMapView';
 import { keychain } from './keychain';
+import { location } from './location';
 import { photoPicker } from './photoPicker';
 import { printer } from './printer';
 import { sharing } from './sharing';
@@ -21,4 +23,6 @@ export const nativeDevice: Device = {
   documentPicker,
   fileSystem,
   DatePicker,
+  location,
+  MapView,
 };
