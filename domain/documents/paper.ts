@@ -1,39 +1,50 @@
 import { compact } from 'es-toolkit';
 import { taxByRate, type Totals } from '../money/totals';
-import type { Row } from '../records/collections';
 import { formatsFor } from '../text/format';
 import { say } from '../text/say';
 import { html } from './html';
+import { renderLinesTable, type LinesTable, type PaperLine } from './linesTable';
 import type { Parties } from './parties';
-import { paperStyles } from './styles';
+import { paperStyles, renderFooterRule } from './styles';
 
-/** All that a document may show of a line: no cost and no margin. */
-export type PaperLine = Pick<
-  Row<'lineItems'>,
-  'description' | 'qty' | 'unit' | 'sell' | 'amount' | 'taxRate'
->;
+export type { PaperLine };
 
 interface Labelled {
   label: string;
-  /** An empty one is left out. */
+  /** An item with an empty value is omitted. */
   value: string | null;
   strong?: boolean;
 }
 
-/** The content of a quote, order or invoice. One layout serves them all. */
-export interface Paper {
-  title: string;
-  number: string | null;
-  parties: Parties;
-  recipientLabel: string;
-  facts: Labelled[];
-  lines: PaperLine[];
-  taxRate: string;
-  sums: Labelled[];
-  closing: Labelled[];
+export interface CaptionedImage {
+  caption: string;
+  dataUri: string;
 }
 
-/** A document that is ready to print, on the phone or on the server. */
+/** The content of a quote, order or invoice. One layout serves them all. */
+export interface Paper extends LinesTable {
+  title: string;
+  number: string | null;
+  /** The result of `getLogo`. */
+  logo?: string | null;
+  /** A status shown under the number, such as "Paid" or "Void". */
+  badge?: string | null;
+  recipientLabel: string;
+  /** Shown beside the recipient, such as a site or delivery address. */
+  addresses?: Labelled[];
+  facts: Labelled[];
+  /** A heading above the opening sections. */
+  subject?: string;
+  /** Text sections before the lines. */
+  opening?: Labelled[];
+  sums: Labelled[];
+  /** Text sections after the sums. */
+  closing: Labelled[];
+  /** Printed after the document, one to a page. */
+  images?: CaptionedImage[];
+}
+
+/** A document that is ready to print. The printer adds the page margins and page numbers. */
 export interface Printable {
   fileName: string;
   html: string;
@@ -59,101 +70,80 @@ export function sumsOf(
   ];
 }
 
-const block = (text: string, style = '') => html`<div class="text ${style}">${text}</div>`;
-const filled = (items: Labelled[]) => items.filter(item => item.value);
+const renderText = (text: string | null, className = '') =>
+  html`<div class="text ${className}">${text}</div>`;
 
-function linesTable({ lines, taxRate, parties }: Paper) {
-  const { money, unitPrice, number } = formatsFor(parties.from);
-  const ratesDiffer = taxByRate(lines, taxRate).length > 1;
-  // A long description may run over the page; a short one moves to the next page whole.
-  const isShort = ({ description }: PaperLine) =>
-    description.length < 600 && description.split('\n').length < 10;
-  const rows = lines.map(
-    line =>
-      html`<tr class="${isShort(line) && 'short'}">
-        <td>${block(line.description)}</td>
-        <td class="figure">${number(line.qty)} ${line.unit}</td>
-        <td class="figure">${unitPrice(line.sell)}</td>
-        ${ratesDiffer && html`<td class="figure">${number(line.taxRate ?? taxRate)}%</td>`}
-        <td class="figure">${money(line.amount)}</td>
-      </tr>`,
-  );
-  return html`<table class="lines">
-    <thead>
-      <tr>
-        <th>${say('common.document.description')}</th>
-        <th class="figure">${say('common.document.qty')}</th>
-        <th class="figure">${say('common.document.unitPrice')}</th>
-        ${ratesDiffer && html`<th class="figure">${parties.from.taxLabel}</th>`}
-        <th class="figure">${say('common.document.amount')}</th>
-      </tr>
-    </thead>
-    <tbody>
-      ${rows}
-    </tbody>
-  </table>`;
-}
+const omitEmpty = (items: Labelled[] = []) => items.filter(item => item.value);
 
-export function printable(paper: Paper): Printable {
-  const { from, to } = paper.parties;
-  const number = paper.number ?? say('common.document.draft');
-  const taxNumber =
-    from.taxNumber &&
-    say('common.document.taxNumber', { label: from.taxLabel, number: from.taxNumber });
-  const facts = filled(paper.facts).map(
-    ({ label, value }) =>
-      html`<tr>
-        <td class="quiet figure">${label}</td>
-        <td class="text">${value}</td>
-      </tr>`,
-  );
-  const sums = filled(paper.sums).map(
-    ({ label, value, strong }) =>
-      html`<tr class="${strong && 'strong'}">
-        <td>${label}</td>
-        <td class="figure">${value}</td>
-      </tr>`,
-  );
-  const closing = filled(paper.closing).map(
+const renderSections = (sections?: Labelled[]) =>
+  omitEmpty(sections).map(
     ({ label, value }) =>
       html`<section>
-        <h2>${label}</h2>
-        ${block(value ?? '')}
+        <h3>${label}</h3>
+        ${renderText(value)}
       </section>`,
   );
 
+function renderLabelledTable(className: string, items: Labelled[]) {
+  const rows = omitEmpty(items).map(
+    ({ label, value, strong }) =>
+      html`<tr class="${strong && 'strong'}">
+        <th scope="row">${label}</th>
+        <td class="text">${value}</td>
+      </tr>`,
+  );
+  return html`<table class="${className}">
+    ${rows}
+  </table>`;
+}
+
+function renderHeader({ parties: { from }, title, logo, badge }: Paper, number: string) {
+  const taxNumber =
+    from.taxNumber &&
+    say('common.document.taxNumber', { label: from.taxLabel, number: from.taxNumber });
+  const details = compact([from.address, compact([from.phone, from.email]).join(' · '), taxNumber]);
+  return html`<header>
+    <div>
+      ${logo && html`<img class="logo" alt="" src="${logo}" />`} ${renderText(from.name, 'name')}
+      ${renderText(details.join('\n'), 'muted')}
+    </div>
+    <div class="figure">
+      <h1>${title}</h1>
+      <div class="name">${number}</div>
+      ${badge && html`<div class="badge">${badge}</div>`}
+    </div>
+  </header>`;
+}
+
+const renderImagePage = ({ caption, dataUri }: CaptionedImage) =>
+  html`<figure>
+    <figcaption class="text">${caption}</figcaption>
+    <img alt="" src="${dataUri}" />
+  </figure>`;
+
+export function printable(paper: Paper): Printable {
+  const { to } = paper.parties;
+  const number = paper.number ?? say('common.document.draft');
   const page = html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <title>${paper.title} ${number}</title>
-        ${paperStyles}
+        ${paperStyles} ${renderFooterRule(`${paper.title} ${number}`)}
       </head>
       <body>
-        <header>
-          <div>
-            ${block(from.name, 'name')}
-            ${block(compact([from.address, from.phone, from.email, taxNumber]).join('\n'), 'quiet')}
-          </div>
-          <div class="figure">
-            <h1>${paper.title}</h1>
-            <div class="name">${number}</div>
-          </div>
-        </header>
+        ${renderHeader(paper, number)}
         <div class="parties">
-          <div>
-            <h2>${paper.recipientLabel}</h2>
-            ${block(to.name, 'name')} ${block(to.address, 'quiet')}
-          </div>
-          <table class="facts">
-            ${facts}
-          </table>
+          <section>
+            <h3>${paper.recipientLabel}</h3>
+            ${renderText(to.name, 'name')} ${renderText(to.address)}
+          </section>
+          ${renderSections(paper.addresses)} ${renderLabelledTable('facts', paper.facts)}
         </div>
-        ${linesTable(paper)}
-        <table class="sums">
-          ${sums}
-        </table>
-        ${closing}
+        ${paper.subject && html`<h2 class="text">${paper.subject}</h2>`}
+        ${renderSections(paper.opening)} ${renderLinesTable(paper)}
+        <div class="unbreakable">${renderLabelledTable('sums', paper.sums)}</div>
+        ${renderSections(paper.closing)} ${paper.images?.map(renderImagePage)}
       </body>
     </html>`;
   return {

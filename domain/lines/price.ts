@@ -31,11 +31,19 @@ async function fromPriceList(ctx: Context, line: Line, defaultMargin: string): P
   return { ...line, priceItemId, supplierId, code, ...priceFromMargin(item.cost, defaultMargin) };
 }
 
+/** The margin that a new line starts with. `quote` is its parent, if that is a quote. */
+export const getDefaultMargin = (
+  kind: Line['kind'],
+  business: Row<'business'>,
+  quote?: Row<'quotes'>,
+) => (kind === 'material' && quote?.materialMargin) || business.defaultMargin;
+
 export async function priceLine(
   ctx: Context,
   { row, before, given }: Saving<'lineItems'>,
 ): Promise<Line> {
-  const { defaultMargin } = await ctx.business();
+  const quote = await ctx.records.get('quotes', row.parentType === 'quote' ? row.parentId : null);
+  const defaultMargin = getDefaultMargin(row.kind, await ctx.business(), quote);
   let line = row;
   if (setsMoney(given)) {
     line = { ...row, ...followTyped(row, given, defaultMargin), needsPrice: false };

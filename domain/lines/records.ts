@@ -32,9 +32,19 @@ export const lineItems = collection({
     workRecordId: field.optional(field.id),
     /** The invoice that has claimed a job's line. */
     invoiceId: field.optional(field.id),
+    /** The quote that an invoice's line bills. */
+    billedQuoteId: field.optional(field.id),
+    /** How it bills that quote: one of its lines, a deposit or progress amount, or the deduction of one. */
+    quotePart: field.optional(z.enum(['line', 'instalment', 'deduction'])),
+    /** The line's exact tax. Null rounds it together with the other lines at its rate. */
+    fixedTax: field.optional(field.signedMoney),
     purchaseOrderId: field.optional(field.id),
     ordered: field.flag(),
     used: field.flag(),
+    /** The planned `qty` of a job's line, saved when its use is first recorded. */
+    plannedQty: field.optional(field.quantity),
+    /** The quantity used, where an order or an invoice has fixed `qty`. Otherwise `qty` holds it. */
+    usedQty: field.optional(field.quantity),
     needsPrice: field.flag(),
     addedBy: field.optional(field.id),
   },

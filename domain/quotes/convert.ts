@@ -27,10 +27,12 @@ function budgetHours(tasks: Row<'tasks'>[], lines: Row<'lineItems'>[]): string {
 async function winClient(ctx: Context, quote: Row<'quotes'>): Promise<Row<'clients'>> {
   const lead = await ctx.records.get('leads', quote.leadId);
   const won = lead && moveLead(ctx, lead, 'won');
-  if (quote.clientId) {
-    return ctx.related('clients', quote.clientId, 'clientId');
+  if (won && (!quote.clientId || quote.clientId === won.clientId)) {
+    return clientOfLead(ctx, won);
   }
-  return won ? clientOfLead(ctx, won) : refuseField('clientId', 'quotes.needsRecipient');
+  return quote.clientId
+    ? ctx.related('clients', quote.clientId, 'clientId')
+    : refuseField('clientId', 'quotes.needsRecipient');
 }
 
 export const convertQuote = operation({
@@ -41,12 +43,14 @@ export const convertQuote = operation({
   seals: true,
   input: byId,
   async run(ctx, { id }) {
-    const quote = await ctx.find('quotes', id);
-    checkUnconverted(quote);
-    if (quote.status !== 'accepted') {
+    const accepted = await ctx.find('quotes', id);
+    checkUnconverted(accepted);
+    if (accepted.status !== 'accepted') {
       refuse(409, 'quotes.notAccepted');
     }
-    const client = await winClient(ctx, quote);
+    const client = await winClient(ctx, accepted);
+    // Converting the lead can set the quote's clientId and siteId.
+    const quote = await ctx.related('quotes', id);
     const lines = await ctx.records.list('lineItems', { parentId: id });
     const tasks = await ctx.records.list('tasks', { quoteId: id });
     const places = [

@@ -8,6 +8,8 @@ import { recordOperations } from '../operations/recordOperations';
 import type { Row } from '../records/collections';
 import { moveLead } from '../sales/leads';
 import { say } from '../text/say';
+import { dayOf } from '../time/zone';
+import { getDefaultExpiryDate } from './expiry';
 
 /** A converted quote is the record of what was agreed, so nothing on it changes. */
 export function checkUnconverted(quote: Row<'quotes'>): void {
@@ -22,20 +24,31 @@ export const quoteWrites = recordOperations('quotes', {
     taxRate: async ctx => (await ctx.business()).taxRate,
     terms: async ctx => (await ctx.business()).quoteTerms,
     title: async (ctx, quote) => (await ctx.records.get('leads', quote.leadId))?.title ?? '',
+    clientId: async (ctx, quote) =>
+      (await ctx.records.get('leads', quote.leadId))?.clientId ?? null,
+    async expiryDate(ctx) {
+      const business = await ctx.business();
+      return getDefaultExpiryDate(business, dayOf(ctx.at, business.timeZone));
+    },
   },
   async prepare(ctx, { row, before }) {
     checkUnconverted(row);
     if (!row.clientId && !row.leadId) {
       refuseField('clientId', 'quotes.needsRecipient');
     }
-    if (before) {
-      return row;
+    const site = await ctx.records.get('sites', row.siteId);
+    if (site && site.clientId !== row.clientId) {
+      refuseField('siteId', 'quotes.siteOfOtherClient');
     }
     const lead = await ctx.records.get('leads', row.leadId);
-    if (lead && ['new', 'contacted'].includes(lead.stage)) {
+    if (lead && lead.id !== before?.leadId && ['new', 'contacted'].includes(lead.stage)) {
       moveLead(ctx, lead, 'quoted');
     }
-    return { ...row, number: await takeNumber(ctx, 'quote') };
+    if (!before) {
+      return { ...row, number: await takeNumber(ctx, 'quote') };
+    }
+    const recipientChanged = row.clientId !== before.clientId || row.leadId !== before.leadId;
+    return recipientChanged ? { ...row, parties: null } : row;
   },
   async removing(ctx, quote) {
     checkUnconverted(quote);
@@ -43,6 +56,9 @@ export const quoteWrites = recordOperations('quotes', {
     await ctx.records.removeAll('tasks', { quoteId: quote.id });
     await ctx.records.removeAll('files', { quoteId: quote.id });
     await ctx.records.removeAll('history', { parentId: quote.id });
+    await ctx.records.removeAll('mails', { parentId: quote.id });
+    await ctx.records.removeAll('notices', { parentId: quote.id });
+    noteOnRecipient(ctx, quote, say('quotes.deleted', { number: quote.number ?? '' }));
   },
 });
 

@@ -5,6 +5,9 @@ import { collection } from '../records/collection';
 
 export const quoteStatuses = ['draft', 'sent', 'accepted', 'declined', 'converted'] as const;
 
+/** What the PDF shows: priced lines, lines without prices, or the totals alone. */
+export const quoteLayouts = ['detailed', 'unpriced', 'totals'] as const;
+
 export const quotes = collection({
   path: '/quotes',
   fixed: {},
@@ -17,10 +20,17 @@ export const quotes = collection({
     terms: field.text(field.LONG_TEXT),
     taxRate: field.taxPercent,
     expiryDate: field.optional(field.date),
+    layout: z.enum(quoteLayouts).default('detailed'),
   },
   managed: {
     ...documentFields,
     status: z.enum(quoteStatuses).default('draft'),
     jobId: field.optional(field.id),
+    /** Its job has the status `invoiced`, so phones no longer need the quote for billing. */
+    jobInvoiced: field.flag(),
+    /** The total when the quote was last emailed or handed over. */
+    sentTotal: field.optional(field.signedMoney),
+    /** The margin last applied to all materials. It replaces the business's default on new ones. */
+    materialMargin: field.optional(field.marginPercent),
   },
 });

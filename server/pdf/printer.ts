@@ -1,7 +1,11 @@
 import { Semaphore } from 'es-toolkit';
 import type { Browser } from 'playwright-core';
+import { PAGE_RULE } from '@jobwren/domain/documents/styles';
+import { loadFonts } from './fonts';
 
-/** Turns a document's HTML into a PDF. Pages run no script and reach no network. */
+const PAGE_NUMBER_RULE = '@page { @bottom-right { content: counter(page) " / " counter(pages); } }';
+
+/** Turns a document's HTML into a PDF with page numbers. Pages run no script and reach no network. */
 export class PdfPrinter {
   private browser?: Promise<Browser>;
   private readonly slots = new Semaphore(2);
@@ -14,8 +18,14 @@ export class PdfPrinter {
       this.browser ??= this.launch();
       const page = await (await this.browser).newPage({ javaScriptEnabled: false, offline: true });
       try {
-        await page.route('**', request => request.abort());
-        await page.setContent(html);
+        const fonts = await loadFonts();
+        await page.route('**', route => {
+          const path = fonts.pathsByUrl.get(route.request().url());
+          return path ? route.fulfill({ path }) : route.abort();
+        });
+        const styles = `<style>${fonts.css} ${PAGE_RULE} ${PAGE_NUMBER_RULE}</style>`;
+        await page.setContent(html + styles);
+        await page.evaluate('document.fonts.ready.then(() => true)');
         return await page.pdf({ preferCSSPageSize: true, printBackground: true });
       } finally {
         await page.close();

@@ -6,9 +6,11 @@ import { byId } from '@jobwren/domain/operations/operation';
 import { collections, type Kind } from '@jobwren/domain/records/collections';
 import type { Source } from '@jobwren/domain/records/source';
 import { route } from '../http/route';
+import { createQuotePdfRoute } from '../quotes/routes';
 import type { Services } from '../services';
 
-export function pdfRoutes({ ledger, printer }: Services) {
+export function pdfRoutes(services: Services) {
+  const { ledger, printer } = services;
   const pdfOf = (kind: Kind, documentOf: (records: Source, id: string) => Promise<Printable>) =>
     route({
       route: `GET ${collections[kind].path}/:id/pdf`,
@@ -22,5 +24,5 @@ export function pdfRoutes({ ledger, printer }: Services) {
       },
     });
 
-  return [pdfOf('invoices', invoiceDocument)];
+  return [createQuotePdfRoute(services), pdfOf('invoices', invoiceDocument)];
 }

@@ -1,9 +1,21 @@
+import { readFile, writeFile } from '@dr.pogodin/react-native-fs';
 import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
+import { drawPageNumbers, loadPdf } from '@jobwren/domain/documents/pdf';
+import { PAGE, PAGE_RULE } from '@jobwren/domain/documents/styles';
 import type { Printer } from '../device';
 
-// A4 in points. iOS takes its margins from here, and Android from the page's own @page rule.
-const paper = { width: 595, height: 842, margins: { top: 51, right: 45, bottom: 57, left: 45 } };
+// iOS takes its margins from the `margins` option. Android ignores that option and reads @page.
+const pageStyles = Platform.OS === 'android' ? `<style>${PAGE_RULE}</style>` : '';
 
 export const printer: Printer = {
-  toPdf: async html => (await printToFileAsync({ html, ...paper })).uri,
+  async toPdf(html) {
+    // Without textZoom, Android's WebView scales the text by the system font size.
+    const { uri } = await printToFileAsync({ ...PAGE, html: html + pageStyles, textZoom: 100 });
+    const path = decodeURIComponent(uri);
+    const document = await loadPdf(await readFile(path, 'base64'));
+    await drawPageNumbers(document);
+    await writeFile(path, await document.saveAsBase64(), 'base64');
+    return uri;
+  },
 };

@@ -11,6 +11,7 @@ export const quotes = {
   title: 'Title',
   specification: 'Specification',
   terms: 'Terms',
+  validDays: 'Quotes are valid for',
   accept: 'Mark accepted',
   decline: 'Mark declined',
   convert: 'Convert to job',

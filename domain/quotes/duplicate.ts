@@ -1,0 +1,61 @@
+import { pick } from 'es-toolkit';
+import { officeStaff } from '../access/roles';
+import { derivedId } from '../operations/context';
+import { operation } from '../operations/operation';
+import { inOrder } from '../records/order';
+import { say } from '../text/say';
+import { quoteWrites } from './quotes';
+
+const COPIED_FIELDS = [
+  'title',
+  'clientId',
+  'leadId',
+  'siteId',
+  'specification',
+  'terms',
+  'taxRate',
+  'layout',
+] as const;
+
+/**
+ * Makes a new draft with the same details, lines and tasks. Attachments and task dates are not
+ * copied. Any other input field replaces the original's.
+ */
+export const duplicateQuote = operation({
+  route: 'POST /quotes/:id/duplicate',
+  title: say('quotes.duplicate'),
+  kind: 'quotes',
+  roles: officeStaff,
+  creates: true,
+  input: quoteWrites.update.input,
+  async run(ctx, { id, ...overrides }) {
+    const original = await ctx.find('quotes', id);
+    const copyId = await quoteWrites.create.run(ctx, {
+      ...pick(original, COPIED_FIELDS),
+      ...overrides,
+    });
+    const getCopiedId = (sourceId: string) => derivedId(copyId, sourceId);
+
+    inOrder(await ctx.records.list('lineItems', { parentId: id })).forEach((line, index) =>
+      ctx.insert('lineItems', {
+        ...line,
+        id: getCopiedId(line.id),
+        parentId: copyId,
+        position: index + 1,
+        addedBy: ctx.actor.id,
+        ordered: false,
+        purchaseOrderId: null,
+        invoiceId: null,
+      }),
+    );
+    for (const task of await ctx.records.list('tasks', { quoteId: id })) {
+      ctx.insert('tasks', {
+        ...pick(task, ['name', 'notes', 'assigneeIds', 'estHours', 'position']),
+        id: getCopiedId(task.id),
+        quoteId: copyId,
+        dependsOn: task.dependsOn.map(getCopiedId),
+      });
+    }
+    return copyId;
+  },
+});
