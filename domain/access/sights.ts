@@ -29,6 +29,7 @@ const hasJobOfMine = async (where: Where<'jobs'>, me: Actor, records: Source) =>
 const admin: Required<Sights> = {
   business: {},
   users: {},
+  logos: {},
   accounts: {},
   leads: {},
   clients: {},

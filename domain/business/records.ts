@@ -37,6 +37,7 @@ export const business = collection({
     paymentDays: field.whole(0, 365).default(14),
     bankDetails: field.text(1000),
     quoteTerms: field.text(field.LONG_TEXT),
+    quoteValidDays: field.whole(1, 365).default(30),
     quotePrefix: prefix('Q-'),
     nextQuoteNumber: nextNumber,
     jobPrefix: prefix('J-'),

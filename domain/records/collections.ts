@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { business, users } from '../business/records';
+import { logos } from '../documents/records';
 import { files } from '../files/records';
 import { invoices, payments } from '../invoices/records';
 import { jobs, tasks } from '../jobs/records';
@@ -14,6 +15,7 @@ import { timeEntries, workRecords } from '../time/records';
 export const collections = {
   business,
   users,
+  logos,
   accounts,
   leads,
   clients,

@@ -19,6 +19,7 @@ const ofJob = { root: (row: { jobId: string | null }) => row.jobId };
 const memberships: { [K in Kind]: Membership<K> } = {
   business: always,
   users: always,
+  logos: always,
   accounts: always,
   clients: always,
   sites: always,

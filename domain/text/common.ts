@@ -39,6 +39,7 @@ export const common = {
   things: {
     business: 'business',
     users: 'staff member',
+    logos: 'logo',
     accounts: 'account',
     leads: 'lead',
     clients: 'client',

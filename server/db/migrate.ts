@@ -4,6 +4,7 @@ import * as sync from '../migrations/002_sync';
 import * as sales from '../migrations/003_sales';
 import * as work from '../migrations/004_work';
 import * as purchasing from '../migrations/006_purchasing';
+import * as quotes from '../migrations/007_quotes';
 import * as jobs from '../migrations/008_jobs';
 
 // Listed here, and not read from a folder, because the server is built into one file.
@@ -13,6 +14,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '003_sales': sales,
   '004_work': work,
   '006_purchasing': purchasing,
+  '007_quotes': quotes,
   '008_jobs': jobs,
 };
 

@@ -1,10 +1,12 @@
 import type { Row } from '@jobwren/domain/records/collections';
 import { inviteLetter, resetLetter } from '../auth/letters';
 import { invoiceLetter } from '../invoices/letter';
+import { quoteEmail } from '../quotes/email';
 import type { Letter } from './letter';
 
 export const letters: Record<Row<'mails'>['kind'], Letter> = {
   invite: inviteLetter,
   reset: resetLetter,
+  quote: quoteEmail,
   invoice: invoiceLetter,
 };

@@ -57,6 +57,12 @@ export function BusinessScreen({ navigation }: ScreenProps<'Business'>) {
           unit={t('business.days')}
         />
         <TextField {...form.field('bankDetails')} label={t('business.bankDetails')} kind="long" />
+        <TextField
+          {...form.field('quoteValidDays')}
+          label={t('quotes.validDays')}
+          kind="whole"
+          unit={t('business.days')}
+        />
         <TextField {...form.field('quoteTerms')} label={t('business.quoteTerms')} kind="long" />
       </Surface>
       <Surface title={t('business.inTheField')}>
