@@ -21,6 +21,7 @@ const schema = z.object({
   ),
   SIGNUP: z.enum(['once', 'open']).default('once'),
   TRUSTED_PROXIES: z.string().default('loopback'),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(6000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 

@@ -1,11 +1,12 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { pino } from 'pino';
+import { limitRequestRate } from './auth/requestLimit';
 import { createSessions } from './auth/sessions';
 import { startBackgroundJobs } from './background/runner';
 import { connect } from './db/connect';
 import { migrate } from './db/migrate';
 import { createApp } from './http/app';
+import { createLogger } from './logger';
 import { createPostbox } from './mail/postbox';
 import { PdfPrinter } from './pdf/printer';
 import { allRoutes } from './routes';
@@ -15,7 +16,7 @@ import { News } from './sync/news';
 import { SqlLedger } from './sync/sqlLedger';
 
 export async function startServer(settings: Settings) {
-  const log = pino({ level: settings.LOG_LEVEL });
+  const log = createLogger(settings.LOG_LEVEL);
   const db = connect(settings.DATABASE_URL, log);
   await migrate(db);
   const news = new News(settings.DATABASE_URL, log);
@@ -31,7 +32,11 @@ export async function startServer(settings: Settings) {
     printer: new PdfPrinter(settings.CHROMIUM_PATH),
   };
   const background = await startBackgroundJobs(services);
-  const app = createApp(allRoutes(services), services.sessions.authenticate, log);
+  const authenticate = limitRequestRate(
+    services.sessions.authenticate,
+    settings.REQUESTS_PER_MINUTE,
+  );
+  const app = createApp(allRoutes(services), authenticate, log);
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   const http = app.listen(settings.PORT, settings.HOST);
   await once(http, 'listening');

@@ -11,6 +11,7 @@ export const common = {
   held: 'This is waiting for an earlier change that was not accepted.',
   crashed: 'The server could not process this. Nothing was changed.',
   unavailable: 'The server is not available just now. Try again shortly.',
+  tooManyRequests: 'Too many requests. Try again in a minute.',
   lost: 'The server was restored from a backup that does not hold this change.',
   keyReused: 'This idempotency key was used for another request.',
   totalChanged: 'The total is now {{total}}. Check it, then try again.',

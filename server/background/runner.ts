@@ -1,7 +1,8 @@
 import { mapValues } from 'es-toolkit';
-import { Logger, run, type Task } from 'graphile-worker';
+import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
 import { deliverMail } from '../mail/deliver';
 import type { Services } from '../services';
+import { periodicTasks } from './periodicTasks';
 import type { BackgroundTask, Subject } from './task';
 import type { TaskName } from './triggers';
 
@@ -15,17 +16,22 @@ export function startBackgroundJobs(services: Services) {
     concurrency: 4,
     maxPoolSize: 5,
     noHandleSignals: true,
-    parsedCronItems: [],
+    parsedCronItems: parseCronItems(
+      Object.entries(periodicTasks).map(([task, { schedule }]) => ({ task, match: schedule })),
+    ),
     logger: new Logger(() => (level, message) => {
       if (level === 'error' || level === 'warning') {
         services.log.warn(message);
       }
     }),
-    taskList: mapValues(
-      tasks,
-      (task): Task =>
-        (subject, { job }) =>
-          task(services, subject as Subject, job.attempts),
-    ),
+    taskList: {
+      ...mapValues(
+        tasks,
+        (task): Task =>
+          (subject, { job }) =>
+            task(services, subject as Subject, job.attempts),
+      ),
+      ...mapValues(periodicTasks, task => () => task.run(services)),
+    },
   });
 }

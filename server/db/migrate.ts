@@ -29,4 +29,10 @@ const migrationSource: Knex.MigrationSource<Entry> = {
   }),
 };
 
-export const migrate = (db: Knex) => db.migrate.latest({ migrationSource });
+/** Holds an advisory lock, because Knex fails instead of waiting when two processes start together. */
+export async function migrate(db: Knex): Promise<void> {
+  await db.transaction(async lockHolder => {
+    await lockHolder.raw("select pg_advisory_xact_lock(hashtext('jobwren migrations'))");
+    await db.migrate.latest({ migrationSource });
+  });
+}

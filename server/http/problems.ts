@@ -20,7 +20,8 @@ export const answerProblems =
   (error, request, response, _next) => {
     const answer = problemOf(error);
     if (answer.status >= 500) {
-      log.error({ err: error }, `${request.method} ${request.path} failed`);
+      // Logs the route pattern, because a path can contain a secret token.
+      log.error({ err: error }, `${request.method} ${request.route?.path} failed`);
     }
     if (response.headersSent) {
       response.destroy();

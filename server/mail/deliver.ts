@@ -1,5 +1,7 @@
+import { retry } from 'es-toolkit';
 import { Refusal } from '@jobwren/domain/core/refusal';
 import type { BackgroundTask } from '../background/task';
+import { isOutage } from '../db/connect';
 import { needed } from './letter';
 import { letters } from './letters';
 
@@ -32,14 +34,17 @@ export const deliverMail: BackgroundTask = async (services, subject, attempt) =>
     services.log.warn({ err: error, kind: mail.kind }, 'A mail could not be sent');
   }
 
-  await services.ledger.write(sender, async ctx => {
-    const result = ctx.update(
-      'mails',
-      await ctx.related('mails', mail.id),
-      failure
-        ? { status: 'failed', error: failure.message.slice(0, 200) }
-        : { status: 'sent', sentAt: ctx.at },
-    );
-    await letter.recordResult?.(ctx, result);
-  });
+  const recordResult = () =>
+    services.ledger.write(sender, async ctx => {
+      const result = ctx.update(
+        'mails',
+        await ctx.related('mails', mail.id),
+        failure
+          ? { status: 'failed', error: failure.message.slice(0, 200) }
+          : { status: 'sent', sentAt: ctx.at },
+      );
+      await letter.recordResult?.(ctx, result);
+    });
+  // Retried here: if this job failed after the SMTP server accepted the mail, it would be sent again.
+  await retry(recordResult, { retries: 120, delay: 1000, shouldRetry: isOutage });
 };

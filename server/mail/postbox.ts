@@ -5,7 +5,11 @@ import type { Settings } from '../settings';
 import { layOut, type Content } from './layout';
 
 export function createPostbox({ SMTP_URL, MAIL_FROM }: Settings) {
-  const transport = nodemailer.createTransport(SMTP_URL, {
+  // Nodemailer reads transport options from the URL's query. Its default timeouts reach 10 minutes.
+  const smtpUrl = new URL(SMTP_URL);
+  smtpUrl.searchParams.set('connectionTimeout', '30000');
+  smtpUrl.searchParams.set('socketTimeout', '120000');
+  const transport = nodemailer.createTransport(smtpUrl.href, {
     disableFileAccess: true,
     disableUrlAccess: true,
   });

@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
@@ -7,6 +7,7 @@ import { SMTPServer } from 'smtp-server';
 export async function startMailbox() {
   const received = [];
   const refused = new Set();
+  const events = new EventEmitter();
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -19,6 +20,7 @@ export async function startMailbox() {
       ),
     async onData(stream, _session, done) {
       received.push(await simpleParser(stream));
+      events.emit('received');
       done();
     },
   });
@@ -29,6 +31,7 @@ export async function startMailbox() {
   return {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     refused,
+    events,
     to,
     /** Waits for the nth mail to an address. */
     async waitFor(address, nth = 1) {

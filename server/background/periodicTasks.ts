@@ -1,0 +1,14 @@
+import { deleteExpiredCredentials } from '../auth/expiredCredentials';
+import type { Services } from '../services';
+import { releaseStaleLocks } from './staleLocks';
+
+interface PeriodicTask {
+  /** A cron pattern, in UTC. One server process runs each occurrence. */
+  schedule: string;
+  run(services: Services): Promise<void>;
+}
+
+export const periodicTasks: Record<string, PeriodicTask> = {
+  releaseStaleLocks: { schedule: '* * * * *', run: releaseStaleLocks },
+  deleteExpiredCredentials: { schedule: '17 3 * * *', run: deleteExpiredCredentials },
+};
