@@ -5,8 +5,10 @@ import { recordOperations } from '../operations/recordOperations';
 import type { Row } from '../records/collections';
 import { say } from '../text/say';
 import type { LeadStage } from './records';
+import { scheduleReminders } from './reminders';
+import { addLeadMembers } from './sharing';
 
-function noteStage(ctx: Context, lead: Row<'leads'>, stage: LeadStage): void {
+function recordStageChange(ctx: Context, lead: Row<'leads'>, stage: LeadStage): void {
   if (stage !== lead.stage) {
     const text = say('sales.stageChanged', {
       from: say(`sales.stages.${lead.stage}`),
@@ -18,17 +20,29 @@ function noteStage(ctx: Context, lead: Row<'leads'>, stage: LeadStage): void {
 
 /** Moves a lead on because of something that happened to its quote. */
 export function moveLead(ctx: Context, lead: Row<'leads'>, stage: LeadStage): Row<'leads'> {
-  noteStage(ctx, lead, stage);
+  recordStageChange(ctx, lead, stage);
   return ctx.update('leads', lead, { stage });
 }
 
-export const leadWrites = recordOperations('leads', {
+/** A lead inherits its account's client, unless it was linked to a client directly. */
+async function resolveClientId(ctx: Context, lead: Row<'leads'>, before?: Row<'leads'>) {
+  const account = await ctx.records.get('accounts', lead.accountId);
+  const previousAccount = await ctx.records.get('accounts', before?.accountId ?? null);
+  const isDirectLink = lead.clientId !== null && lead.clientId !== previousAccount?.clientId;
+  return isDirectLink ? lead.clientId : (account?.clientId ?? null);
+}
+
+const { create, update } = recordOperations('leads', {
   roles: officeStaff,
   defaults: { ownerId: ctx => ctx.actor.id },
-  prepare(ctx, { row, before }) {
+  async prepare(ctx, { row, before }) {
     if (before) {
-      noteStage(ctx, before, row.stage);
+      recordStageChange(ctx, before, row.stage);
     }
-    return row;
+    await addLeadMembers(ctx, row, before);
+    await scheduleReminders(ctx, row);
+    return { ...row, clientId: await resolveClientId(ctx, row, before) };
   },
 });
+
+export const leadWrites = { create, update };

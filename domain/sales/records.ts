@@ -17,7 +17,8 @@ export const accounts = collection({
 
 export const leads = collection({
   path: '/leads',
-  fixed: {},
+  // Given for new work from an existing client. Otherwise conversion sets it.
+  fixed: { clientId: field.optional(field.id) },
   editable: {
     title: field.requiredText(),
     accountId: field.optional(field.id),
@@ -30,7 +31,7 @@ export const leads = collection({
     ownerId: field.id,
     sharedWith: field.ids(),
   },
-  managed: { clientId: field.optional(field.id), value: field.storedTotal },
+  managed: { value: field.storedTotal },
 });
 
 export const clients = collection({
