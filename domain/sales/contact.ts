@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 
-const PHONE_NUMBER_PATTERN = /\+?[\d(][\d\s().-]*/;
+// U+2010 to U+2015 are the typographic hyphens in numbers pasted from a contact card.
+const PHONE_NUMBER_PATTERN = /\+?\d[\d\s().\u2010-\u2015-]*/;
 const OPTIONAL_TRUNK_PREFIX = /^(\+\d+\s*)\(0\)/;
 
 /** The first number in free text such as "+61 (0)2 5550 0142 ext 3", as digits with an optional "+". */
@@ -30,7 +31,8 @@ export function getContactKeys({ phone, email }: ContactDetails): string[] {
   return compact([phoneKey.length >= MIN_PHONE_DIGITS && phoneKey, email.trim().toLowerCase()]);
 }
 
-const normalizeAddress = (address: string) => compact(address.toLowerCase().split(/[\s,.]+/)).join(' ');
+const normalizeAddress = (address: string) =>
+  compact(address.toLowerCase().split(/[\s,.]+/)).join(' ');
 
 export const isSameAddress = (first: string, second: string) =>
   normalizeAddress(first) === normalizeAddress(second);

@@ -6,7 +6,8 @@ import type { Context } from '../operations/context';
 import type { Row } from '../records/collections';
 import { say } from '../text/say';
 
-export const canAccessLeads = (user: Row<'users'>) => user.active && officeStaff.includes(user.role);
+export const canAccessLeads = (user: Row<'users'>) =>
+  user.active && officeStaff.includes(user.role);
 
 /** The ids of the lead's owner and of the users that it is shared with. */
 export const getLeadMemberIds = (lead: Row<'leads'>) => union([lead.ownerId], lead.sharedWith);

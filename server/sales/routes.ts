@@ -7,7 +7,7 @@ import {
   timelineRelations,
   type TimelineParent,
 } from '@jobwren/domain/messages/timeline';
-import { collections } from '@jobwren/domain/records/collections';
+import { collections, type Kind } from '@jobwren/domain/records/collections';
 import { sqlName } from '../db/tables';
 import { route, type Route } from '../http/route';
 import { listInput, listRecords, type PageSource } from '../records/listing';
@@ -17,10 +17,13 @@ import type { Services } from '../services';
 
 /** Selects the ids of all records whose history is part of the timeline of `parentId`. */
 function selectTimelineIds(db: Knex, businessId: string, { parentType, parentId }: TimelineParent) {
-  const relatedIds = timelineRelations[parentType].map(({ kind, foreignKey }) =>
-    db(sqlName(kind)).select('id').where({ business_id: businessId, [sqlName(foreignKey)]: parentId }),
+  const selectIds = (kind: Kind, column: string) =>
+    db(sqlName(kind)).select('id').where('business_id', businessId).where(column, parentId);
+  return selectIds(timelineKinds[parentType], 'id').unionAll(
+    timelineRelations[parentType].map(({ kind, foreignKey }) =>
+      selectIds(kind, sqlName(foreignKey)),
+    ),
   );
-  return db.select(db.raw('?::uuid', [parentId])).unionAll(relatedIds);
 }
 
 function createTimelineRoute({ db, ledger }: Services, parentType: 'account' | 'client'): Route {

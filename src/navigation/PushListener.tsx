@@ -9,7 +9,9 @@ export function PushListener() {
   const { createPushGateway } = useDevice();
   const { account, deviceId, replica } = useWorkspace();
   const openRecord = useOpenRecord();
-  const openTarget = useEffectEvent(({ target }: PushMessage) => openRecord(target.kind, target.id));
+  const openTarget = useEffectEvent(({ target }: PushMessage) =>
+    openRecord(target.kind, target.id),
+  );
 
   useEffect(() => {
     const gateway = createPushGateway?.({ userId: account.user.id, records: replica.view });

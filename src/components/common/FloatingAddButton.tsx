@@ -10,7 +10,11 @@ export function FloatingAddButton(action: Action) {
   // On a tab screen, the tab bar already covers the bottom inset.
   const bottomInset = useGo().getState().type === 'stack' ? insets.bottom : 0;
   return (
-    <ActionButton icon={Plus} {...action} style={[styles.button, { bottom: bottomInset + space.lg }]} />
+    <ActionButton
+      icon={Plus}
+      {...action}
+      style={[styles.button, { bottom: bottomInset + space.lg }]}
+    />
   );
 }
 
