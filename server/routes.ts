@@ -4,6 +4,7 @@ import { publicRoute, type Route } from './http/route';
 import { pdfRoutes } from './pdf/routes';
 import { createPurchasingRoutes } from './purchasing/routes';
 import { recordRoutes } from './records/routes';
+import { createSalesRoutes } from './sales/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 
@@ -20,6 +21,7 @@ export function allRoutes(services: Services): Route[] {
   const routes = [
     health,
     ...authRoutes(services),
+    ...createSalesRoutes(services),
     ...syncRoutes(services.ledger),
     ...createPurchasingRoutes(services),
     ...pdfRoutes(services),

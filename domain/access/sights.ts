@@ -117,7 +117,8 @@ const field: Sights = {
       ['note', 'status'].includes(entry.kind) &&
       (entry.parentType === 'job' ? onCrew(entry.parentId, me, records) : entry.parentId === me.id),
   },
-  notices: own,
+  // A user who moved from the office to the field loses the notices about sales and money.
+  notices: { ...own, when: notice => notice.parentKind in field },
 };
 
 export const sights: Record<Role, Sights> = { admin, office, field };

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
 import { deliverMail } from '../mail/deliver';
+import { sendReminder } from '../sales/sendReminder';
 import type { Services } from '../services';
 import { periodicTasks } from './periodicTasks';
 import type { BackgroundTask, Subject } from './task';
@@ -8,6 +9,7 @@ import type { TaskName } from './triggers';
 
 const tasks: Record<TaskName, BackgroundTask> = {
   deliverMail,
+  sendReminder,
 };
 
 export function startBackgroundJobs(services: Services) {

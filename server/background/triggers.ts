@@ -14,6 +14,7 @@ const trigger =
 
 const triggers = {
   deliverMail: trigger('mails', mail => (mail.status === 'queued' ? mail.createdAt : null)),
+  sendReminder: trigger('reminders', reminder => (reminder.sentApp ? null : reminder.at)),
 };
 
 export type TaskName = keyof typeof triggers;

@@ -3,6 +3,7 @@ import * as people from '../migrations/001_people';
 import * as sync from '../migrations/002_sync';
 import * as sales from '../migrations/003_sales';
 import * as work from '../migrations/004_work';
+import * as notices from '../migrations/005_notices';
 import * as purchasing from '../migrations/006_purchasing';
 import * as quotes from '../migrations/007_quotes';
 import * as jobs from '../migrations/008_jobs';
@@ -13,6 +14,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '002_sync': sync,
   '003_sales': sales,
   '004_work': work,
+  '005_notices': notices,
   '006_purchasing': purchasing,
   '007_quotes': quotes,
   '008_jobs': jobs,

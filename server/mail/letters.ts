@@ -2,11 +2,13 @@ import type { Row } from '@jobwren/domain/records/collections';
 import { inviteLetter, resetLetter } from '../auth/letters';
 import { invoiceLetter } from '../invoices/letter';
 import { quoteEmail } from '../quotes/email';
+import { reminderEmail } from '../sales/reminderEmail';
 import type { Letter } from './letter';
 
 export const letters: Record<Row<'mails'>['kind'], Letter> = {
   invite: inviteLetter,
   reset: resetLetter,
   quote: quoteEmail,
+  reminder: reminderEmail,
   invoice: invoiceLetter,
 };

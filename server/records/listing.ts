@@ -8,6 +8,8 @@ import { collections, fieldOf, type Kind, type Row } from '@jobwren/domain/recor
 import { matcher } from '@jobwren/domain/records/source';
 import type { Ledger, PageQuery } from '../sync/ledger';
 
+export type PageSource = Pick<Ledger, 'recordsOf' | 'page'>;
+
 export const listInput = z.looseObject({
   q: field.text(200),
   limit: field.whole(1, 500).default(50),
@@ -51,7 +53,7 @@ function readCursor(cursor: string, { field: orderedBy }: PageQuery['order']): P
 
 /** One page of what the actor may see: lines and tasks in their order, other records newest first. */
 export async function listRecords(
-  ledger: Ledger,
+  ledger: PageSource,
   actor: Actor,
   kind: Kind,
   input: z.output<typeof listInput>,

@@ -12,13 +12,9 @@ export const fetchFamily = (api: Api, { kind, id }: Ref) =>
 
 export function fetchRecordPage<K extends Kind>(
   api: Api,
-  kind: K,
+  path: string,
   query: object,
   signal?: AbortSignal,
 ) {
-  return api.request<{ items: Row<K>[]; next: string | null }>({
-    path: collections[kind].path,
-    query,
-    signal,
-  });
+  return api.request<{ items: Row<K>[]; next: string | null }>({ path, query, signal });
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { PushGateway, PushSession } from './pushGateway';
 import type { DocumentPicker, FileSystem, PhotoPicker } from './files';
 import type { DeviceLocation } from './location';
 import type { MapViewProps } from './mapView';
@@ -50,6 +51,8 @@ export interface Device {
   keychain: Keychain;
   openStorage(name: string): Storage;
   connectivity: Connectivity;
+  /** Absent in a build without push. Reminders then arrive in the inbox and by email only. */
+  createPushGateway?(session: PushSession): PushGateway;
   printer: Printer;
   sharing: Sharing;
   photoPicker: PhotoPicker;

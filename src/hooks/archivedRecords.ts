@@ -1,6 +1,11 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { withDefaults, type Kind, type Row } from '@jobwren/domain/records/collections';
+import {
+  collections,
+  withDefaults,
+  type Kind,
+  type Row,
+} from '@jobwren/domain/records/collections';
 import type { Where } from '@jobwren/domain/records/source';
 import { fetchRecordPage } from '../api/records';
 import { useWorkspace } from './contexts';
@@ -12,6 +17,8 @@ interface ArchiveOptions<K extends Kind> {
   where?: Where<K>;
   searchText?: string;
   enabled?: boolean;
+  /** A list route to use in place of the kind's own. */
+  path?: string;
 }
 
 export interface ArchiveResult<K extends Kind = Kind> {
@@ -26,15 +33,15 @@ export interface ArchiveResult<K extends Kind = Kind> {
  */
 export function useArchivedRecords<K extends Kind>(
   kind: K,
-  { where, searchText = '', enabled = true }: ArchiveOptions<K> = {},
+  { where, searchText = '', enabled = true, path = collections[kind].path }: ArchiveOptions<K> = {},
 ): ArchiveResult<K> {
   const { api } = useWorkspace();
   const { online } = useSyncState();
   const q = useDebouncedValue(searchText.trim());
   const query = useInfiniteQuery({
-    queryKey: ['archive', kind, where, q],
+    queryKey: ['archive', path, where, q],
     queryFn: ({ pageParam: cursor, signal }) =>
-      fetchRecordPage(api, kind, { ...where, q, cursor, archived: true }, signal),
+      fetchRecordPage<K>(api, path, { ...where, q, cursor, archived: true }, signal),
     initialPageParam: '',
     getNextPageParam: page => page.next,
     enabled: enabled && online,

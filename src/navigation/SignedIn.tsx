@@ -10,6 +10,7 @@ import type { Workspace } from '../services/workspace';
 import { session } from '../store/session';
 import { keepSlice } from '../store/store';
 import { accents } from '../theme';
+import { PushListener } from './PushListener';
 import { signedInScreens } from './screens';
 import { ScreenStack } from './ScreenStack';
 
@@ -21,7 +22,9 @@ function ScreensOfRole() {
   return (
     <AccentContext value={accents[role]}>
       <ConfirmProvider>
-        <ScreenStack key={role} screens={signedInScreens} />
+        <ScreenStack key={role} screens={signedInScreens}>
+          <PushListener />
+        </ScreenStack>
       </ConfirmProvider>
     </AccentContext>
   );

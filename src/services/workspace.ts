@@ -47,6 +47,7 @@ export async function openWorkspace(
   const syncer = new Syncer(exchange, copy, outbox);
   return {
     account: { user, business },
+    deviceId: phone.deviceId,
     api,
     storage,
     copy,

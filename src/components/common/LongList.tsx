@@ -1,21 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useGo } from '../../hooks/navigation';
 import { useSyncState } from '../../hooks/sync';
-import { radius, shadows, size, space } from '../../theme';
-import { ActionButton, type Action } from './ActionButton';
+import { size, space } from '../../theme';
+import type { Action } from './ActionButton';
 import { Blank, Waiting, type BlankProps } from './Blank';
-import { Stack, useIsWide } from './Layout';
+import { FloatingAddButton } from './FloatingAddButton';
+import { useIsWide } from './Layout';
+import { ListControls } from './ListControls';
 import { usePullToRefresh } from './Page';
-import { SearchBox, type SearchBoxProps } from './SearchBox';
-import { cardStyle } from './Surface';
+import type { SearchBoxProps } from './SearchBox';
 
 interface LongListProps<Item> {
   items: Item[];
@@ -28,6 +26,8 @@ interface LongListProps<Item> {
   /** Follows the last row. */
   footer?: ReactElement;
   add?: Action | false;
+  /** Keeps one column on a wide screen, for a list that is itself a column. */
+  singleColumn?: boolean;
 }
 
 function NoRows({ empty, searching }: { empty: BlankProps; searching: boolean }) {
@@ -53,29 +53,15 @@ export function LongList<Item>({
   filters,
   footer,
   add,
+  singleColumn,
 }: LongListProps<Item>) {
-  const columns = useIsWide() ? 2 : 1;
+  const columns = useIsWide() && !singleColumn ? 2 : 1;
   const refresh = usePullToRefresh();
-  const insets = useSafeAreaInsets();
-  const bottom = useGo().getState().type === 'stack' ? insets.bottom : 0;
   // A hidden FlashList measures its rows as empty and then draws them all, so it rests while out of view.
   const hidden = !useIsFocused();
   return (
     <View style={styles.frame}>
-      {(search || filters) && (
-        <Stack
-          gap="xs"
-          style={[
-            cardStyle,
-            styles.controls,
-            !search && styles.chipsFirst,
-            !!filters && styles.chipsLast,
-          ]}
-        >
-          {search && <SearchBox {...search} />}
-          {filters}
-        </Stack>
-      )}
+      {(search || filters) && <ListControls search={search} filters={filters} />}
       <Freeze freeze={hidden}>
         <FlashList
           key={columns}
@@ -91,32 +77,13 @@ export function LongList<Item>({
           {...refresh}
         />
       </Freeze>
-      {add && (
-        <ActionButton icon={Plus} {...add} style={[styles.add, { bottom: bottom + space.lg }]} />
-      )}
+      {add && <FloatingAddButton {...add} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1, width: '100%', maxWidth: size.pageWidth, alignSelf: 'center' },
-  controls: {
-    marginHorizontal: space.lg,
-    marginTop: space.md,
-    paddingHorizontal: space.md,
-    paddingTop: space.md,
-    paddingBottom: space.md,
-  },
-  chipsFirst: { paddingTop: space.xs },
-  chipsLast: { paddingBottom: space.xs },
   rows: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: 120 },
   cell: { padding: space.xs },
-  add: {
-    position: 'absolute',
-    right: space.lg,
-    minHeight: 56,
-    paddingHorizontal: 20,
-    borderRadius: radius.round,
-    ...shadows.raised,
-  },
 });
