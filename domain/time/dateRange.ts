@@ -1,7 +1,9 @@
+import { range } from 'es-toolkit';
 import moment from 'moment-timezone';
 import { z } from 'zod';
 import * as field from '../core/fields';
 import { say } from '../text/say';
+import { addDays, countDaysBetween } from './zone';
 
 /** Plain dates (YYYY-MM-DD) in the business's time zone. Both ends are inclusive. */
 export interface DateRange {
@@ -45,3 +47,6 @@ export function getPresetRange(preset: DateRangePreset, today: string): DateRang
 
 /** Returns the Monday-to-Sunday week that contains `day`. */
 export const getWeekRange = (day: string) => getPresetRange('thisWeek', day);
+
+export const listDays = ({ from, to }: DateRange) =>
+  range(countDaysBetween(from, to) + 1).map(offset => addDays(from, offset));

@@ -6,14 +6,13 @@ import type { Context } from '../operations/context';
 import { recordOperations, type Saving } from '../operations/recordOperations';
 import type { Row } from '../records/collections';
 import { formatsFor } from '../text/format';
-import { say } from '../text/say';
+import { say, type TextKey, type TextValues } from '../text/say';
+import { resolveFlag } from './flags';
 import { roundMinutes } from './rounding';
 import { checkedMinutes, checkOwnTime, termsFor } from './terms';
 import { dayOf } from './zone';
 
 type Entry = Row<'timeEntries'>;
-
-export const LONG_SHIFT_MINUTES = 16 * 60;
 
 function checkMayChange(ctx: Context, entry: Entry): void {
   checkOwnTime(ctx, entry.userId);
@@ -36,30 +35,34 @@ async function placeOnJob(
   return { ...row, jobId, flag: row.flag ?? flag };
 }
 
-/** One clock runs at a time. A second one that a phone started offline is kept, for review. */
-async function isSecondClock(ctx: Context, entry: Entry): Promise<boolean> {
-  if (entry.clockOut || entry.flag === 'overlap') {
-    return false;
-  }
-  const open = await ctx.records.list('timeEntries', { userId: entry.userId, clockOut: null });
-  if (!open.some(other => other.id !== entry.id && other.flag !== 'overlap')) {
-    return false;
-  }
-  return ctx.server && ctx.deviceId ? true : refuse(409, 'jobs.alreadyClockedIn');
+async function formatSpan(ctx: Context, entry: Entry): Promise<string> {
+  return formatsFor(await ctx.business()).span(entry.clockIn, entry.clockOut);
 }
 
-async function noteEdit(ctx: Context, before: Entry, after: Entry): Promise<void> {
-  const { span } = formatsFor(await ctx.business());
-  const [from, to] = [span(before.clockIn, before.clockOut), span(after.clockIn, after.clockOut)];
-  const isOwnClockOut =
-    !before.clockOut && before.clockIn === after.clockIn && after.userId === ctx.actor.id;
+/** Adds a note to the history of the entry's user. `textKey` can interpolate `span`. */
+export async function addTimeNote(
+  ctx: Context,
+  entry: Entry,
+  textKey: TextKey,
+  values?: TextValues,
+): Promise<void> {
+  const text = say(textKey, { span: await formatSpan(ctx, entry), ...values });
+  addHistory(ctx, { parentType: 'user', parentId: entry.userId, kind: 'status', text });
+}
+
+/** Notes every change of times except a user's own clock-in and clock-out. */
+async function noteTimeChange(ctx: Context, entry: Entry, before?: Entry): Promise<void> {
+  const isOwnEntry = entry.userId === ctx.actor.id;
+  if (!before) {
+    return isOwnEntry ? undefined : addTimeNote(ctx, entry, 'timesheets.entryAdded');
+  }
+  const [from, to] = [await formatSpan(ctx, before), await formatSpan(ctx, entry)];
+  const isOwnClockOut = isOwnEntry && !before.clockOut && before.clockIn === entry.clockIn;
   if (from !== to && !isOwnClockOut) {
-    addHistory(ctx, {
-      parentType: 'user',
-      parentId: after.userId,
-      kind: 'status',
-      text: say('jobs.timeEdited', { from, to }),
-    });
+    await addTimeNote(ctx, entry, 'jobs.timeEdited', { from, to });
+  }
+  if (!isOwnEntry && (before.jobId !== entry.jobId || before.taskId !== entry.taskId)) {
+    await addTimeNote(ctx, entry, 'timesheets.entryReallocated');
   }
 }
 
@@ -67,23 +70,25 @@ export const entryWrites = recordOperations('timeEntries', {
   roles: everyone,
   defaults: { userId: ctx => ctx.actor.id, clockIn: ctx => ctx.at },
   async prepare(ctx, saving) {
-    const { row, before, given } = saving;
+    const { row, before } = saving;
     checkMayChange(ctx, row);
     const entry = {
       ...(await placeOnJob(ctx, saving)),
       ...(before ? {} : await termsFor(ctx, row.userId)),
+      day: dayOf(row.clockIn, (await ctx.business()).timeZone),
     };
     const minutes = entry.clockOut ? checkedMinutes(entry.clockIn, entry.clockOut, 'clockOut') : 0;
-    if (before) {
-      await noteEdit(ctx, before, entry);
-    }
-    const ranLong = given.clockOut && minutes > LONG_SHIFT_MINUTES ? 'long' : null;
+    const flag = await resolveFlag(ctx, entry, before);
+    await noteTimeChange(ctx, entry, before);
     return {
       ...entry,
-      day: dayOf(entry.clockIn, (await ctx.business()).timeZone),
       roundedMinutes: roundMinutes(minutes, entry.timeInterval),
-      flag: (await isSecondClock(ctx, entry)) ? 'overlap' : (entry.flag ?? ranLong),
+      flag,
+      approved: entry.approved && !flag && !!entry.clockOut,
     };
   },
-  removing: checkMayChange,
+  async removing(ctx, entry) {
+    checkMayChange(ctx, entry);
+    await addTimeNote(ctx, entry, 'timesheets.entryDeleted');
+  },
 });

@@ -20,3 +20,24 @@ export const instantAt = (day: string, wallTime: string, zone: string) =>
   moment.tz(`${day}T${wallTime}`, zone).toISOString();
 
 export const addDays = (day: string, days: number) => moment.utc(day).add(days, 'days').format(DAY);
+
+/** The signed number of calendar days from `from` to `to`. */
+export const countDaysBetween = (from: string, to: string) =>
+  moment.utc(to).diff(moment.utc(from), 'days');
+
+/** The ISO weekday of `day`: 1 is Monday and 7 is Sunday. */
+export const getWeekday = (day: string) => moment.utc(day).isoWeekday();
+
+export const addMinutes = (instant: string, minutes: number) =>
+  new Date(Date.parse(instant) + minutes * 60_000).toISOString();
+
+/** Converts an HH:mm wall time to minutes since midnight. */
+export const parseWallTime = (wallTime: string) => moment.duration(wallTime).asMinutes();
+
+/** The wall-clock minutes since midnight at `instant`, which differ from elapsed ones on a DST day. */
+export const getMinuteOfDay = (instant: string, zone: string) =>
+  parseWallTime(wallTimeOf(instant, zone));
+
+/** The inverse of `getMinuteOfDay`. A `minuteOfDay` outside 0 to 1439 falls on another day. */
+export const getInstantAtMinute = (day: string, minuteOfDay: number, zone: string) =>
+  moment.tz(moment.utc(day).add(minuteOfDay, 'minutes').toArray(), zone).toISOString();
