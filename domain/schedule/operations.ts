@@ -50,7 +50,11 @@ export const rescheduleTask = operation({
     const span = getBookedSpan(task, business);
     if (span && (task.start !== before.start || task.end !== before.end)) {
       for (const pushed of pushDependents(jobTasks, { task, ...span }, business)) {
-        await taskWrites.update.run(ctx, { id: pushed.task.id, start: pushed.start, end: pushed.end });
+        await taskWrites.update.run(ctx, {
+          id: pushed.task.id,
+          start: pushed.start,
+          end: pushed.end,
+        });
       }
     }
     return task.id;

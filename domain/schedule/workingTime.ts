@@ -28,7 +28,7 @@ export function getWorkday(day: string, hours: WorkingHours): TimeSpan {
 /** The working day `count` working days after `day`, or before it for a negative `count`. */
 export function addWorkingDays(day: string, count: number, hours: WorkingHours): string {
   let result = day;
-  for (let remaining = Math.abs(count); remaining > 0; ) {
+  for (let remaining = Math.abs(count); remaining > 0;) {
     result = addDays(result, Math.sign(count));
     remaining -= isWorkingDay(result, hours) ? 1 : 0;
   }

@@ -57,7 +57,9 @@ export async function detectOverlap(ctx: Context, entry: Entry): Promise<boolean
     return isSecondClock(ctx, entry);
   }
   const nearby = await listNearbyEntries(ctx, entry, entry.clockOut);
-  return nearby.some(other => isCountedBeside(entry, other) && areOverlapping(entry, other, ctx.at));
+  return nearby.some(
+    other => isCountedBeside(entry, other) && areOverlapping(entry, other, ctx.at),
+  );
 }
 
 /**

@@ -11,7 +11,16 @@ export const payrollLayouts = ['daily', 'totals'] as const;
 export type PayrollLayout = (typeof payrollLayouts)[number];
 
 const columnsByLayout = {
-  daily: ['date', 'start', 'finish', 'breakMinutes', 'rawMinutes', 'roundedMinutes', 'hours', 'status'],
+  daily: [
+    'date',
+    'start',
+    'finish',
+    'breakMinutes',
+    'rawMinutes',
+    'roundedMinutes',
+    'hours',
+    'status',
+  ],
   totals: ['dayCount', 'rawMinutes', 'roundedMinutes', 'hours', 'unapprovedHours'],
 } as const;
 
