@@ -7,6 +7,7 @@ import { recordRoutes } from './records/routes';
 import { createSalesRoutes } from './sales/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
+import { buildTimesheetRoutes } from './timesheets/routes';
 
 /** The route table: everything that the server answers. */
 export function allRoutes(services: Services): Route[] {
@@ -25,6 +26,7 @@ export function allRoutes(services: Services): Route[] {
     ...syncRoutes(services.ledger),
     ...createPurchasingRoutes(services),
     ...pdfRoutes(services),
+    ...buildTimesheetRoutes(services),
     ...recordRoutes(services.ledger),
   ];
   return [...routes, openApiRoute(routes)];

@@ -7,6 +7,7 @@ import type { Context } from '../operations/context';
 import { editsSchema, recordOperations } from '../operations/recordOperations';
 import { byId, operation } from '../operations/operation';
 import type { Row } from '../records/collections';
+import { checkWorkingHours } from '../schedule/workingHours';
 import { say } from '../text/say';
 import { series } from './numbers';
 import { users } from './records';
@@ -14,6 +15,7 @@ import { users } from './records';
 const business = recordOperations('business', {
   roles: adminOnly,
   prepare(_ctx, { row, before }) {
+    checkWorkingHours(row);
     for (const { next } of Object.values(series)) {
       if (before && row[next] < before[next]) {
         refuseField(next, 'auth.numberUsed', { next: before[next] });

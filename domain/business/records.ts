@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { roles } from '../access/roles';
 import * as field from '../core/fields';
 import { collection } from '../records/collection';
+import { workingHoursFields } from '../schedule/workingHours';
 import { say } from '../text/say';
 import { isTimeZone } from '../time/zone';
 
@@ -33,6 +34,7 @@ export const business = collection({
     timeZone: z.string().refine(isTimeZone, say('auth.timeZone')).default('UTC'),
     defaultMargin: field.marginPercent.default('0'),
     timeInterval: field.whole(1, 60).default(15),
+    ...workingHoursFields,
     clientAlertRadius: field.whole(10, 50_000).default(500),
     paymentDays: field.whole(0, 365).default(14),
     bankDetails: field.text(1000),

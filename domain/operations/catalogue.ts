@@ -5,7 +5,9 @@ import { lineOperations } from '../lines/operations';
 import { purchasingOperations } from '../purchasing/operations';
 import { quoteOperations } from '../quotes/operations';
 import { salesOperations } from '../sales/operations';
+import { scheduleOperations } from '../schedule/operations';
 import { timeOperations } from '../time/operations';
+import { timesheetOperations } from '../timesheets/operations';
 import type { Operation } from './operation';
 
 /** Every operation. The server's write routes and a phone's queue both come from this list. */
@@ -16,7 +18,9 @@ export const operations: Operation[] = [
   ...lineOperations,
   ...purchasingOperations,
   ...jobOperations,
+  ...scheduleOperations,
   ...timeOperations,
+  ...timesheetOperations,
   ...invoiceOperations,
 ];
 

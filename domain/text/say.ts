@@ -6,6 +6,8 @@ import { jobs } from './jobs';
 import { purchasing } from './purchasing';
 import { quotes } from './quotes';
 import { sales } from './sales';
+import { schedule } from './schedule';
+import { timesheets } from './timesheets';
 
 const english = {
   auth,
@@ -15,6 +17,8 @@ const english = {
   purchasing,
   quotes,
   sales,
+  schedule,
+  timesheets,
 };
 
 type Paths<T> = {

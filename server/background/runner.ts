@@ -4,12 +4,14 @@ import { deliverMail } from '../mail/deliver';
 import { sendReminder } from '../sales/sendReminder';
 import type { Services } from '../services';
 import { periodicTasks } from './periodicTasks';
+import { flagLongShift } from '../timesheets/flagLongShift';
 import type { BackgroundTask, Subject } from './task';
 import type { TaskName } from './triggers';
 
 const tasks: Record<TaskName, BackgroundTask> = {
   deliverMail,
   sendReminder,
+  flagLongShift,
 };
 
 export function startBackgroundJobs(services: Services) {

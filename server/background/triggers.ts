@@ -1,5 +1,6 @@
 import type { Kind, Row } from '@jobwren/domain/records/collections';
 import type { Draft } from '@jobwren/domain/records/draft';
+import { getLongShiftDeadline } from '@jobwren/domain/time/flags';
 
 /** When a record calls for its task to run, or null where it does not. */
 const trigger =
@@ -15,6 +16,7 @@ const trigger =
 const triggers = {
   deliverMail: trigger('mails', mail => (mail.status === 'queued' ? mail.createdAt : null)),
   sendReminder: trigger('reminders', reminder => (reminder.sentApp ? null : reminder.at)),
+  flagLongShift: trigger('timeEntries', getLongShiftDeadline),
 };
 
 export type TaskName = keyof typeof triggers;

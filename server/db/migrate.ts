@@ -7,6 +7,7 @@ import * as notices from '../migrations/005_notices';
 import * as purchasing from '../migrations/006_purchasing';
 import * as quotes from '../migrations/007_quotes';
 import * as jobs from '../migrations/008_jobs';
+import * as schedule from '../migrations/009_schedule';
 
 // Listed here, and not read from a folder, because the server is built into one file.
 const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
@@ -18,6 +19,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '006_purchasing': purchasing,
   '007_quotes': quotes,
   '008_jobs': jobs,
+  '009_schedule': schedule,
 };
 
 type Entry = [name: string, migration: Pick<Knex.Migration, 'up'>];

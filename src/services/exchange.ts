@@ -104,13 +104,18 @@ export class Exchange {
   }
 
   /** Brings a record from outside the working set onto the phone, with its family. */
-  async fetchOlder(ref: Ref): Promise<void> {
+  fetchOlder(ref: Ref): Promise<void> {
+    return this.addFetchedRecords(async () => (await fetchFamily(this.api, ref)).changes);
+  }
+
+  /** Adds the records that `fetchRecords` returns to the local copy, without moving the cursor. */
+  async addFetchedRecords(fetchRecords: () => Promise<Change[]>): Promise<void> {
     const asked = this.copy.mark;
-    const { changes } = await fetchFamily(this.api, ref);
+    const changes = await fetchRecords();
     // A deletion pulled meanwhile would be undone by this older answer.
     return asked === this.copy.mark
       ? this.replica.refresh(await this.copy.add(changes))
-      : this.fetchOlder(ref);
+      : this.addFetchedRecords(fetchRecords);
   }
 
   private async heed(entry: Entry, outcome?: Outcome): Promise<void> {
