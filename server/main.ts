@@ -1,3 +1,4 @@
+import { parseArgs } from 'node:util';
 import dotenv from 'dotenv';
 import { readSettings } from './settings';
 import { startServer } from './start';
@@ -5,7 +6,10 @@ import { startServer } from './start';
 dotenv.config({ quiet: true });
 
 try {
-  const server = await startServer(readSettings(process.env));
+  const { values } = parseArgs({ options: { 'after-restore': { type: 'boolean' } } });
+  const server = await startServer(readSettings(process.env), {
+    afterRestore: values['after-restore'],
+  });
   server.services.log.info(`Jobwren is listening at ${server.url}`);
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => server.stop());

@@ -7,6 +7,7 @@ import { connect } from './db/connect';
 import { migrate } from './db/migrate';
 import { createApp } from './http/app';
 import { createLogger } from './logger';
+import { failQueuedMail } from './mail/failQueuedMail';
 import { createPostbox } from './mail/postbox';
 import { PdfPrinter } from './pdf/printer';
 import { allRoutes } from './routes';
@@ -15,7 +16,7 @@ import type { Settings } from './settings';
 import { News } from './sync/news';
 import { SqlLedger } from './sync/sqlLedger';
 
-export async function startServer(settings: Settings) {
+export async function startServer(settings: Settings, { afterRestore = false } = {}) {
   const log = createLogger(settings.LOG_LEVEL);
   const db = connect(settings.DATABASE_URL, log);
   await migrate(db);
@@ -31,6 +32,9 @@ export async function startServer(settings: Settings) {
     postbox: createPostbox(settings),
     printer: new PdfPrinter(settings.CHROMIUM_PATH),
   };
+  if (afterRestore) {
+    await failQueuedMail(services);
+  }
   const background = await startBackgroundJobs(services);
   const authenticate = limitRequestRate(
     services.sessions.authenticate,

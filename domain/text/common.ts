@@ -13,6 +13,8 @@ export const common = {
   unavailable: 'The server is not available just now. Try again shortly.',
   tooManyRequests: 'Too many requests. Try again in a minute.',
   lost: 'The server was restored from a backup that does not hold this change.',
+  mailHeldAfterRestore:
+    'The server was restored from a backup. This may have been sent already, so check before you retry.',
   keyReused: 'This idempotency key was used for another request.',
   totalChanged: 'The total is now {{total}}. Check it, then try again.',
   needsEmail: 'Enter an email address to send it to.',

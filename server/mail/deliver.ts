@@ -4,6 +4,7 @@ import type { BackgroundTask } from '../background/task';
 import { isOutage } from '../db/connect';
 import { needed } from './letter';
 import { letters } from './letters';
+import { recordMailResult } from './recordResult';
 
 const isFinal = (error: Error & { responseCode?: number }) =>
   error instanceof Refusal || (error.responseCode ?? 0) >= 500;
@@ -34,17 +35,7 @@ export const deliverMail: BackgroundTask = async (services, subject, attempt) =>
     services.log.warn({ err: error, kind: mail.kind }, 'A mail could not be sent');
   }
 
-  const recordResult = () =>
-    services.ledger.write(sender, async ctx => {
-      const result = ctx.update(
-        'mails',
-        await ctx.related('mails', mail.id),
-        failure
-          ? { status: 'failed', error: failure.message.slice(0, 200) }
-          : { status: 'sent', sentAt: ctx.at },
-      );
-      await letter.recordResult?.(ctx, result);
-    });
+  const recordResult = () => recordMailResult(services, sender, mail.id, failure?.message);
   // Retried here: if this job failed after the SMTP server accepted the mail, it would be sent again.
   await retry(recordResult, { retries: 120, delay: 1000, shouldRetry: isOutage });
 };

@@ -52,7 +52,7 @@ export class Exchange {
       after: prerequisitesOf(entry, this.outbox.entries).map(needed => needed.write.id),
     }));
     const sentAt = new Date(this.phone.now()).toISOString();
-    const { outcomes } = await sendWrites(
+    const outcomes = await sendWrites(
       this.api,
       { deviceId: this.phone.deviceId, sentAt, writes },
       signal,
@@ -82,7 +82,8 @@ export class Exchange {
     );
     const { cursor, version } = page;
 
-    if (page.fresh === 'restored') {
+    // Without a cursor ('first') the server cannot report a restore, so the phone checks anyway.
+    if (page.fresh === 'restored' || page.fresh === 'first') {
       await this.offerLostWrites();
     }
     if (page.fresh || this.incoming) {
@@ -169,6 +170,9 @@ export class Exchange {
           { ...entry, order: this.outbox.nextOrder(this.phone.now()) },
           problemOf(410, 'common.lost'),
         );
+      }
+      if (ids.length > 0) {
+        await this.outbox.deleteRetired(ids);
       }
     }
   }

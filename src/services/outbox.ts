@@ -3,7 +3,7 @@ import type { Problem } from '@jobwren/domain/core/refusal';
 import type { Write } from '@jobwren/domain/sync/protocol';
 import type { Storage } from '../device/device';
 import { Signal } from '../utils/signal';
-import { keysUnder, readAllJson } from './storedJson';
+import { keysUnder, readAllJson, readJson } from './storedJson';
 
 export interface Entry {
   /** Its place in the queue. */
@@ -82,6 +82,17 @@ export class Outbox {
         JSON.stringify(entries),
       );
       await this.drop(entries);
+    }
+  }
+
+  /** Removes writes from the sent log, so that a lost write is offered only once. */
+  async deleteRetired(writeIds: string[]): Promise<void> {
+    const isDeleted = (entry: Entry) => writeIds.includes(entry.write.id);
+    for (const key of await keysUnder(this.storage, SENT)) {
+      const entries = (await readJson<Entry[]>(this.storage, key)) ?? [];
+      if (entries.some(isDeleted)) {
+        await this.storage.setItem(key, JSON.stringify(entries.filter(entry => !isDeleted(entry))));
+      }
     }
   }
 

@@ -87,8 +87,13 @@ export class Replica {
     const write = isEqual(input, entry.write.input)
       ? entry.write
       : { ...entry.write, id: uuid(), input };
-    for (const again of [{ ...entry, write }, ...held]) {
-      await this.outbox.save({ ...again, problem: undefined, heldBy: undefined });
+    await this.retryAll([{ ...entry, write }, ...held]);
+  }
+
+  /** Returns refused entries to the queue, at their original positions. */
+  async retryAll(entries: Entry[]): Promise<void> {
+    for (const entry of entries) {
+      await this.outbox.save({ ...entry, problem: undefined, heldBy: undefined });
     }
     await this.refresh();
   }

@@ -38,7 +38,8 @@ export class Syncer {
   private readonly pulling = new RetryLoop(
     async signal => {
       this.caughtUp = !(await this.exchange.pull(this.caughtUp ? WAIT_SECONDS : 0, signal));
-      if (!this.state.online) {
+      // A fresh copy can return acknowledged writes to the unsent queue.
+      if (!this.state.online || this.exchange.unsent.length > this.state.unsent) {
         this.pushing.wake();
       }
       this.report(true);

@@ -8,7 +8,9 @@ export async function startMailbox() {
   const received = [];
   const refused = new Set();
   const events = new EventEmitter();
+  let resumed = Promise.resolve();
   const smtp = new SMTPServer({
+    onConnect: (_session, done) => resumed.then(() => done()),
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
@@ -33,6 +35,12 @@ export async function startMailbox() {
     refused,
     events,
     to,
+    /** Delays the SMTP greeting until the returned function is called. */
+    pause() {
+      let resume;
+      resumed = new Promise(resolve => (resume = resolve));
+      return resume;
+    },
     /** Waits for the nth mail to an address. */
     async waitFor(address, nth = 1) {
       for (let waited = 0; to(address).length < nth; waited += 25) {

@@ -51,10 +51,13 @@ export async function startRealServer(overrides = {}) {
     ...running,
     ...resources,
     /** Stops the server, does something while it is down, and starts it at the same address. */
-    async restart(meanwhile = () => {}) {
+    async restart(meanwhile = () => {}, startOptions = {}) {
       await running.stop();
       await meanwhile();
-      running = await startServer({ ...settings, PORT: Number(new URL(server.url).port) });
+      running = await startServer(
+        { ...settings, PORT: Number(new URL(server.url).port) },
+        startOptions,
+      );
       Object.assign(server, { app: running.app, services: running.services });
     },
     async stop() {

@@ -104,6 +104,18 @@ test('a write that keeps crashing the server is set aside, and can be fixed', as
   expect(await titles()).toEqual(['Before', 'Cured', 'Then']);
 });
 
+test('a write that makes the whole batch invalid does not block the queue', async () => {
+  const phone = await openPhone(server, admin);
+  for (const title of ['Before', 'Malformed', 'After']) {
+    await phone.perform(leadWrites.create, { title });
+  }
+  const entry = phone.outbox.entries[1];
+  await phone.outbox.save({ ...entry, write: { ...entry.write, updatedAt: 'invalid' } });
+  await phone.sync();
+  expect(phone.outbox.refused).toMatchObject([{ subject: 'Malformed' }]);
+  expect(await admin.list('/leads')).toHaveLength(2);
+});
+
 test('edits of different fields both stand; of one field, the later, whatever the phones’ clocks say', async () => {
   const { id } = await admin.post('/leads', { title: 'Start' });
   const [early, late] = await twoPhones();

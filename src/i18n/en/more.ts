@@ -10,6 +10,8 @@ export const more = {
   refusedFlash: 'A change was not accepted. {{detail}}',
   held_one: '1 later change waits for this: {{titles}}',
   held_other: '{{count}} later changes wait for this: {{titles}}',
+  refusedCount: '{{count}} changes need attention.',
+  retryAll: 'Retry all',
   fix: 'Fix',
   fixTitle: 'Fix and retry',
   fields: {

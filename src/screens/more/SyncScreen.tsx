@@ -12,7 +12,7 @@ const MOST_SHOWN = 50;
 
 export function SyncScreen() {
   const { t } = useTranslation();
-  const { exchange, syncer } = useWorkspace();
+  const { exchange, syncer, replica, outbox } = useWorkspace();
   const { dayAndTime } = useFormats();
   const { online, unsent } = useSyncState();
   const refused = useRefusedWrites();
@@ -30,6 +30,12 @@ export function SyncScreen() {
       }
     >
       {!online && <Banner tone="warning" text={t('more.offlineHint')} />}
+      {refused.length > 1 && (
+        <Banner
+          text={t('more.refusedCount', { count: refused.length })}
+          action={{ label: t('more.retryAll'), onPress: () => replica.retryAll(outbox.refused) }}
+        />
+      )}
       {refused.slice(0, MOST_SHOWN).map(item => (
         <RefusedWrite key={item.entry.order} {...item} />
       ))}

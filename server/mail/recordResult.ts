@@ -1,0 +1,22 @@
+import type { Actor } from '@jobwren/domain/access/roles';
+import type { Services } from '../services';
+import { letters } from './letters';
+
+/** Marks a mail and its parent record as sent, or as failed if `errorMessage` is given. */
+export function recordMailResult(
+  { ledger }: Services,
+  sender: Actor,
+  mailId: string,
+  errorMessage?: string,
+): Promise<void> {
+  return ledger.write(sender, async ctx => {
+    const mail = ctx.update(
+      'mails',
+      await ctx.related('mails', mailId),
+      errorMessage === undefined
+        ? { status: 'sent', sentAt: ctx.at }
+        : { status: 'failed', error: errorMessage.slice(0, 200) },
+    );
+    await letters[mail.kind].recordResult?.(ctx, mail);
+  });
+}
