@@ -1,51 +1,69 @@
 import { uniq } from 'es-toolkit';
-import { isSpent } from '../jobs/usage';
-import { cents, exact, sum } from '../money/decimal';
+import { cents, sum } from '../money/decimal';
 import type { Row } from '../records/collections';
 import type { Draft } from '../records/draft';
+import { getUnbilledIds, loadJobBilling } from './jobBilling';
+import { balanceOf, isIssued } from './status';
 
-export const isIssued = (invoice: Row<'invoices'>) =>
-  invoice.status !== 'draft' && invoice.status !== 'void';
+export { balanceOf, isIssued };
 
-export const balanceOf = (invoice: Row<'invoices'>) =>
-  cents(exact(invoice.total).minus(invoice.amountPaid));
-
-async function isFullyBilled(
-  records: Draft,
-  jobId: string,
-  issued: Row<'invoices'>[],
-): Promise<boolean> {
-  const billable = [
-    ...(await records.list('workRecords', { jobId })),
-    ...(await records.list('lineItems', { parentId: jobId })).filter(isSpent),
-  ];
+async function isFullyBilled(records: Draft, job: Row<'jobs'>): Promise<boolean> {
+  const billing = await loadJobBilling(records, job);
+  const writeOffs = await records.list('writeOffs', { jobId: job.id });
   return (
-    issued.length > 0 &&
-    billable.every(item => issued.some(invoice => invoice.id === item.invoiceId))
+    (billing.invoices.some(isIssued) || writeOffs.length > 0) &&
+    !billing.hasDraftLines &&
+    getUnbilledIds(billing).length === 0
   );
+}
+
+async function settleJobTotals(records: Draft, jobId: string): Promise<void> {
+  const job = await records.get('jobs', jobId);
+  if (job) {
+    const issued = (await records.list('invoices', { jobId })).filter(isIssued);
+    records.derive('jobs', job, {
+      billed: cents(sum(issued.map(invoice => invoice.subtotal))),
+      owing: cents(sum(issued.map(balanceOf))),
+    });
+  }
+}
+
+async function settleJobStatus(records: Draft, jobId: string): Promise<void> {
+  const job = await records.get('jobs', jobId);
+  if (job?.status === 'complete' || job?.status === 'invoiced') {
+    const status = (await isFullyBilled(records, job)) ? 'invoiced' : 'complete';
+    records.derive('jobs', job, { status });
+  }
+}
+
+/** Phones keep a job's quotes until the job is invoiced, so that they can be billed offline. */
+async function settleQuotes(records: Draft): Promise<void> {
+  for (const { before, after } of await records.changesOf('jobs')) {
+    const jobInvoiced = after?.status === 'invoiced';
+    if (after && jobInvoiced !== (before?.status === 'invoiced')) {
+      for (const quote of await records.list('quotes', { jobId: after.id })) {
+        records.derive('quotes', quote, { jobInvoiced });
+      }
+    }
+  }
 }
 
 /** Keeps each job's billed and owing sums. A job that is complete and fully billed is invoiced. */
 export async function settleBilling(records: Draft): Promise<void> {
-  const withNewInvoices = await records.touched('invoices', invoice => invoice.jobId);
+  const invoicedJobIds = await records.touched('invoices', invoice => invoice.jobId);
+  for (const jobId of invoicedJobIds) {
+    await settleJobTotals(records, jobId);
+  }
   const jobIds = uniq([
-    ...withNewInvoices,
+    ...invoicedJobIds,
     ...(await records.touched('jobs', job => job.id)),
+    ...(await records.touched('quotes', quote => quote.jobId)),
     ...(await records.touched('workRecords', record => record.jobId)),
     ...(await records.touched('lineItems', line => line.jobId)),
+    ...(await records.touched('writeOffs', writeOff => writeOff.jobId)),
   ]);
   for (const jobId of jobIds) {
-    const job = await records.get('jobs', jobId);
-    const finished = job?.status === 'complete' || job?.status === 'invoiced';
-    if (job && (finished || withNewInvoices.includes(jobId))) {
-      const issued = (await records.list('invoices', { jobId })).filter(isIssued);
-      const ending =
-        finished && (await isFullyBilled(records, jobId, issued)) ? 'invoiced' : 'complete';
-      records.derive('jobs', job, {
-        billed: cents(sum(issued.map(invoice => invoice.subtotal))),
-        owing: cents(sum(issued.map(balanceOf))),
-        status: finished ? ending : job.status,
-      });
-    }
+    await settleJobStatus(records, jobId);
   }
+  await settleQuotes(records);
 }

@@ -1,111 +1,141 @@
-import { compact, pick, sortBy } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { z } from 'zod';
 import { officeStaff } from '../access/roles';
 import * as field from '../core/fields';
-import { refuseField } from '../core/refusal';
-import { labourAmount, lineAmount } from '../money/pricing';
-import { derivedId, type Context } from '../operations/context';
+import { refuse, refuseField } from '../core/refusal';
+import { exact } from '../money/decimal';
+import { sumGross } from '../money/totals';
+import type { Context } from '../operations/context';
 import { operation } from '../operations/operation';
-import type { Row } from '../records/collections';
-import { inOrder } from '../records/order';
 import { formatsFor } from '../text/format';
 import { say } from '../text/say';
-import { hoursOf } from '../time/rounding';
-import { invoices } from './records';
+import { claimJobLines, claimWorkRecords } from './actualLines';
+import { loadJobBilling, type JobBilling, type OpenQuote } from './jobBilling';
+import { insertInvoiceLines } from './lines';
+import {
+  buildInstalmentLines,
+  buildQuoteLines,
+  claimInstalments,
+  getPercentOfQuote,
+  type Instalment,
+} from './quoteLines';
+import { instalmentTypes, invoices } from './records';
 
-type Invoice = Row<'invoices'>;
+export const draftInput = z.strictObject({
+  ...invoices.fixed,
+  ...invoices.editable,
+  id: field.id.optional(),
+  taxRate: field.optional(field.taxPercent),
+  workRecordIds: field.ids(2000),
+  lineIds: field.ids(2000),
+  /** Bills these quotes in full, less their deposits, unless `percent` or `amount` is given. */
+  quoteIds: field.ids(),
+  /** Bills this share of one quote's total. */
+  percent: field.optional(field.taxPercent),
+  /** Bills this much of one quote, tax included. */
+  amount: field.optional(field.money),
+  /** What to call a `percent` or `amount`. By default the first is a deposit. */
+  instalmentType: field.optional(z.enum(instalmentTypes)),
+  /** Also deducts the deposits of quotes that this invoice does not bill. */
+  deductInstalments: field.flag(),
+  /** Confirms that the job is to be billed both by its quote and by its actual work. */
+  allowQuoteAndActuals: field.flag(),
+});
 
-function checkBillable(
-  invoice: Invoice,
-  item: Row<'workRecords' | 'lineItems'>,
-  name: string,
-  listField: string,
-): void {
-  if (item.jobId !== invoice.jobId || ('parentType' in item && item.parentType !== 'job')) {
-    refuseField(listField, 'invoices.otherJob', { name });
+type DraftInput = z.output<typeof draftInput>;
+
+async function findOpenQuotes(ctx: Context, billing: JobBilling, quoteIds: string[]) {
+  for (const id of quoteIds) {
+    const quote = await ctx.find('quotes', id, 'quoteIds');
+    const name = quote.number ?? quote.title;
+    if (quote.jobId !== billing.job.id) {
+      refuseField('quoteIds', 'invoices.otherJob', { name });
+    }
+    if (!billing.openQuotes.some(open => open.quote.id === id)) {
+      refuseField('quoteIds', 'invoices.alreadyBilled', { name }, 409);
+    }
   }
-  if (item.invoiceId) {
-    refuseField(listField, 'invoices.alreadyBilled', { name }, 409);
-  }
+  return billing.openQuotes.filter(({ quote }) => quoteIds.includes(quote.id));
 }
 
-/** What a work record is billed as. It carries no cost, since the office may not see cost rates. */
-export function chargeFor({ roundedMinutes, chargeRate }: Row<'workRecords'>) {
-  const amount = labourAmount(roundedMinutes, chargeRate);
-  const hours = hoursOf(roundedMinutes);
-  // 10 minutes is no exact number of hours. Where that would lose a cent, bill it as one item.
-  return lineAmount(hours, chargeRate) === amount
-    ? { qty: hours, unit: say('invoices.hourUnit'), sell: chargeRate, amount }
-    : { qty: '1', unit: '', sell: amount, amount };
+/** Returns null if `input` asks for no part of a quote, or for all that remains of it. */
+async function resolveInstalment(
+  ctx: Context,
+  billing: JobBilling,
+  [openQuote, ...otherQuotes]: OpenQuote[],
+  { percent, amount, instalmentType }: DraftInput,
+): Promise<Instalment | null> {
+  if (!percent && !amount) {
+    return null;
+  }
+  const fieldName = percent ? 'percent' : 'amount';
+  if (!openQuote || otherQuotes.length > 0 || (percent && amount)) {
+    refuseField(fieldName, 'invoices.instalmentNeedsOneQuote');
+  }
+  const gross = amount ?? getPercentOfQuote(billing, openQuote, percent ?? '0');
+  const remaining = sumGross(openQuote.remaining);
+  if (exact(gross).lte(0)) {
+    refuseField(fieldName, 'invoices.amountIsZero');
+  }
+  if (exact(gross).gt(remaining)) {
+    const limit = formatsFor(await ctx.business()).money(remaining);
+    refuseField(fieldName, 'invoices.exceedsQuote', { limit });
+  }
+  const type = instalmentType ?? (billing.instalments.length > 0 ? 'progress' : 'deposit');
+  return exact(gross).eq(remaining) ? null : { type, gross, percent };
 }
 
-async function claimWork(ctx: Context, invoice: Invoice, record: Row<'workRecords'>) {
-  const task = await ctx.related('tasks', record.taskId);
-  const heading = `${task.name}, ${formatsFor(await ctx.business()).date(record.start)}`;
-  checkBillable(invoice, record, heading, 'workRecordIds');
-  ctx.update('workRecords', record, { invoiceId: invoice.id });
+/** Returns the invoice's type and tax rate, and its lines that come from quotes. */
+async function billQuotes(ctx: Context, billing: JobBilling, id: string, input: DraftInput) {
+  const openQuotes = await findOpenQuotes(ctx, billing, input.quoteIds);
+  const taxRate = input.taxRate ?? openQuotes[0]?.quote.taxRate ?? (await ctx.business()).taxRate;
+  const instalment = await resolveInstalment(ctx, billing, openQuotes, input);
+  if (instalment) {
+    const lines = openQuotes.flatMap(openQuote => buildInstalmentLines(openQuote, instalment));
+    return { type: instalment.type, taxRate, lines, deductions: [] };
+  }
+  const deducted = billing.instalments.filter(
+    line => input.deductInstalments || input.quoteIds.includes(line.billedQuoteId ?? ''),
+  );
   return {
-    ...chargeFor(record),
-    id: derivedId(invoice.id, record.id),
-    kind: 'labour' as const,
-    description: compact([heading, record.notes]).join('\n'),
-    workRecordId: record.id,
+    type: deducted.length > 0 ? ('final' as const) : ('standard' as const),
+    taxRate,
+    lines: buildQuoteLines({ id, taxRate }, openQuotes),
+    deductions: await claimInstalments(ctx, id, deducted),
   };
 }
 
-function claimLine(ctx: Context, invoice: Invoice, line: Row<'lineItems'>) {
-  checkBillable(invoice, line, line.description, 'lineIds');
-  ctx.update('lineItems', line, { invoiceId: invoice.id });
-  return {
-    ...pick(line, ['kind', 'code', 'description', 'unit', 'qty', 'taxRate', 'needsPrice']),
-    ...pick(line, ['cost', 'marginPct', 'sell', 'amount']),
-    id: derivedId(invoice.id, line.id),
-    sourceLineId: line.id,
-  };
-}
-
-/** A draft claims its work records and materials at once, so that nothing is billed twice. */
+/** A draft claims its work records, materials and quotes at once, so that nothing is billed twice. */
 export const draftInvoice = operation({
   route: 'POST /invoices',
   title: say('invoices.create'),
   kind: 'invoices',
   roles: officeStaff,
   creates: true,
-  input: z.strictObject({
-    ...invoices.fixed,
-    ...invoices.editable,
-    id: field.id.optional(),
-    taxRate: field.optional(field.taxPercent),
-    workRecordIds: field.ids(2000),
-    lineIds: field.ids(2000),
-  }),
-  async run(ctx, { workRecordIds, lineIds, ...input }) {
+  input: draftInput,
+  async run(ctx, input) {
     const job = await ctx.find('jobs', input.jobId, 'jobId');
-    const invoice = ctx.insert('invoices', {
-      ...input,
-      id: await ctx.unusedId('invoices', input.id),
-      clientId: job.clientId,
-      taxRate: input.taxRate ?? (await ctx.business()).taxRate,
-    });
-    const work = await Promise.all(
-      workRecordIds.map(id => ctx.find('workRecords', id, 'workRecordIds')),
-    );
-    const materials = await Promise.all(lineIds.map(id => ctx.find('lineItems', id, 'lineIds')));
-    const lines = [
-      ...(await Promise.all(
-        sortBy(work, ['start']).map(record => claimWork(ctx, invoice, record)),
-      )),
-      ...inOrder(materials).map(line => claimLine(ctx, invoice, line)),
+    const id = await ctx.unusedId('invoices', input.id);
+    const before = await loadJobBilling(ctx.records, job);
+    const actualLines = [
+      ...(await claimWorkRecords(ctx, before, id, input.workRecordIds)),
+      ...(await claimJobLines(ctx, before, id, input.lineIds)),
     ];
-    lines.forEach((line, index) =>
-      ctx.insert('lineItems', {
-        ...line,
-        parentType: 'invoice',
-        parentId: invoice.id,
-        jobId: job.id,
-        position: index + 1,
-      }),
-    );
-    return invoice.id;
+    // Reloaded, so that the quotes exclude the materials that were just claimed.
+    const quoted = await billQuotes(ctx, await loadJobBilling(ctx.records, job), id, input);
+    const invoice = ctx.insert('invoices', {
+      ...pick(input, ['jobId', 'layout', 'supplyDate', 'dueDate', 'reference', 'notes']),
+      ...pick(quoted, ['type', 'taxRate']),
+      id,
+      clientId: job.clientId,
+    });
+    const lines = [...quoted.lines, ...actualLines, ...quoted.deductions];
+    insertInvoiceLines(ctx, invoice, lines);
+
+    const after = await loadJobBilling(ctx.records, job);
+    if (lines.length > 0 && after.billsQuote && after.billsActuals && !input.allowQuoteAndActuals) {
+      refuse(409, 'invoices.quoteAndActuals');
+    }
+    return id;
   },
 });

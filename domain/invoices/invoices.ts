@@ -1,23 +1,26 @@
 import { officeStaff } from '../access/roles';
 import { refuse } from '../core/refusal';
-import { addHistory } from '../messages/history';
 import type { Context } from '../operations/context';
 import { byId, operation } from '../operations/operation';
 import { recordOperations } from '../operations/recordOperations';
 import { say } from '../text/say';
-import { checkNotVoid, checkUnpaid, releaseClaim, withMoneyChanged } from './lines';
+import { cancelPendingMail } from './delivery';
+import { withDefaultDates } from './issue';
+import { checkNotDeducted, releaseClaim, withMoneyChanged } from './lines';
+import { addInvoiceHistory, checkIssued, checkNotVoid, checkUnpaid, updateBalance } from './status';
 
 async function releaseClaims(ctx: Context, invoiceId: string): Promise<void> {
-  for (const line of await ctx.records.list('lineItems', { parentId: invoiceId })) {
-    await releaseClaim(ctx, line);
-  }
+  const lines = await ctx.records.list('lineItems', { parentId: invoiceId });
+  lines.forEach(checkNotDeducted);
+  await Promise.all(lines.map(line => releaseClaim(ctx, line)));
 }
 
 export const { update: updateInvoice, remove: removeInvoice } = recordOperations('invoices', {
   roles: officeStaff,
-  prepare(_ctx, { row, before }) {
+  async prepare(ctx, { row, before }) {
     checkNotVoid(row);
-    return row.taxRate === before?.taxRate ? row : withMoneyChanged(row);
+    const invoice = withDefaultDates(row, await ctx.business());
+    return invoice.taxRate === before?.taxRate ? invoice : withMoneyChanged(invoice);
   },
   async removing(ctx, invoice) {
     if (invoice.status !== 'draft') {
@@ -36,13 +39,19 @@ export const voidInvoice = operation({
   input: byId,
   async run(ctx, { id }) {
     const invoice = await ctx.find('invoices', id);
+    checkIssued(invoice);
     checkUnpaid(invoice);
-    if (invoice.status === 'draft') {
-      refuse(409, 'invoices.isDraft');
-    }
     await releaseClaims(ctx, id);
-    const text = say('invoices.voided', { number: invoice.number ?? '' });
-    addHistory(ctx, { parentType: 'job', parentId: invoice.jobId, kind: 'invoice', text });
-    return ctx.update('invoices', invoice, { status: 'void', needsResend: false }).id;
+    await cancelPendingMail(ctx, id, ['queued', 'failed']);
+    ctx.update('invoices', invoice, { status: 'void', needsResend: false, mailStatus: null });
+    if (invoice.creditedInvoiceId) {
+      await updateBalance(ctx, await ctx.related('invoices', invoice.creditedInvoiceId));
+    }
+    addInvoiceHistory(ctx, invoice, 'invoices.history.voided');
+    return id;
   },
+});
+
+export const { create: createWriteOff, remove: removeWriteOff } = recordOperations('writeOffs', {
+  roles: officeStaff,
 });

@@ -3,25 +3,34 @@ import { takeNumber } from '../business/numbers';
 import { refuse, refuseField } from '../core/refusal';
 import { partiesOf } from '../documents/parties';
 import { checkShownTotal, sendInput, withShownTotal } from '../documents/shownTotal';
-import { addHistory } from '../messages/history';
 import { queueMail } from '../messages/mail';
+import { exact } from '../money/decimal';
 import type { Context } from '../operations/context';
 import { operation } from '../operations/operation';
 import type { Row } from '../records/collections';
+import { formatsFor } from '../text/format';
 import { say } from '../text/say';
 import { addDays, dayOf } from '../time/zone';
-import { checkNotVoid } from './lines';
+import { cancelPendingMail, saveInvoiceCopy, withSentStatus } from './delivery';
+import { addInvoiceHistory, checkNotVoid } from './status';
 
-/** Gives a draft its number, dates and parties. An issued invoice keeps those that it has. */
-async function issue(
-  ctx: Context,
-  id: string,
-  expectedTotal: string | null,
-): Promise<Row<'invoices'>> {
-  const invoice = await ctx.find('invoices', id);
-  checkNotVoid(invoice);
-  await checkShownTotal(ctx, invoice.total, expectedTotal);
-  const lines = await ctx.records.list('lineItems', { parentId: id });
+type Invoice = Row<'invoices'>;
+
+/** An issued invoice always has a supply date and a due date. A credit note has neither. */
+export function withDefaultDates(invoice: Invoice, { paymentDays }: Row<'business'>): Invoice {
+  const { issueDate, supplyDate, dueDate } = invoice;
+  if (!issueDate || invoice.type === 'credit') {
+    return invoice;
+  }
+  return {
+    ...invoice,
+    supplyDate: supplyDate ?? issueDate,
+    dueDate: dueDate ?? addDays(issueDate, paymentDays),
+  };
+}
+
+async function checkReadyToIssue(ctx: Context, invoice: Invoice): Promise<void> {
+  const lines = await ctx.records.list('lineItems', { parentId: invoice.id });
   if (lines.length === 0) {
     refuse(409, 'invoices.noLines');
   }
@@ -29,19 +38,34 @@ async function issue(
   if (unpriced) {
     refuse(409, 'invoices.needsPrice', { name: unpriced.description });
   }
+  if (invoice.type !== 'credit' && exact(invoice.total).lt(0)) {
+    refuse(409, 'invoices.negativeTotal');
+  }
+}
+
+/** Gives a draft its number, dates and parties. An issued invoice keeps those that it has. */
+export async function ensureIssued(
+  ctx: Context,
+  id: string,
+  expectedTotal: string | null,
+): Promise<Invoice> {
+  const invoice = await ctx.find('invoices', id);
+  checkNotVoid(invoice);
+  await checkShownTotal(ctx, invoice.total, expectedTotal);
+  await checkReadyToIssue(ctx, invoice);
   if (invoice.status !== 'draft') {
     return invoice;
   }
   const business = await ctx.business();
   const issueDate = dayOf(ctx.at, business.timeZone);
-  return ctx.update('invoices', invoice, {
+  const issued = ctx.update('invoices', withDefaultDates({ ...invoice, issueDate }, business), {
     status: 'issued',
     number: await takeNumber(ctx, 'invoice'),
-    issueDate,
-    supplyDate: invoice.supplyDate ?? issueDate,
-    dueDate: invoice.dueDate ?? addDays(issueDate, business.paymentDays),
     parties: partiesOf(business, await ctx.related('clients', invoice.clientId)),
   });
+  const amount = formatsFor(business).money(issued.total);
+  addInvoiceHistory(ctx, issued, 'invoices.history.issued', { amount });
+  return issued;
 }
 
 const onInvoice = { kind: 'invoices', roles: officeStaff, seals: true } as const;
@@ -51,7 +75,7 @@ export const issueInvoice = operation({
   route: 'POST /invoices/:id/issue',
   title: say('invoices.issue'),
   input: withShownTotal,
-  run: async (ctx, { id, expectedTotal }) => (await issue(ctx, id, expectedTotal)).id,
+  run: async (ctx, { id, expectedTotal }) => (await ensureIssued(ctx, id, expectedTotal)).id,
 });
 
 export const sendInvoice = operation({
@@ -60,30 +84,43 @@ export const sendInvoice = operation({
   title: say('invoices.send'),
   input: sendInput,
   async run(ctx, { id, expectedTotal, message, to: typed }) {
-    const invoice = await issue(ctx, id, expectedTotal);
+    const invoice = await ensureIssued(ctx, id, expectedTotal);
     const client = await ctx.related('clients', invoice.clientId);
     const to = typed || client.email || refuseField('to', 'common.needsEmail');
-    await queueMail(ctx, { kind: 'invoice', parentKind: 'invoices', parentId: id, to, message });
-    return ctx.update('invoices', invoice, {
-      mailStatus: 'queued',
-      mailError: '',
-      needsResend: false,
-    }).id;
+    if (invoice.needsResend) {
+      await cancelPendingMail(ctx, id, ['queued']);
+    }
+    const mail = await queueMail(ctx, {
+      kind: 'invoice',
+      parentKind: 'invoices',
+      parentId: id,
+      to,
+      message,
+    });
+    // The copy shares the mail's id. The server renders the attachment from it.
+    await saveInvoiceCopy(ctx, invoice, { id: mail.id, sentTo: to });
+    ctx.update('invoices', invoice, { mailStatus: 'queued', mailError: '', needsResend: false });
+    return id;
   },
 });
 
-/** An invoice is sent only once the mail server has taken it. */
-export async function recordInvoiceMail(ctx: Context, mail: Row<'mails'>): Promise<void> {
-  const invoice = await ctx.related('invoices', mail.parentId);
-  const sent = mail.status === 'sent';
-  ctx.update('invoices', invoice, {
-    mailStatus: mail.status,
-    mailError: mail.error,
-    sentAt: mail.sentAt ?? invoice.sentAt,
-    status: sent && invoice.status === 'issued' ? 'sent' : invoice.status,
-  });
-  if (sent) {
-    const text = say('invoices.emailed', { number: invoice.number ?? '', to: mail.to });
-    addHistory(ctx, { parentType: 'job', parentId: invoice.jobId, kind: 'invoice', text });
-  }
-}
+/** Records that the client was given the invoice by other means than Jobwren's email. */
+export const handOverInvoice = operation({
+  ...onInvoice,
+  route: 'POST /invoices/:id/hand-over',
+  title: say('invoices.handOver'),
+  input: withShownTotal,
+  async run(ctx, { id, expectedTotal }) {
+    const invoice = await ensureIssued(ctx, id, expectedTotal);
+    const isMailCurrent = invoice.mailStatus === 'queued' && !invoice.needsResend;
+    await cancelPendingMail(ctx, id, isMailCurrent ? ['failed'] : ['queued', 'failed']);
+    await saveInvoiceCopy(ctx, invoice, { sentAt: ctx.at });
+    ctx.update('invoices', withSentStatus(invoice, ctx.at), {
+      mailStatus: isMailCurrent ? 'queued' : null,
+      mailError: '',
+      needsResend: false,
+    });
+    addInvoiceHistory(ctx, invoice, 'invoices.history.handedOver');
+    return id;
+  },
+});

@@ -1,6 +1,8 @@
+import { issueCreditNote } from './creditNotes';
 import { draftInvoice } from './draft';
-import { removeInvoice, updateInvoice, voidInvoice } from './invoices';
-import { issueInvoice, sendInvoice } from './issue';
+import { createWriteOff, removeInvoice, removeWriteOff, updateInvoice, voidInvoice } from './invoices';
+import { handOverInvoice, issueInvoice, sendInvoice } from './issue';
+import { markInvoicePaid, paymentWrites } from './payments';
 
 export const invoiceOperations = [
   draftInvoice,
@@ -8,5 +10,11 @@ export const invoiceOperations = [
   removeInvoice,
   issueInvoice,
   sendInvoice,
+  handOverInvoice,
   voidInvoice,
+  markInvoicePaid,
+  ...Object.values(paymentWrites),
+  issueCreditNote,
+  createWriteOff,
+  removeWriteOff,
 ];

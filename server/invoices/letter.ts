@@ -1,29 +1,45 @@
-import { invoiceDocument } from '@jobwren/domain/invoices/document';
-import { recordInvoiceMail } from '@jobwren/domain/invoices/issue';
+import { compact } from 'es-toolkit';
+import { recordInvoiceMail } from '@jobwren/domain/invoices/delivery';
+import { renderInvoice } from '@jobwren/domain/invoices/document';
+import type { InvoiceContent } from '@jobwren/domain/invoices/records';
+import { balanceOf, getInvoiceName, hasPaymentOrCredit } from '@jobwren/domain/invoices/status';
+import { cents, exact } from '@jobwren/domain/money/decimal';
 import { formatsFor } from '@jobwren/domain/text/format';
 import { say } from '@jobwren/domain/text/say';
 import { needed, type Letter } from '../mail/letter';
 
+function describeBalance(invoice: InvoiceContent): string {
+  if (!invoice.dueDate) {
+    return '';
+  }
+  const balance = balanceOf(invoice);
+  if (exact(balance).lte(0)) {
+    return say('invoices.mailSettled');
+  }
+  const { money, date } = formatsFor(invoice.parties.from);
+  return say(hasPaymentOrCredit(invoice) ? 'invoices.mailBalanceDue' : 'invoices.mailDue', {
+    balance: money(balance),
+    due: date(invoice.dueDate),
+  });
+}
+
+/** Emails the copy that was saved with the mail, so the client gets the figures that the sender saw. */
 export const invoiceLetter: Letter = {
-  async write({ mail, business, services }) {
-    const { invoice, document } = await services.ledger.read(mail, async records => ({
-      invoice: await needed(records, 'invoices', mail.parentId),
-      document: await invoiceDocument(records, mail.parentId),
-    }));
-    const { money, date } = formatsFor(invoice.parties?.from ?? business);
-    const values = {
-      business: business.name,
-      name: invoice.parties?.to.name ?? '',
-      number: invoice.number ?? '',
-      total: money(invoice.total),
-      due: invoice.dueDate ? date(invoice.dueDate) : '',
-    };
+  async write({ mail, business, records, services }) {
+    const { content: invoice } = await needed(records, 'invoiceCopies', mail.id);
+    const document = await renderInvoice(records, invoice);
+    const name = getInvoiceName(invoice);
+    const total = formatsFor(invoice.parties.from).money(cents(exact(invoice.total).abs()));
     return {
-      subject: say('invoices.mailSubject', values),
+      subject: say('invoices.mailSubject', { name, business: business.name }),
       paragraphs: [
-        say('common.document.greeting', values),
+        say('common.document.greeting', { name: invoice.parties.to.name }),
         mail.message,
-        say('invoices.mailBody', values),
+        compact([
+          say('invoices.mailAttached', { name, total }),
+          describeBalance(invoice),
+          invoice.revision > 1 && say('invoices.mailRevised'),
+        ]).join(' '),
       ],
       attachments: [
         { filename: document.fileName, content: await services.printer.print(document.html) },

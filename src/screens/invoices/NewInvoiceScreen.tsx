@@ -1,7 +1,8 @@
 import { sortBy, xor } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { chargeFor, draftInvoice } from '@jobwren/domain/invoices/draft';
+import { chargeFor } from '@jobwren/domain/invoices/actualLines';
+import { draftInvoice } from '@jobwren/domain/invoices/draft';
 import { invoiceLayouts } from '@jobwren/domain/invoices/records';
 import { isSpent } from '@jobwren/domain/jobs/usage';
 import { inOrder } from '@jobwren/domain/records/order';
