@@ -89,8 +89,8 @@ export const invoices = {
     quote: 'Quote',
     combinedLine: '{{number}}: all lines at {{rate}}% tax',
     tooManyDocuments: 'That is more than {{limit}} documents. Choose a shorter date range.',
-    needsPart: 'This export takes {{count}} files. Ask for each with part=1 to part={{count}}.',
-    invoicesOnly: 'Quotes are exported as plain CSV only.',
+    needsPart: 'This export takes {{fileCount}} files. Ask for each with part=1 to part={{fileCount}}.',
+    listChanged: 'These documents have changed since they were listed. Open the export again.',
     needsManualEntry: '{{number}} has a negative total, which this layout cannot hold.',
   },
 };
