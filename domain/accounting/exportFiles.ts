@@ -15,7 +15,10 @@ const fitsLayout = ({ lines }: ExportDocument, layout: Layout) =>
 function combineLines(document: ExportDocument): ExportDocument {
   const lines = sumByRate(document.lines).map(amount => ({
     ...amount,
-    description: say('invoices.export.combinedLine', { number: document.number, rate: amount.rate }),
+    description: say('invoices.export.combinedLine', {
+      number: document.number,
+      rate: amount.rate,
+    }),
     qty: '1',
     unit: '',
     sell: amount.net,

@@ -5,7 +5,14 @@ import { takeNumber } from '../business/numbers';
 import * as field from '../core/fields';
 import { refuseField } from '../core/refusal';
 import { exact } from '../money/decimal';
-import { allocateTax, negateAmount, splitGross, sumByRate, sumGross, totalsOf } from '../money/totals';
+import {
+  allocateTax,
+  negateAmount,
+  splitGross,
+  sumByRate,
+  sumGross,
+  totalsOf,
+} from '../money/totals';
 import type { Context } from '../operations/context';
 import { operation } from '../operations/operation';
 import type { Row } from '../records/collections';
@@ -13,7 +20,13 @@ import { formatsFor } from '../text/format';
 import { say } from '../text/say';
 import { dayOf } from '../time/zone';
 import { buildFixedAmount, insertInvoiceLines } from './lines';
-import { addInvoiceHistory, checkIssued, checkNotCreditNote, isIssued, updateBalance } from './status';
+import {
+  addInvoiceHistory,
+  checkIssued,
+  checkNotCreditNote,
+  isIssued,
+  updateBalance,
+} from './status';
 
 /**
  * Returns what is not yet credited on `invoice`, for each tax rate. Instalments that are still to

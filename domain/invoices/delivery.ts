@@ -49,6 +49,9 @@ export async function recordInvoiceMail(ctx: Context, mail: Mail): Promise<void>
     const hasCurrentCopy = copies.some(
       copy => copy.sentAt && copy.content.revision === invoice.revision,
     );
-    ctx.update('invoices', invoice, { ...result, needsResend: !!invoice.sentAt && !hasCurrentCopy });
+    ctx.update('invoices', invoice, {
+      ...result,
+      needsResend: !!invoice.sentAt && !hasCurrentCopy,
+    });
   }
 }

@@ -1,7 +1,9 @@
 import { compact, groupBy } from 'es-toolkit';
+import { refuse } from '../core/refusal';
 import { getLogo } from '../documents/logo';
 import { printable, sumsOf, type PaperLine, type Printable } from '../documents/paper';
 import { cents, exact, sum } from '../money/decimal';
+import { nameOf } from '../operations/context';
 import type { Source } from '../records/source';
 import { formatsFor, type Formats } from '../text/format';
 import { say } from '../text/say';
@@ -64,7 +66,10 @@ export async function renderInvoice(records: Source, invoice: InvoiceContent): P
     title: getTitle(invoice),
     number: invoice.number,
     logo: await getLogo(records),
-    badge: isClosed && exact(invoice.amountCredited).isZero() ? say(`invoices.statuses.${status}`) : null,
+    badge:
+      isClosed && exact(invoice.amountCredited).isZero()
+        ? say(`invoices.statuses.${status}`)
+        : null,
     parties,
     recipientLabel: say(isCredit ? 'invoices.creditTo' : 'invoices.billTo'),
     addresses: [
@@ -104,4 +109,12 @@ export async function renderInvoice(records: Source, invoice: InvoiceContent): P
 
 export async function invoiceDocument(records: Source, id: string): Promise<Printable> {
   return renderInvoice(records, await loadInvoiceContent(records, id));
+}
+
+/** Renders the invoice as it was when the copy `id` was emailed or handed over. */
+export async function renderInvoiceCopy(records: Source, id: string): Promise<Printable> {
+  const copy = await records.get('invoiceCopies', id);
+  return copy
+    ? renderInvoice(records, copy.content)
+    : refuse(404, 'common.notFound', nameOf('invoiceCopies'));
 }

@@ -1,6 +1,12 @@
 import { issueCreditNote } from './creditNotes';
 import { draftInvoice } from './draft';
-import { createWriteOff, removeInvoice, removeWriteOff, updateInvoice, voidInvoice } from './invoices';
+import {
+  createWriteOff,
+  removeInvoice,
+  removeWriteOff,
+  updateInvoice,
+  voidInvoice,
+} from './invoices';
 import { handOverInvoice, issueInvoice, sendInvoice } from './issue';
 import { markInvoicePaid, paymentWrites } from './payments';
 

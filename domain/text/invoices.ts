@@ -19,7 +19,8 @@ export const invoices = {
   otherJob: '“{{name}}” belongs to another job.',
   quoteAndActuals:
     'This bills the job both by its quote and by its actual work or materials, so the client could be charged twice.',
-  instalmentNeedsOneQuote: 'A deposit or progress invoice is a percentage or an amount of one quote.',
+  instalmentNeedsOneQuote:
+    'A deposit or progress invoice is a percentage or an amount of one quote.',
   instalmentIsDraft: 'A deposit or progress invoice is still a draft. Issue it or delete it first.',
   exceedsQuote: 'Only {{limit}} of the quote is left to bill.',
   exceedsBalance: 'Only {{limit}} is owed on this invoice.',
@@ -89,7 +90,8 @@ export const invoices = {
     quote: 'Quote',
     combinedLine: '{{number}}: all lines at {{rate}}% tax',
     tooManyDocuments: 'That is more than {{limit}} documents. Choose a shorter date range.',
-    needsPart: 'This export takes {{fileCount}} files. Ask for each with part=1 to part={{fileCount}}.',
+    needsPart:
+      'This export takes {{fileCount}} files. Ask for each with part=1 to part={{fileCount}}.',
     listChanged: 'These documents have changed since they were listed. Open the export again.',
     needsManualEntry: '{{number}} has a negative total, which this layout cannot hold.',
   },

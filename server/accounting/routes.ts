@@ -17,13 +17,20 @@ import { setExportMarks } from './marks';
 import { createExportSettingsRoutes } from './settings';
 
 function createKindRoutes({ db }: Services, kind: ExportKind) {
-  const format = z.enum(kind === 'invoices' ? exportFormats : (['plain'] as const)).default('plain');
+  const format = z
+    .enum(kind === 'invoices' ? exportFormats : (['plain'] as const))
+    .default('plain');
   const queryInput = exportQuery.safeExtend({ format });
   const ids = field.ids(MAX_DOCUMENTS_PER_FILE);
 
   async function createScope(connection: Knex, { businessId }: Actor): Promise<ExportScope> {
     const records = new SqlSource(connection, businessId);
-    return { db: connection, records, kind, business: await needed(records, 'business', businessId) };
+    return {
+      db: connection,
+      records,
+      kind,
+      business: await needed(records, 'business', businessId),
+    };
   }
 
   /** Runs `read` on one snapshot, so that each document's lines agree with its totals. */
