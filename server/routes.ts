@@ -1,6 +1,8 @@
+import { createAccountingRoutes } from './accounting/routes';
 import { authRoutes } from './auth/routes';
 import { openApiRoute } from './http/openApi';
 import { publicRoute, type Route } from './http/route';
+import { createInvoicePdfRoutes } from './invoices/routes';
 import { pdfRoutes } from './pdf/routes';
 import { createPurchasingRoutes } from './purchasing/routes';
 import { recordRoutes } from './records/routes';
@@ -27,6 +29,8 @@ export function allRoutes(services: Services): Route[] {
     ...createPurchasingRoutes(services),
     ...pdfRoutes(services),
     ...buildTimesheetRoutes(services),
+    ...createInvoicePdfRoutes(services),
+    ...createAccountingRoutes(services),
     ...recordRoutes(services.ledger),
   ];
   return [...routes, openApiRoute(routes)];

@@ -5,6 +5,7 @@ export const series = {
   job: { prefix: 'jobPrefix', next: 'nextJobNumber' },
   order: { prefix: 'orderPrefix', next: 'nextOrderNumber' },
   invoice: { prefix: 'invoicePrefix', next: 'nextInvoiceNumber' },
+  credit: { prefix: 'creditPrefix', next: 'nextCreditNumber' },
 } as const;
 
 /** The next number of a series. A phone gets null, and shows "Draft" until the server answers. */

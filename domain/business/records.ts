@@ -48,6 +48,8 @@ export const business = collection({
     nextOrderNumber: nextNumber,
     invoicePrefix: prefix('INV-'),
     nextInvoiceNumber: nextNumber,
+    creditPrefix: prefix('CN-'),
+    nextCreditNumber: nextNumber,
   },
   managed: {},
 });

@@ -36,7 +36,7 @@ export const notices = collection({
   },
 });
 
-/** `superseded` is a failure that a later attempt has taken over from. */
+/** `superseded` is a failure that a later attempt has taken over from, or a cancelled mail. */
 const mailStatus = z.enum(['queued', 'sent', 'failed', 'superseded']);
 
 export const mails = collection({

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { business, users } from '../business/records';
 import { logos } from '../documents/records';
 import { files } from '../files/records';
-import { invoices, payments } from '../invoices/records';
+import { invoiceCopies, invoices, payments, writeOffs } from '../invoices/records';
 import { jobs, tasks } from '../jobs/records';
 import { lineItems } from '../lines/records';
 import { history, mails, notices } from '../messages/records';
@@ -31,7 +31,9 @@ export const collections = {
   workRecords,
   files,
   invoices,
+  invoiceCopies,
   payments,
+  writeOffs,
   history,
   notices,
   mails,

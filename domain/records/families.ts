@@ -28,7 +28,7 @@ const memberships: { [K in Kind]: Membership<K> } = {
   reminders: { root: reminder => reminder.leadId },
   quotes: {
     root: quote => quote.id,
-    open: quote => !['declined', 'converted'].includes(quote.status),
+    open: quote => quote.status !== 'declined' && !quote.jobInvoiced,
   },
   jobs: {
     root: job => job.id,
@@ -44,7 +44,9 @@ const memberships: { [K in Kind]: Membership<K> } = {
   workRecords: ofJob,
   files: { root: file => file.jobId ?? file.quoteId ?? file.leadId },
   invoices: ofJob,
+  invoiceCopies: ofJob,
   payments: ofJob,
+  writeOffs: ofJob,
   history: { root: entry => entry.parentId },
   notices: { open: notice => !notice.readAt },
   mails: { open: mail => mail.status === 'queued' || mail.status === 'failed' },

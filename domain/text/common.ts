@@ -60,7 +60,9 @@ export const common = {
     workRecords: 'work record',
     files: 'file',
     invoices: 'invoice',
+    invoiceCopies: 'invoice copy',
     payments: 'payment',
+    writeOffs: 'write-off',
     mails: 'email',
   },
   document: {

@@ -22,11 +22,13 @@ export const deliverMail: BackgroundTask = async (services, subject, attempt) =>
 
   let failure: Error | undefined;
   try {
-    await services.postbox.send(
-      mail,
-      business,
-      await letter.write({ mail, business, records, services }),
-    );
+    const content = await letter.write({ mail, business, records, services });
+    // Printing a PDF takes seconds, in which the mail may be cancelled (a voided invoice).
+    const latest = await services.ledger.recordsOf(subject).get('mails', mail.id);
+    if (latest?.status !== 'queued') {
+      return;
+    }
+    await services.postbox.send(mail, business, content);
   } catch (error) {
     failure = error as Error;
     if (!isFinal(failure) && attempt < (letter.attempts ?? 2)) {

@@ -77,6 +77,13 @@ export const business = {
     job: 'Job prefix',
     order: 'Order prefix',
     invoice: 'Invoice prefix',
+    credit: 'Credit note prefix',
   },
-  nextOf: { quote: 'Next quote', job: 'Next job', order: 'Next order', invoice: 'Next invoice' },
+  nextOf: {
+    quote: 'Next quote',
+    job: 'Next job',
+    order: 'Next order',
+    invoice: 'Next invoice',
+    credit: 'Next credit note',
+  },
 };
