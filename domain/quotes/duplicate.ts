@@ -6,7 +6,7 @@ import { inOrder } from '../records/order';
 import { say } from '../text/say';
 import { quoteWrites } from './quotes';
 
-const COPIED_FIELDS = [
+export const COPIED_FIELDS = [
   'title',
   'clientId',
   'leadId',

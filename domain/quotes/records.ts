@@ -30,6 +30,10 @@ export const quotes = collection({
     jobInvoiced: field.flag(),
     /** The total when the quote was last emailed or handed over. */
     sentTotal: field.optional(field.signedMoney),
+    /** An email that is queued once the files in `pendingFileIds` have been uploaded. */
+    deferredMail: field.optional(
+      z.object({ to: field.email, message: z.string(), pendingFileIds: z.array(field.id) }),
+    ),
     /** The margin last applied to all materials. It replaces the business's default on new ones. */
     materialMargin: field.optional(field.marginPercent),
   },

@@ -1,4 +1,5 @@
 import { officeStaff } from '../access/roles';
+import * as field from '../core/fields';
 import { refuse, refuseField } from '../core/refusal';
 import { partiesOf } from '../documents/parties';
 import { checkShownTotal, sendInput, withShownTotal } from '../documents/shownTotal';
@@ -31,14 +32,39 @@ async function issueQuote(ctx: Context, id: string, expectedTotal: string | null
 
 const getStatusAfterDelivery = ({ status }: Quote) => (status === 'draft' ? 'sent' : status);
 
+/** Queues the quote's deferred email, unless one of its files has not been uploaded yet. */
+async function queueDeferredMail(ctx: Context, quoteId: string): Promise<void> {
+  const quote = await ctx.records.get('quotes', quoteId);
+  if (!quote?.deferredMail) {
+    return;
+  }
+  const { pendingFileIds, ...mail } = quote.deferredMail;
+  const uploaded = await ctx.records.list('files', { quoteId, uploadState: 'done' });
+  const missingIds = pendingFileIds.filter(id => !uploaded.some(file => file.id === id));
+  if (missingIds.length > 0) {
+    ctx.update('quotes', quote, { deferredMail: { ...mail, pendingFileIds: missingIds } });
+    return;
+  }
+  ctx.update('quotes', quote, { deferredMail: null });
+  await queueMail(ctx, { ...mail, kind: 'quote', parentKind: 'quotes', parentId: quoteId });
+}
+
+/** Releases the emails that were waiting for the files of this write. */
+export async function settleDeferredQuoteMail(ctx: Context): Promise<void> {
+  for (const quoteId of await ctx.records.touched('files', file => file.quoteId)) {
+    await queueDeferredMail(ctx, quoteId);
+  }
+}
+
+/** `pendingFileIds` are attachments that the sender's phone has yet to upload. */
 export const sendQuote = operation({
   route: 'POST /quotes/:id/send',
   title: say('quotes.send'),
   kind: 'quotes',
   roles: officeStaff,
   seals: true,
-  input: sendInput,
-  async run(ctx, { id, expectedTotal, message, to: typedAddress }) {
+  input: sendInput.extend({ pendingFileIds: field.ids() }),
+  async run(ctx, { id, expectedTotal, message, pendingFileIds, to: typedAddress }) {
     const quote = await issueQuote(ctx, id, expectedTotal);
     const business = await ctx.business();
     if (quote.expiryDate && isExpired(quote, dayOf(ctx.at, business.timeZone))) {
@@ -46,8 +72,13 @@ export const sendQuote = operation({
     }
     const recipient = await loadRecipient(ctx.records, quote);
     const to = typedAddress || recipient.email || refuseField('to', 'common.needsEmail');
-    await queueMail(ctx, { kind: 'quote', parentKind: 'quotes', parentId: id, to, message });
-    ctx.update('quotes', quote, { mailStatus: 'queued', mailError: '', sentTotal: quote.total });
+    ctx.update('quotes', quote, {
+      deferredMail: { to, message, pendingFileIds },
+      mailStatus: 'queued',
+      mailError: '',
+      sentTotal: quote.total,
+    });
+    await queueDeferredMail(ctx, id);
     return id;
   },
 });
@@ -70,6 +101,7 @@ export const handOverQuote = operation({
       status: getStatusAfterDelivery(quote),
       sentAt: ctx.at,
       sentTotal: quote.total,
+      deferredMail: null,
       mailStatus: null,
       mailError: '',
     });

@@ -8,6 +8,7 @@ export const up = (db: Knex) =>
     alter table quotes
       add column layout text not null default 'detailed',
       add column job_invoiced boolean not null default false,
+      add column deferred_mail jsonb,
       add column sent_total numeric,
       add column material_margin numeric;
     create index on quotes (business_id, status, created_at, id);

@@ -5,7 +5,7 @@ import { useSyncState } from '../../hooks/sync';
 import { Banner } from '../common';
 
 interface DeliveryProps {
-  document: Row<'quotes' | 'invoices' | 'purchaseOrders'>;
+  document: Pick<Row<'quotes'>, 'mailStatus' | 'mailError' | 'sentAt'>;
   onRetry(): unknown;
 }
 

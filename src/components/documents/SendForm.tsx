@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import type { sendInput } from '@jobwren/domain/documents/shownTotal';
@@ -14,19 +15,25 @@ interface SendFormProps {
   operation: Operation<z.input<typeof sendInput>>;
   document: Row<'quotes' | 'invoices'>;
   recipient?: { name: string; email: string };
+  /** Further input fields that `operation` takes. */
+  extraInput?: object;
+  children?: ReactNode;
 }
 
 /** Emails a document. The total shown here goes with the write, and the server holds it to that. */
-export function SendForm({ operation, document, recipient }: SendFormProps) {
+export function SendForm({ operation, document, recipient, extraInput, children }: SendFormProps) {
   const { t } = useTranslation();
   const [perform, go] = [usePerform(), useGo()];
   const form = useEntryForm({
     initial: { to: recipient?.email ?? '', message: '' },
     draftKey: `send/${document.id}`,
     submit: values =>
-      perform(operation, { ...values, id: document.id, expectedTotal: document.total }).then(
-        go.goBack,
-      ),
+      perform(operation, {
+        ...values,
+        ...extraInput,
+        id: document.id,
+        expectedTotal: document.total,
+      }).then(go.goBack),
   });
   return (
     <FormPage
@@ -47,6 +54,7 @@ export function SendForm({ operation, document, recipient }: SendFormProps) {
       <Surface>
         <Sums document={document} />
       </Surface>
+      {children}
     </FormPage>
   );
 }

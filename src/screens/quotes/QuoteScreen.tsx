@@ -1,104 +1,66 @@
-import Pencil from 'lucide-react-native/icons/pencil';
+import Eye from 'lucide-react-native/icons/eye';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { convertQuote } from '@jobwren/domain/quotes/convert';
-import { acceptQuote, declineQuote, quoteWrites } from '@jobwren/domain/quotes/quotes';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Row } from '@jobwren/domain/records/collections';
-import {
-  ActionButton,
-  DeleteButton,
-  Inline,
-  ItemRow,
-  Page,
-  RoundButton,
-  Section,
-  Txt,
-  WithRecord,
-} from '../../components/common';
-import { LinesSection } from '../../components/documents/LinesSection';
-import { Sums } from '../../components/documents/Sums';
+import { Chips, Page, RoundButton, Stack, WithRecord } from '../../components/common';
 import { TasksSection } from '../../components/jobs/TasksSection';
-import { numberOf, quotePill } from '../../components/records/statuses';
-import { usePerform, useRecord } from '../../hooks/local';
-import { useGo, type ScreenProps } from '../../hooks/navigation';
+import { useLines } from '../../hooks/documents';
+import { useRecords } from '../../hooks/local';
+import type { ScreenProps } from '../../hooks/navigation';
+import { useRecipient } from '../../hooks/quotes';
+import { colors, size, space } from '../../theme';
+import { QuoteDetails } from './QuoteDetails';
+import { QuoteFooter } from './QuoteFooter';
+import { QuoteLines } from './QuoteLines';
+import { useQuotePdf } from './useQuotePdf';
 
-function NextStep({ quote: { id, status, jobId } }: { quote: Row<'quotes'> }) {
-  const { t } = useTranslation();
-  const [perform, go] = [usePerform(), useGo()];
-  return (
-    <Inline wrap>
-      {!jobId && status !== 'declined' && (
-        <ActionButton
-          grow
-          look="tinted"
-          label={t('quotes.decline')}
-          onPress={() => perform(declineQuote, { id })}
-        />
-      )}
-      {jobId || status === 'accepted' ? (
-        <ActionButton
-          grow
-          disabled={!!jobId}
-          look={jobId ? 'tinted' : 'solid'}
-          label={t('quotes.convert')}
-          onPress={() => perform(convertQuote, { id })}
-        />
-      ) : (
-        <ActionButton
-          grow
-          label={t('quotes.accept')}
-          onPress={() => perform(acceptQuote, { id })}
-        />
-      )}
-      {jobId && (
-        <ActionButton
-          grow
-          label={t('quotes.openJob')}
-          onPress={() => go.navigate('Job', { id: jobId })}
-        />
-      )}
-    </Inline>
-  );
-}
+const TABS = ['lines', 'tasks', 'files', 'details'] as const;
 
-function Quote({ quote }: { quote: Row<'quotes'> }) {
+function QuoteEditor({ quote }: { quote: Row<'quotes'> }) {
   const { t } = useTranslation();
-  const go = useGo();
-  const { id } = quote;
-  const [client, lead] = [useRecord('clients', quote.clientId), useRecord('leads', quote.leadId)];
+  const [tab, setTab] = useState<(typeof TABS)[number]>('lines');
+  const { previewPdf } = useQuotePdf(quote.id);
+  const parent = { quoteId: quote.id };
+  const lines = useLines(quote.id);
+  const counts = {
+    lines: lines.length,
+    tasks: useRecords('tasks', parent).length,
+    files: useRecords('files', parent).length,
+    details: 0,
+  };
   const editable = quote.status !== 'converted';
+
   return (
     <Page
-      layout="form"
-      title={t('quotes.numbered', { number: numberOf(quote) })}
-      actions={
-        editable && (
-          <RoundButton
-            onBand
-            icon={Pencil}
-            label={t('quotes.edit')}
-            onPress={() => go.navigate('QuoteForm', { id })}
-          />
-        )
-      }
-      footer={
-        <>
-          <Sums document={quote} />
-          <NextStep quote={quote} />
-        </>
-      }
+      layout="fill"
+      title={quote.number ? t('quotes.numbered', quote) : t('quotes.unnumbered')}
+      subtitle={useRecipient(quote).name}
+      actions={<RoundButton onBand icon={Eye} label={t('quotes.preview')} onPress={previewPdf} />}
+      footer={<QuoteFooter quote={quote} lines={lines} />}
     >
-      <Section>
-        <ItemRow
-          title={quote.title}
-          meta={[client?.name ?? lead?.contactName]}
-          pill={quotePill(quote)}
-        >
-          {!!quote.specification && <Txt>{quote.specification}</Txt>}
-        </ItemRow>
-      </Section>
-      <LinesSection parent={{ parentType: 'quote', parentId: id }} editable={editable} />
-      <TasksSection parent={{ quoteId: id }} editable={editable} />
-      {editable && <DeleteButton operation={quoteWrites.remove} id={id} />}
+      <View style={styles.tabBar}>
+        <View style={styles.column}>
+          <Chips
+            options={TABS.map(value => ({
+              value,
+              label: `${t(`quotes.tabs.${value}`)} ${counts[value] || ''}`.trim(),
+            }))}
+            value={tab}
+            onChange={setTab}
+          />
+        </View>
+      </View>
+      {tab === 'lines' ? (
+        <QuoteLines quote={quote} lines={lines} editable={editable} />
+      ) : (
+        <ScrollView key={tab} keyboardShouldPersistTaps="handled">
+          <Stack style={[styles.column, styles.content]}>
+            {tab === 'tasks' && <TasksSection parent={parent} editable={editable} />}
+            {tab === 'details' && <QuoteDetails quote={quote} editable={editable} />}
+          </Stack>
+        </ScrollView>
+      )}
     </Page>
   );
 }
@@ -106,7 +68,18 @@ function Quote({ quote }: { quote: Row<'quotes'> }) {
 export function QuoteScreen({ route }: ScreenProps<'Quote'>) {
   return (
     <WithRecord kind="quotes" id={route.params.id}>
-      {quote => <Quote quote={quote} />}
+      {quote => <QuoteEditor key={quote.id} quote={quote} />}
     </WithRecord>
   );
 }
+
+const styles = StyleSheet.create({
+  tabBar: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
+  column: {
+    width: '100%',
+    maxWidth: size.formWidth,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  },
+  content: { paddingVertical: space.md },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { useFormats } from '../../hooks/business';
+import { space, tones } from '../../theme';
+import { Inline, Stack, Txt } from '../common';
+
+export interface Figure {
+  label: string;
+  amount: string;
+  /** The main figure: larger, and aligned to the end. */
+  strong?: boolean;
+  /** Green when positive and red when negative. */
+  isProfit?: boolean;
+}
+
+function getColor({ isProfit, amount }: Figure): string | undefined {
+  if (!isProfit || Number(amount) === 0) {
+    return undefined;
+  }
+  return Number(amount) > 0 ? tones.good.strong : tones.danger.strong;
+}
+
+/** Amounts side by side, compact enough to stay in a page's footer. */
+export function FigureStrip({ figures }: { figures: Figure[] }) {
+  const { money } = useFormats();
+  return (
+    <Inline wrap gap="xs" style={styles.strip}>
+      {figures.map(figure => (
+        <Stack
+          key={figure.label}
+          gap="none"
+          accessible
+          role="group"
+          aria-label={`${figure.label}: ${money(figure.amount)}`}
+          style={figure.strong && styles.main}
+        >
+          <Txt variant="meta">{figure.label}</Txt>
+          <Txt variant={figure.strong ? 'section' : 'label'} color={getColor(figure)} figures>
+            {money(figure.amount)}
+          </Txt>
+        </Stack>
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { columnGap: space.lg, alignItems: 'flex-start' },
+  main: { flexGrow: 1, alignItems: 'flex-end' },
+});

@@ -1,0 +1,42 @@
+import { orderBy, uniqBy } from 'es-toolkit';
+import { getRecipient } from '@jobwren/domain/quotes/recipient';
+import type { Row } from '@jobwren/domain/records/collections';
+import type { Records } from '../services/recordStore';
+import { matchesWords } from '../utils/search';
+import { useLocal } from './local';
+
+type RecipientIds = Pick<Row<'quotes'>, 'clientId' | 'leadId'>;
+
+function readRecipient(records: Records, { clientId, leadId }: RecipientIds) {
+  const lead = records.get('leads', leadId);
+  const account = records.get('accounts', lead?.accountId);
+  return getRecipient({ client: records.get('clients', clientId), lead, account });
+}
+
+const listNewestFirst = (records: Records) =>
+  orderBy(records.list('quotes'), ['createdAt'], ['desc']);
+
+export const useRecipient = ({ clientId, leadId }: RecipientIds) =>
+  useLocal(['quoteRecipient', clientId, leadId], records =>
+    readRecipient(records, { clientId, leadId }),
+  );
+
+/** The quotes on this phone whose number, title or recipient matches, newest first. */
+export const useQuotes = (searchText: string) =>
+  useLocal(['quotes', searchText], records => {
+    const matches = matchesWords(searchText);
+    return listNewestFirst(records).filter(quote =>
+      matches(quote.number, quote.title, readRecipient(records, quote).name),
+    );
+  });
+
+const RECENT_QUOTE_COUNT = 30;
+
+/** Distinct lines of recent quotes. Price list items are excluded, as their cost may be stale. */
+export const useRecentTypedLines = () =>
+  useLocal(['recentTypedLines'], records => {
+    const lines = listNewestFirst(records)
+      .slice(0, RECENT_QUOTE_COUNT)
+      .flatMap(quote => records.list('lineItems', { parentId: quote.id, priceItemId: null }));
+    return uniqBy(lines, line => `${line.kind} ${line.description}`);
+  });

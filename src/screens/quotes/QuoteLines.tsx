@@ -1,0 +1,87 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Percent from 'lucide-react-native/icons/percent';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { exact } from '@jobwren/domain/money/decimal';
+import { isCostedMaterial } from '@jobwren/domain/quotes/lineOperations';
+import type { Row } from '@jobwren/domain/records/collections';
+import { ActionButton, Inline, LongList, Stack, type PillProps } from '../../components/common';
+import { LineRow } from '../../components/documents/LineRow';
+import { useGo } from '../../hooks/navigation';
+import { i18n } from '../../i18n';
+import { MarginSheet } from './MarginSheet';
+import { QuoteSummary } from './QuoteSummary';
+
+type Line = Row<'lineItems'>;
+
+function getWarningPill({ sell, marginPct }: Line): PillProps | false {
+  if (marginPct !== null && exact(marginPct).lt(0)) {
+    return { label: i18n.t('quotes.belowCost'), tone: 'danger' };
+  }
+  return exact(sell).isZero() && { label: i18n.t('quotes.noCharge'), tone: 'warning' };
+}
+
+interface QuoteLinesProps {
+  quote: Row<'quotes'>;
+  lines: Line[];
+  editable: boolean;
+}
+
+export function QuoteLines({ quote, lines, editable }: QuoteLinesProps) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const [isMarginOpen, setMarginOpen] = useState(false);
+  const openLineForm = (id?: string) =>
+    go.navigate('LineForm', { parentType: 'quote', parentId: quote.id, id });
+
+  const header = (
+    <Stack gap="sm">
+      <QuoteSummary quote={quote} editable={editable} />
+      {editable && lines.length > 1 && (
+        <Inline wrap>
+          {lines.some(isCostedMaterial) && (
+            <ActionButton
+              grow
+              look="tinted"
+              icon={Percent}
+              label={t('quotes.margin.open')}
+              onPress={() => setMarginOpen(true)}
+            />
+          )}
+          <ActionButton
+            grow
+            look="tinted"
+            icon={ArrowUpDown}
+            label={t('quotes.reorder.open')}
+            onPress={() => go.navigate('ReorderLines', { quoteId: quote.id })}
+          />
+        </Inline>
+      )}
+    </Stack>
+  );
+
+  return (
+    <>
+      <LongList
+        singleColumn
+        header={header}
+        items={lines}
+        keyOf={line => line.id}
+        renderRow={line => (
+          <LineRow
+            card
+            line={line}
+            pill={getWarningPill(line)}
+            onPress={editable ? () => openLineForm(line.id) : undefined}
+          />
+        )}
+        empty={{ icon: ListPlus, title: t('quotes.noLines'), hint: t('quotes.noLinesHint') }}
+        add={editable && { label: t('documents.onDocument.add'), onPress: () => openLineForm() }}
+      />
+      {isMarginOpen && (
+        <MarginSheet quote={quote} lines={lines} onClose={() => setMarginOpen(false)} />
+      )}
+    </>
+  );
+}

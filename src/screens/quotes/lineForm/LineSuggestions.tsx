@@ -1,0 +1,63 @@
+import History from 'lucide-react-native/icons/rotate-ccw';
+import Tag from 'lucide-react-native/icons/tag';
+import { useTranslation } from 'react-i18next';
+import { Glyph, ItemRow, Section } from '../../../components/common';
+import { useFormats } from '../../../hooks/business';
+import { usePriceSearch, useSuppliers } from '../../../hooks/prices';
+import { useRecentTypedLines } from '../../../hooks/quotes';
+import { matchesWords } from '../../../utils/search';
+import type { LineForm } from './useLineForm';
+
+const MAX_SUGGESTIONS = 3;
+const MIN_SEARCH_LENGTH = 2;
+
+interface LineSuggestionsProps {
+  form: LineForm;
+  includePriceItems: boolean;
+  onApplied(): void;
+}
+
+/** Completes the description from recent quotes and from the price lists. */
+export function LineSuggestions({ form, includePriceItems, onApplied }: LineSuggestionsProps) {
+  const { t } = useTranslation();
+  const { unitPrice } = useFormats();
+  const suppliers = useSuppliers();
+  const [kind, description] = [form.watch('kind'), form.watch('description').trim()];
+  const hasSearchText = description.length >= MIN_SEARCH_LENGTH;
+  const searchesPrices = includePriceItems && hasSearchText;
+  const { data: priceItems = [] } = usePriceSearch(searchesPrices ? description : '');
+
+  // Labour and sundries repeat from quote to quote, so they are offered before any typing.
+  const offersRecent = hasSearchText || kind !== 'material';
+  const matches = matchesWords(description);
+  const recentRows = useRecentTypedLines()
+    .filter(line => offersRecent && line.kind === kind && matches(line.description))
+    .slice(0, MAX_SUGGESTIONS)
+    .map(line => (
+      <ItemRow
+        key={line.id}
+        leading={<Glyph icon={History} tone="neutral" />}
+        title={line.description}
+        meta={[t('documents.lastQuoted', { price: unitPrice(line.sell) })]}
+        onPress={() => {
+          form.applyEarlierLine(line);
+          onApplied();
+        }}
+      />
+    ));
+  const priceRows = priceItems.slice(0, searchesPrices ? MAX_SUGGESTIONS : 0).map(item => (
+    <ItemRow
+      key={item.id}
+      leading={<Glyph icon={Tag} />}
+      title={item.description}
+      meta={[item.code, suppliers.find(({ id }) => id === item.supplierId)?.name]}
+      value={item.cost !== null && unitPrice(item.cost)}
+      onPress={() => {
+        form.applyPriceItem(item);
+        onApplied();
+      }}
+    />
+  ));
+  const rows = [...recentRows.slice(0, 1), ...priceRows, ...recentRows.slice(1)];
+  return rows.length > 0 && <Section>{rows.slice(0, MAX_SUGGESTIONS)}</Section>;
+}

@@ -1,0 +1,112 @@
+import { omit, pick } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
+import { lineWrites } from '@jobwren/domain/lines/operations';
+import { getDefaultMargin } from '@jobwren/domain/lines/price';
+import type { PriceSearchResult } from '@jobwren/domain/purchasing/priceItems';
+import type { Row } from '@jobwren/domain/records/collections';
+import { useBusiness, useIsOffice } from '../../../hooks/business';
+import { useEntryForm } from '../../../hooks/forms';
+import { usePerform, useRecord } from '../../../hooks/local';
+import { getDerivedField, getPriceInput, PRICE_FIELDS, type TypedPrice } from './typedPrice';
+
+type Line = Row<'lineItems'>;
+export type LineParent = Pick<Line, 'parentType' | 'parentId'>;
+
+const BLANK_DETAILS = {
+  description: '',
+  qty: '1',
+  unit: '',
+  code: '',
+  supplierId: null,
+  priceItemId: null,
+  taxRate: null,
+};
+const DETAIL_FIELDS = ['kind', ...Object.keys(BLANK_DETAILS)] as DetailField[];
+type DetailField = 'kind' | keyof typeof BLANK_DETAILS;
+type LineValues = Pick<Line, DetailField> & TypedPrice;
+
+/** Labour is sold at a rate, so its sell price stays when its cost changes. */
+const getTypedPrice = (line: Line): TypedPrice => ({
+  ...pick(line, PRICE_FIELDS),
+  lastEdited: line.marginPct === null || line.kind === 'labour' ? 'sell' : 'marginPct',
+});
+
+interface LineFormOptions {
+  parent: LineParent;
+  /** The line to edit. Without one, the form adds a line of `initialKind`. */
+  line?: Line;
+  initialKind: Line['kind'];
+  onSaved(kind: Line['kind']): void;
+}
+
+export function useLineForm({ parent, line, initialKind, onSaved }: LineFormOptions) {
+  const { t } = useTranslation();
+  const [perform, business, seesMoney] = [usePerform(), useBusiness(), useIsOffice()];
+  const quote = useRecord('quotes', parent.parentId);
+  const [seenVersion] = useState(line?.version);
+  const getDefaultUnit = (kind: string) => (kind === 'labour' ? t('common.hourUnit') : '');
+  const defaultMargin = getDefaultMargin(initialKind, business, quote);
+
+  const form = useEntryForm<LineValues>({
+    initial: {
+      ...(line
+        ? pick(line, DETAIL_FIELDS)
+        : { ...BLANK_DETAILS, kind: initialKind, unit: getDefaultUnit(initialKind) }),
+      ...(line && !line.needsPrice
+        ? getTypedPrice(line)
+        : { cost: '', marginPct: defaultMargin, sell: '', lastEdited: 'marginPct' }),
+    },
+    draftKey: `lineItems/${line?.id ?? parent.parentId}`,
+    async submit(values, changed) {
+      const isPriceChanged = seesMoney && PRICE_FIELDS.some(name => name in changed);
+      const input = {
+        ...omit(changed, [...PRICE_FIELDS, 'lastEdited']),
+        ...(isPriceChanged && getPriceInput(values)),
+      };
+      const required = pick(values, ['kind', 'description', 'unit']);
+      await (line
+        ? perform(lineWrites.update, { ...input, id: line.id }, seenVersion)
+        : perform(lineWrites.create, { ...required, ...input, ...parent, id: uuid() }));
+      onSaved(values.kind);
+    },
+  });
+
+  function updateDerivedField(lastEdited = form.values().lastEdited) {
+    form.set({ lastEdited, ...getDerivedField({ ...form.values(), lastEdited }) });
+  }
+
+  function applyKindDefaults() {
+    const { kind, unit, sell } = form.values();
+    if (unit === '' || unit === t('common.hourUnit')) {
+      form.set({ unit: getDefaultUnit(kind) });
+    }
+    if (seesMoney && sell === '') {
+      form.set({ marginPct: getDefaultMargin(kind, business, quote) });
+    }
+  }
+
+  function applyPriceItem(item: PriceSearchResult) {
+    form.set({
+      ...pick(item, ['description', 'unit', 'code', 'supplierId']),
+      priceItemId: item.id,
+    });
+    if (item.cost !== null) {
+      form.set({ cost: item.cost, marginPct: form.values().marginPct || defaultMargin });
+      updateDerivedField('marginPct');
+    }
+  }
+
+  function applyEarlierLine(earlier: Line) {
+    form.set({
+      ...pick(earlier, ['description', 'unit', 'code', 'supplierId', 'priceItemId', 'taxRate']),
+      ...pick(earlier, PRICE_FIELDS),
+      lastEdited: 'sell',
+    });
+  }
+
+  return { ...form, updateDerivedField, applyKindDefaults, applyPriceItem, applyEarlierLine };
+}
+
+export type LineForm = ReturnType<typeof useLineForm>;
