@@ -2,6 +2,7 @@ import { settleBilling } from '../invoices/billing';
 import { settleCrews } from '../jobs/crews';
 import { settleUsage } from '../jobs/usage';
 import { settleDocumentTotals } from '../lines/documentTotals';
+import { settleDeferredQuoteMail } from '../quotes/send';
 import type { Draft } from '../records/draft';
 import { settleLeadValues } from '../sales/leadValue';
 import type { Context } from './context';
@@ -13,6 +14,7 @@ export async function settleWrite(ctx: Context): Promise<void> {
   await settleDocumentTotals(ctx.records);
   await settleLeadValues(ctx.records);
   await settleCrews(ctx);
+  await settleDeferredQuoteMail(ctx);
 }
 
 /** The totals of the jobs touched, once for a whole batch. */

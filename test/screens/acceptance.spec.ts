@@ -52,6 +52,7 @@ test('acceptance check 4: an accepted quote converts once, with its lines and ta
 }) => {
   const app = await openApp(await signUp(server));
   await quoteOneMaterial(app);
+  await app.chip('Tasks');
   await app.tap('Add task');
   await app.submit({ 'Task name': 'Swap the board' });
   await app.tap('Mark accepted');

@@ -72,6 +72,7 @@ test('from sign-up to an emailed invoice, with the worker offline', async ({ ope
       'Unit cost': '40',
       'Sell price': '90',
     });
+    await owner.chip('Tasks');
     await owner.tap('Add task');
     await owner.fill({ 'Task name': 'Rough-in', 'Estimated hours': '4' });
     await owner.tapRow('Assigned to');

@@ -23,6 +23,8 @@ interface LongListProps<Item> {
   search?: SearchBoxProps;
   /** Chips and the like, in the card above the list. */
   filters?: ReactNode;
+  /** Precedes the first row, and scrolls with the rows. */
+  header?: ReactElement;
   /** Follows the last row. */
   footer?: ReactElement;
   add?: Action | false;
@@ -51,6 +53,7 @@ export function LongList<Item>({
   empty,
   search,
   filters,
+  header,
   footer,
   add,
   singleColumn,
@@ -60,7 +63,7 @@ export function LongList<Item>({
   // A hidden FlashList measures its rows as empty and then draws them all, so it rests while out of view.
   const hidden = !useIsFocused();
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, singleColumn && styles.narrow]}>
       {(search || filters) && <ListControls search={search} filters={filters} />}
       <Freeze freeze={hidden}>
         <FlashList
@@ -69,6 +72,7 @@ export function LongList<Item>({
           numColumns={columns}
           keyExtractor={keyOf}
           renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
+          ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
           ListEmptyComponent={<NoRows empty={empty} searching={!!search?.value.trim()} />}
           ListFooterComponent={footer}
           contentContainerStyle={styles.rows}
@@ -84,6 +88,7 @@ export function LongList<Item>({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, width: '100%', maxWidth: size.pageWidth, alignSelf: 'center' },
+  narrow: { maxWidth: size.formWidth },
   rows: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: 120 },
   cell: { padding: space.xs },
 });

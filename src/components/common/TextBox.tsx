@@ -13,14 +13,16 @@ export const boxStyle = {
   backgroundColor: colors.surface,
 } as const;
 
-interface TextBoxProps extends TextInputProps {
+export interface TextBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
   invalid?: boolean;
+  /** Omits a multiline input's minimum height, for text that is usually short. */
+  compact?: boolean;
   before?: ReactNode;
   after?: ReactNode;
 }
 
-export function TextBox({ invalid, before, after, ...props }: TextBoxProps) {
+export function TextBox({ invalid, compact, before, after, ...props }: TextBoxProps) {
   const accent = useAccent();
   const [focused, setFocused] = useState(false);
   return (
@@ -33,7 +35,7 @@ export function TextBox({ invalid, before, after, ...props }: TextBoxProps) {
         maxFontSizeMultiplier={2}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[styles.input, props.multiline && styles.tall]}
+        style={[styles.input, props.multiline && styles.tall, compact && styles.compact]}
         {...props}
       />
       {after}
@@ -54,5 +56,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   tall: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+  compact: { minHeight: size.touch - 2 },
   invalid: { borderColor: colors.danger },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInputProps } from 'react-native';
 import { colors, size, space } from '../../theme';
 import { Tappable, Txt } from '../common';
-import { TextBox } from '../common/TextBox';
+import { TextBox, type TextBoxProps } from '../common/TextBox';
 import { Labelled, useField, type FieldProps } from './Labelled';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -14,6 +14,7 @@ const keyboards = {
   text: {},
   name: { autoCapitalize: 'words' },
   long: { multiline: true },
+  wrapping: { multiline: true, compact: true },
   email: { ...verbatim, inputMode: 'email' },
   phone: { inputMode: 'tel' },
   url: { ...verbatim, inputMode: 'url' },
@@ -27,7 +28,7 @@ const keyboards = {
   whole: { inputMode: 'numeric', selectTextOnFocus: true },
   password: { ...verbatim, autoComplete: 'current-password' },
   newPassword: { ...verbatim, autoComplete: 'new-password' },
-} satisfies Record<string, TextInputProps>;
+} satisfies Record<string, TextBoxProps>;
 
 interface TextFieldProps extends FieldProps, Pick<TextInputProps, 'placeholder' | 'autoFocus'> {
   kind?: keyof typeof keyboards;
