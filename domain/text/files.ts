@@ -1,0 +1,15 @@
+export const files = {
+  missing: 'Attach a file.',
+  empty: 'This file is empty.',
+  tooLarge: 'Files can be up to {{limit}} MB.',
+  tooManyPixels: 'Photos can be up to {{limit}} megapixels.',
+  unreadablePhoto: 'This photo is damaged, or is not a JPEG, PNG, WebP or GIF.',
+  needsOneParent: 'A file belongs to one job, lead or quote.',
+  workRecordOfOtherJob: 'That work record belongs to another job.',
+  notUploader: 'Only the person who added this file, or the office, can change it.',
+  locationLocked: 'A photo keeps the location where it was taken.',
+  noThumbnail: 'Only photos have a thumbnail.',
+  deleted: 'This file has been deleted.',
+  contentMissing: 'The server no longer has this file. Ask your admin to restore it.',
+  localCopyMissing: 'This file is no longer on this phone.',
+};
