@@ -1,0 +1,46 @@
+import { attempt, pick } from 'es-toolkit';
+import { fileInput } from '@jobwren/domain/files/addFile';
+import type { Row } from '@jobwren/domain/records/collections';
+import type { FileDirectory, FileSystem } from '../device/files';
+import { Unreachable, type Api } from './api';
+import { uploadFile } from './upload';
+
+export type FileVariant = 'original' | 'thumbnail';
+
+export const postFile = (
+  api: Api,
+  fileSystem: FileSystem,
+  { file, uri, signal }: { file: Row<'files'>; uri: string; signal?: AbortSignal },
+) =>
+  uploadFile<Row<'files'>>(api, fileSystem, {
+    path: '/files',
+    fields: pick(file, fileInput.keyof().options),
+    file: { uri, name: file.id, mime: file.mime, size: file.size },
+    signal,
+  });
+
+export const deleteFile = (api: Api, id: string, signal?: AbortSignal) =>
+  api.request({ method: 'DELETE', path: `/files/${id}`, signal });
+
+interface FileDownload {
+  id: string;
+  variant: FileVariant;
+  /** The name under which the content is stored in the directory. */
+  fileName: string;
+  signal?: AbortSignal;
+}
+
+export const downloadFile = (
+  api: Api,
+  directory: FileDirectory,
+  { id, variant, fileName, signal }: FileDownload,
+) =>
+  api.transfer(async ({ baseUrl, headers }) => {
+    const url = `${baseUrl}/files/${id}${variant === 'thumbnail' ? '/thumbnail' : ''}`;
+    const { status, errorBody = '' } = await directory
+      .downloadFile(fileName, { url, headers, signal })
+      .catch(error => Promise.reject(new Unreachable(error.message)));
+    // A proxy's error page is not JSON.
+    const [, data] = attempt(() => JSON.parse(errorBody));
+    return { status, data };
+  });
