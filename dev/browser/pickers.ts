@@ -6,6 +6,7 @@ import {
   type LocalFile,
   type PhotoPicker,
 } from '../../src/device/files';
+import { flash } from '../../src/hooks/feedback';
 
 const ACCEPTED_TYPES: Record<DocumentType, string> = {
   csv: '.csv,.tsv,.txt',
@@ -61,6 +62,8 @@ export const photoPicker: PhotoPicker = {
     const [file] = await chooseFiles({ accept: ACCEPTED_TYPES.image, capture: 'environment' });
     return file ? { status: 'taken', file: await scalePhoto(file) } : { status: 'cancelled' };
   },
+  openCameraSettings: async () =>
+    flash('Allow the camera for this site, from the icon in the address bar.', 'info'),
   async pickPhotos({ limit = 1, maxDimension } = {}) {
     const files = await chooseFiles({ accept: ACCEPTED_TYPES.image, multiple: limit > 1 });
     return Promise.all(files.map(file => scalePhoto(file, maxDimension)));

@@ -17,12 +17,6 @@ export const fileInput = z.object({
 });
 export type FileInput = z.output<typeof fileInput>;
 
-/** The record that a file belongs to. A work record's photos also belong to its job. */
-export type FileParent =
-  | { jobId: string; workRecordId?: string }
-  | { leadId: string }
-  | { quoteId: string };
-
 async function checkJobAccess(ctx: Context, jobId: string): Promise<void> {
   const job = await ctx.related('jobs', jobId, 'jobId');
   // A photo taken offline can arrive after its author was reassigned.

@@ -43,6 +43,14 @@ export function splitFileName(file: TypedFile): { baseName: string; extension: s
   };
 }
 
+/** The name of `file` after a rename to `baseName`. A document keeps its extension. */
+export function joinFileName(file: TypedFile, baseName: string): string {
+  const name = baseName.trim();
+  const { extension } = splitFileName(file);
+  const hasExtension = name.toLowerCase().endsWith(extension.toLowerCase());
+  return !name || isPhoto(file) || hasExtension ? name : name + extension;
+}
+
 /** A name that is safe on disk, in a header and as an email attachment. */
 export function getDownloadName(file: TypedFile): string {
   const { baseName, extension } = splitFileName(file);

@@ -25,6 +25,8 @@ export const DEFAULT_PHOTO_DIMENSION = 2560;
 export interface PhotoPicker {
   /** Requests the camera permission if needed, then opens the camera. */
   takePhoto(): Promise<CameraResult>;
+  /** Opens the system settings where a denied camera permission can be granted. */
+  openCameraSettings(): Promise<void>;
   /** Opens the system photo picker. Resolves to an empty array on cancel. */
   pickPhotos(options?: PhotoOptions): Promise<LocalFile[]>;
 }

@@ -6,7 +6,7 @@ import {
   type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
-import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { openSettings, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { DEFAULT_PHOTO_DIMENSION, FileReadError, type LocalFile, type PhotoPicker } from '../files';
 
 // A quality below 1 makes both platforms re-encode HEIC as JPEG, which the server can decode.
@@ -51,6 +51,8 @@ export const photoPicker: PhotoPicker = {
     const [file] = getFiles(response);
     return file ? { status: 'taken', file } : { status: 'cancelled' };
   },
+
+  openCameraSettings: () => openSettings('application'),
 
   // The system photo pickers need no permission.
   pickPhotos: async ({ limit = 1, maxDimension } = {}) =>

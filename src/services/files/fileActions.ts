@@ -1,8 +1,10 @@
 import { v4 as uuid } from 'uuid';
 import { parse } from '@jobwren/domain/core/parse';
-import { addFile, fileInput, type FileParent } from '@jobwren/domain/files/addFile';
-import { chooseFileLocation, type FileLocation } from '@jobwren/domain/files/fileLocation';
+import { addFile, fileInput } from '@jobwren/domain/files/addFile';
+import { chooseFileLocation } from '@jobwren/domain/files/fileLocation';
 import { fileWrites } from '@jobwren/domain/files/operations';
+import type { FileParent } from '@jobwren/domain/files/parent';
+import type { Coordinates } from '@jobwren/domain/location/coordinates';
 import { Context } from '@jobwren/domain/operations/context';
 import type { Edits, Row } from '@jobwren/domain/records/collections';
 import type { LocalFile } from '../../device/files';
@@ -13,7 +15,7 @@ export interface AddFileOptions {
   parent: FileParent;
   fromCamera?: boolean;
   /** The position at the time of the call. The file is shown at once; only its upload waits. */
-  location?: Promise<FileLocation | null>;
+  location?: Promise<Coordinates | null>;
 }
 
 /** What a user does to files. Each action works offline, on queued and on uploaded files. */
@@ -56,7 +58,10 @@ export class FileActions {
 
   async deleteFile(id: string): Promise<void> {
     const { uploadQueue, replica } = this.dependencies;
-    const wasQueued = await uploadQueue.updateUpload(id, upload => ({ ...upload, isDeleted: true }));
+    const wasQueued = await uploadQueue.updateUpload(id, upload => ({
+      ...upload,
+      isDeleted: true,
+    }));
     if (!wasQueued) {
       await replica.perform(fileWrites.remove, { id });
     }
@@ -88,6 +93,10 @@ export class FileActions {
     const { replica, phone } = this.dependencies;
     const actor = replica.view.get('users', phone.user.id) ?? phone.user;
     const updatedAt = new Date(phone.now()).toISOString();
-    return new Context(replica.view, { actor, deviceId: phone.deviceId }, { id: uuid(), updatedAt });
+    return new Context(
+      replica.view,
+      { actor, deviceId: phone.deviceId },
+      { id: uuid(), updatedAt },
+    );
   }
 }

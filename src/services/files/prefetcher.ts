@@ -17,7 +17,9 @@ export class Prefetcher {
     if (!copy.mark) {
       return;
     }
-    await fileCache.evictFiles(id => uploadQueue.needsContent(id) || !!replica.view.get('files', id));
+    await fileCache.evictFiles(
+      id => uploadQueue.needsContent(id) || !!replica.view.get('files', id),
+    );
 
     const files = this.listJobFiles();
     const photos = files.filter(isPhoto);
