@@ -30,9 +30,8 @@ export function ZoomablePhoto({ photo, ...handlers }: ZoomablePhotoProps) {
               accessibilityLabel={photo.name}
               source={{ uri }}
               resizeMode="contain"
-              // Android decodes at this multiple of the displayed size, which keeps zooming sharp.
-              resizeMethod="resize"
-              resizeMultiplier={2}
+              // By default Android decodes a local file at the displayed size, which blurs a zoom.
+              resizeMethod="scale"
               style={[StyleSheet.absoluteFill, { transform }]}
             />
           )}
