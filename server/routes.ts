@@ -1,5 +1,6 @@
 import { createAccountingRoutes } from './accounting/routes';
 import { authRoutes } from './auth/routes';
+import { createFileRoutes } from './files/routes';
 import { openApiRoute } from './http/openApi';
 import { publicRoute, type Route } from './http/route';
 import { createInvoicePdfRoutes } from './invoices/routes';
@@ -28,6 +29,7 @@ export function allRoutes(services: Services): Route[] {
     ...syncRoutes(services.ledger),
     ...createPurchasingRoutes(services),
     ...pdfRoutes(services),
+    ...createFileRoutes(services),
     ...buildTimesheetRoutes(services),
     ...createInvoicePdfRoutes(services),
     ...createAccountingRoutes(services),

@@ -1,4 +1,5 @@
 import { businessOperations } from '../business/operations';
+import { fileOperations } from '../files/operations';
 import { invoiceOperations } from '../invoices/operations';
 import { jobOperations } from '../jobs/operations';
 import { lineOperations } from '../lines/operations';
@@ -22,6 +23,7 @@ export const operations: Operation[] = [
   ...timeOperations,
   ...timesheetOperations,
   ...invoiceOperations,
+  ...fileOperations,
 ];
 
 const byRoute = new Map<string, Operation>(operations.map(entry => [entry.route, entry]));

@@ -1,3 +1,4 @@
+import { settleFiles } from '../files/settleFiles';
 import { settleBilling } from '../invoices/billing';
 import { settleCrews } from '../jobs/crews';
 import { settleUsage } from '../jobs/usage';
@@ -14,6 +15,7 @@ export async function settleWrite(ctx: Context): Promise<void> {
   await settleDocumentTotals(ctx.records);
   await settleLeadValues(ctx.records);
   await settleCrews(ctx);
+  await settleFiles(ctx.records);
   await settleDeferredQuoteMail(ctx);
 }
 

@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { auth } from './auth';
 import { common } from './common';
+import { files } from './files';
 import { invoices } from './invoices';
 import { jobs } from './jobs';
 import { purchasing } from './purchasing';
@@ -12,6 +13,7 @@ import { timesheets } from './timesheets';
 const english = {
   auth,
   common,
+  files,
   invoices,
   jobs,
   purchasing,

@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit';
 import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
+import { removeStoredFile } from '../files/storage';
 import { deliverMail } from '../mail/deliver';
 import { sendReminder } from '../sales/sendReminder';
 import type { Services } from '../services';
@@ -10,6 +11,7 @@ import type { TaskName } from './triggers';
 
 const tasks: Record<TaskName, BackgroundTask> = {
   deliverMail,
+  removeStoredFile,
   sendReminder,
   flagLongShift,
 };

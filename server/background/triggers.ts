@@ -13,7 +13,16 @@ const trigger =
         : [];
     });
 
+/** Runs the task as soon as a record of `kind` is deleted. */
+const createDeletionTrigger = (kind: Kind) => async (draft: Draft) =>
+  (await draft.changesOf(kind)).flatMap(({ before, after }) =>
+    before && !after
+      ? { businessId: before.businessId, id: before.id, runAt: new Date().toISOString() }
+      : [],
+  );
+
 const triggers = {
+  removeStoredFile: createDeletionTrigger('files'),
   deliverMail: trigger('mails', mail => (mail.status === 'queued' ? mail.createdAt : null)),
   sendReminder: trigger('reminders', reminder => (reminder.sentApp ? null : reminder.at)),
   flagLongShift: trigger('timeEntries', getLongShiftDeadline),

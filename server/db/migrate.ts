@@ -8,6 +8,7 @@ import * as purchasing from '../migrations/006_purchasing';
 import * as quotes from '../migrations/007_quotes';
 import * as jobs from '../migrations/008_jobs';
 import * as schedule from '../migrations/009_schedule';
+import * as files from '../migrations/010_files';
 import * as invoices from '../migrations/012_invoices';
 
 // Listed here, and not read from a folder, because the server is built into one file.
@@ -21,6 +22,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '007_quotes': quotes,
   '008_jobs': jobs,
   '009_schedule': schedule,
+  '010_files': files,
   '012_invoices': invoices,
 };
 

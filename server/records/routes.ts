@@ -75,5 +75,8 @@ function readRoutes(ledger: Ledger, kind: Kind): Route[] {
 
 export const recordRoutes = (ledger: Ledger): Route[] => [
   ...operations.map(operation => writeRoute(ledger, operation)),
-  ...kinds.flatMap(kind => readRoutes(ledger, kind)),
+  // That route serves the file's content instead, from server/files.
+  ...kinds
+    .flatMap(kind => readRoutes(ledger, kind))
+    .filter(read => read.route !== 'GET /files/:id'),
 ];

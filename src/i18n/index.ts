@@ -5,6 +5,7 @@ import { common } from './en/common';
 import { dashboard } from './en/dashboard';
 import { dateRange } from './en/dateRange';
 import { documents } from './en/documents';
+import { files } from './en/files';
 import { invoices } from './en/invoices';
 import { jobs } from './en/jobs';
 import { map } from './en/map';
@@ -20,6 +21,7 @@ const translation = {
   dashboard,
   dateRange,
   documents,
+  files,
   invoices,
   jobs,
   map,

@@ -30,7 +30,7 @@ export function Gate({ connect, defaultServerUrl }: GateProps) {
   async function open(signedIn: Account) {
     const storage = device.openStorage(`jobwren-${signedIn.user.id}`);
     dispatch(ui.actions.loaded((await readJson<UiState>(storage, 'ui')) ?? {}));
-    return openWorkspace(storage, backend.api, signedIn);
+    return openWorkspace(storage, device.fileSystem, backend.api, signedIn);
   }
 
   return (

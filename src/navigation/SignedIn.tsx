@@ -37,18 +37,23 @@ export function SignedIn({ workspace }: { workspace: Workspace }) {
   const [client] = useState(() => new QueryClient({ defaultOptions }));
 
   useEffect(() => {
-    const { replica, exchange, syncer, storage, priceDownloader } = workspace;
+    const { replica, exchange, syncer, fileTransfers, storage, priceDownloader } = workspace;
     const stops = [
       replica.changed.subscribe(kinds => rereadLocal(client, kinds)),
       exchange.refused.subscribe(({ detail }) =>
         flash(i18n.t('more.refusedFlash', { detail }), 'danger'),
       ),
+      fileTransfers.uploader.refused.subscribe(({ detail }) =>
+        flash(i18n.t('files.refusedFlash', { detail }), 'danger'),
+      ),
       syncer.sessionEnded.subscribe(() => store.dispatch(session.actions.expired())),
       keepSlice(store, 'ui', storage, flashNotStored),
       () => syncer.stop(),
+      () => fileTransfers.stop(),
       () => priceDownloader.stop(),
     ];
     syncer.start(connectivity);
+    fileTransfers.start(connectivity, syncer);
     priceDownloader.start(connectivity);
     return () => stops.forEach(stop => stop());
   }, [workspace, client, connectivity, store]);

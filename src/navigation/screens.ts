@@ -1,5 +1,6 @@
 import type { Screens } from '../hooks/navigation';
 import { businessScreens } from '../screens/business';
+import { fileScreens } from '../screens/files';
 import { invoiceScreens } from '../screens/invoices';
 import { jobScreens } from '../screens/jobs';
 import { mapScreens } from '../screens/map';
@@ -16,6 +17,7 @@ export const signedInScreens: Screens = {
   ...jobScreens,
   ...mapScreens,
   ...invoiceScreens,
+  ...fileScreens,
   ...businessScreens,
   ...moreScreens,
 };

@@ -14,6 +14,7 @@ import {
 import { Draft } from '@jobwren/domain/records/draft';
 import type { Write } from '@jobwren/domain/sync/protocol';
 import { Signal } from '../utils/signal';
+import type { UploadQueue } from './files/uploadQueue';
 import { reachOf, supersededBy } from './holding';
 import type { LocalCopy } from './localCopy';
 import type { Entry, Outbox } from './outbox';
@@ -43,6 +44,7 @@ export class Replica {
   constructor(
     private readonly copy: LocalCopy,
     private readonly outbox: Outbox,
+    private readonly uploadQueue: UploadQueue,
     private readonly phone: Phone,
   ) {}
 
@@ -103,6 +105,7 @@ export class Replica {
     return this.inTurn(async () => {
       const version = this.copy.mark?.version ?? 0;
       const draft = new Draft(this.copy.records);
+      draft.apply(this.uploadQueue.getChanges());
       for (const { write } of this.outbox.queued) {
         // One that no longer applies here stays queued: only the server may refuse it.
         await applyWrite(draft, this.origin(), write).catch(() => {});

@@ -3,6 +3,7 @@ import { SessionEnded } from '../api/api';
 import type { Connectivity } from '../device/device';
 import { Signal } from '../utils/signal';
 import type { Exchange } from './exchange';
+import type { UploadQueue } from './files/uploadQueue';
 import type { LocalCopy } from './localCopy';
 import type { Outbox } from './outbox';
 import { RetryLoop } from './retryLoop';
@@ -55,6 +56,7 @@ export class Syncer {
     private readonly exchange: Exchange,
     private readonly copy: LocalCopy,
     private readonly outbox: Outbox,
+    private readonly uploadQueue: UploadQueue,
   ) {
     this.report();
   }
@@ -62,6 +64,7 @@ export class Syncer {
   start(connectivity: Connectivity): void {
     this.stopWatching = [
       connectivity.watch(() => this.syncNow()),
+      this.uploadQueue.changed.subscribe(() => this.report()),
       this.outbox.changed.subscribe(() => {
         this.report();
         this.pushing.wake();
@@ -98,8 +101,8 @@ export class Syncer {
     const state = {
       online,
       loaded: this.state.loaded || !!this.copy.mark,
-      unsent: this.exchange.unsent.length,
-      refused: this.outbox.refused.length,
+      unsent: this.exchange.unsent.length + this.uploadQueue.pending.length,
+      refused: this.outbox.refused.length + this.uploadQueue.refused.length,
     };
     if (!isEqual(state, this.state)) {
       this.state = state;

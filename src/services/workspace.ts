@@ -1,7 +1,10 @@
 import { v4 as uuid } from 'uuid';
 import type { Account, Api } from '../api/api';
 import type { Storage } from '../device/device';
+import type { FileSystem } from '../device/files';
 import { Exchange } from './exchange';
+import { openFileServices } from './files';
+import { UploadQueue } from './files/uploadQueue';
 import { LocalCopy } from './localCopy';
 import { Outbox } from './outbox';
 import { EditionDownloader } from './prices/editionDownloader';
@@ -25,6 +28,7 @@ async function identify(storage: Storage): Promise<string> {
 /** Opens one user's copy and queue on this phone. It needs no network. */
 export async function openWorkspace(
   storage: Storage,
+  fileSystem: FileSystem,
   api: Api,
   { user, business }: Account,
   now = () => Date.now(),
@@ -32,19 +36,29 @@ export async function openWorkspace(
   const phone = { user, deviceId: await identify(storage), now };
   const copy = new LocalCopy(storage);
   const outbox = new Outbox(storage);
+  const uploadQueue = new UploadQueue(storage);
   const priceEditions = new EditionStore(storage);
-  await Promise.all([copy.open(), outbox.open(now()), priceEditions.open()]);
+  await Promise.all([copy.open(), outbox.open(now()), uploadQueue.open(), priceEditions.open()]);
   if (!copy.mark) {
     await copy.add([
       { kind: 'users', id: user.id, row: user },
       { kind: 'business', id: business.id, row: business },
     ]);
   }
-  const replica = new Replica(copy, outbox, phone);
+  const replica = new Replica(copy, outbox, uploadQueue, phone);
   await replica.refresh(copy.records.all());
   const priceDownloader = new EditionDownloader(api, priceEditions, copy, replica, user.id);
   const exchange = new Exchange(api, copy, outbox, replica, phone);
-  const syncer = new Syncer(exchange, copy, outbox);
+  const syncer = new Syncer(exchange, copy, outbox, uploadQueue);
+  const fileServices = await openFileServices({
+    api,
+    phone,
+    fileSystem,
+    copy,
+    outbox,
+    replica,
+    uploadQueue,
+  });
   return {
     account: { user, business },
     deviceId: phone.deviceId,
@@ -55,6 +69,7 @@ export async function openWorkspace(
     replica,
     exchange,
     syncer,
+    ...fileServices,
     priceEditions,
     priceDownloader,
   };

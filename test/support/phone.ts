@@ -1,6 +1,7 @@
 import { Unreachable } from '../../src/api/api';
 import { httpBackend } from '../../src/api/client';
 import { openWorkspace } from '../../src/services/workspace';
+import { createMemoryFileSystem } from './memoryFileSystem';
 
 export class Killed extends Error {}
 
@@ -29,6 +30,7 @@ function storageOn(disk, survivesWrite) {
 /** The app's real client, queue and sync code without screens, on a disk and a network that can fail. */
 export async function openPhone(server, person) {
   const disk = new Map();
+  const fileSystem = createMemoryFileSystem();
   let secret = JSON.stringify({
     accessToken: person.accessToken,
     refreshToken: person.refreshToken,
@@ -49,6 +51,7 @@ export async function openPhone(server, person) {
         phone,
         await openWorkspace(
           storage,
+          fileSystem,
           { ...api, request },
           person,
           () => Date.now() + phone.clockError,

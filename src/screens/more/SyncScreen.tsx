@@ -2,6 +2,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Banner, Blank, ItemRow, Page, Section } from '../../components/common';
+import { UploadList } from '../../components/files';
 import { useFormats } from '../../hooks/business';
 import { useWorkspace } from '../../hooks/contexts';
 import { useRefusedWrites, useSyncState } from '../../hooks/sync';
@@ -14,7 +15,7 @@ export function SyncScreen() {
   const { t } = useTranslation();
   const { exchange, syncer, replica, outbox } = useWorkspace();
   const { dayAndTime } = useFormats();
-  const { online, unsent } = useSyncState();
+  const { online, unsent, refused: refusedCount } = useSyncState();
   const refused = useRefusedWrites();
   return (
     <Page
@@ -39,7 +40,8 @@ export function SyncScreen() {
       {refused.slice(0, MOST_SHOWN).map(item => (
         <RefusedWrite key={item.entry.order} {...item} />
       ))}
-      {unsent > 0 && (
+      <UploadList />
+      {exchange.unsent.length > 0 && (
         <Section title={t('more.waiting')}>
           {exchange.unsent.slice(0, MOST_SHOWN).map(entry => (
             <ItemRow
@@ -50,7 +52,7 @@ export function SyncScreen() {
           ))}
         </Section>
       )}
-      {unsent + refused.length === 0 && (
+      {unsent + refusedCount === 0 && (
         <Blank icon={CloudCheck} title={t('more.allSent')} hint={t('more.allSentHint')} />
       )}
     </Page>

@@ -8,7 +8,7 @@ export function useSignOut() {
   const { t } = useTranslation();
   const [confirm, dispatch] = [useConfirm(), useAppDispatch()];
   const { auth } = useBackend();
-  const { syncer, copy, priceDownloader } = useWorkspace();
+  const { syncer, copy, fileTransfers, priceDownloader } = useWorkspace();
   return async () => {
     const count = syncer.state.unsent + syncer.state.refused;
     const text = count > 0 ? t('more.signOutUnsent', { count }) : t('more.signOutText');
@@ -21,9 +21,12 @@ export function useSignOut() {
       })
     ) {
       await syncer.stop();
-      await Promise.all([auth.signOut(), copy.erase(), priceDownloader.eraseEditions()]).finally(
-        () => dispatch(session.actions.signedOut()),
-      );
+      await Promise.all([
+        auth.signOut(),
+        copy.erase(),
+        fileTransfers.eraseCache(),
+        priceDownloader.eraseEditions(),
+      ]).finally(() => dispatch(session.actions.signedOut()));
     }
   };
 }
