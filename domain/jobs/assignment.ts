@@ -1,9 +1,9 @@
 import { everyone } from '../access/roles';
 import { refuse } from '../core/refusal';
-import { addHistory } from '../messages/history';
 import { nameOf } from '../operations/context';
 import { byId, operation } from '../operations/operation';
 import { say } from '../text/say';
+import { addJobHistory } from './history';
 
 /** Assigns an unassigned job task to the actor. Of two concurrent claims, the first to sync wins. */
 export const takeTask = operation({
@@ -25,8 +25,7 @@ export const takeTask = operation({
     if (task.status === 'done') {
       refuse(409, 'jobs.taskAlreadyDone');
     }
-    const text = say('jobs.taskTaken', { name: task.name });
-    addHistory(ctx, { parentType: 'job', parentId: jobId, kind: 'status', text });
+    addJobHistory(ctx, jobId, say('jobs.history.taskTaken', { name: task.name }));
     return ctx.update('tasks', task, { assigneeIds: [ctx.actor.id] }).id;
   },
 });

@@ -1,6 +1,10 @@
 import { difference, union, uniq, xor } from 'es-toolkit';
 import type { Context } from '../operations/context';
 
+async function hasTaskOnJob(ctx: Context, jobId: string): Promise<boolean> {
+  return (await ctx.records.list('tasks', { jobId, assigneeIds: ctx.actor.id })).length > 0;
+}
+
 /**
  * Refuses work on a job that is not the user's. Work queued on a phone before its owner was taken
  * off the job is accepted, and the answer is the flag that it must carry.
@@ -10,6 +14,10 @@ export async function checkMayWorkOn(
   jobId: string,
   field = 'jobId',
 ): Promise<'reassigned' | null> {
+  // A task taken offline is on the phone before its job is. The server checks the write again.
+  if (!ctx.server && (await hasTaskOnJob(ctx, jobId))) {
+    return null;
+  }
   const job = await ctx.related('jobs', jobId, field);
   if (ctx.actor.role === 'field' && ctx.deviceId && job.pastCrewIds.includes(ctx.actor.id)) {
     return 'reassigned';
@@ -44,8 +52,8 @@ export async function settleCrews(ctx: Context): Promise<void> {
     }
   }
   for (const { before, after } of await records.changesOf('jobs')) {
-    if (before && after && before.siteId !== after.siteId) {
-      await rescope(ctx, after.crewIds);
+    if (before && (!after || before.siteId !== after.siteId)) {
+      await rescope(ctx, before.crewIds);
     }
   }
 }

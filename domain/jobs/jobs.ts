@@ -1,12 +1,48 @@
 import { officeStaff } from '../access/roles';
 import { takeNumber } from '../business/numbers';
+import { refuse } from '../core/refusal';
+import type { Context } from '../operations/context';
 import { recordOperations } from '../operations/recordOperations';
+import type { Row } from '../records/collections';
+import { say } from '../text/say';
+import { addJobHistory } from './history';
+import { applySite } from './location';
+
+const DELETE_BLOCKING_KINDS = [
+  'timeEntries',
+  'workRecords',
+  'lineItems',
+  'files',
+  'purchaseOrders',
+  'invoices',
+] as const;
+
+async function removeJobChildren(ctx: Context, job: Row<'jobs'>): Promise<void> {
+  if (job.quoteId) {
+    refuse(409, 'jobs.jobHasQuote');
+  }
+  for (const kind of DELETE_BLOCKING_KINDS) {
+    if ((await ctx.records.list(kind, { jobId: job.id })).length > 0) {
+      refuse(409, 'jobs.jobHasRecords');
+    }
+  }
+  await ctx.records.removeAll('tasks', { jobId: job.id });
+  await ctx.records.removeAll('history', { parentId: job.id });
+  await ctx.records.removeAll('mails', { parentId: job.id });
+}
 
 export const jobWrites = recordOperations('jobs', {
   roles: officeStaff,
   defaults: {
     title: async (ctx, job) => (await ctx.related('clients', job.clientId, 'clientId')).name,
   },
-  prepare: async (ctx, { row, before }) =>
-    before ? row : { ...row, number: await takeNumber(ctx, 'job') },
+  async prepare(ctx, saving) {
+    const job = await applySite(ctx, saving);
+    if (saving.before) {
+      return job;
+    }
+    addJobHistory(ctx, job.id, say('jobs.history.created'));
+    return { ...job, number: await takeNumber(ctx, 'job') };
+  },
+  removing: removeJobChildren,
 });

@@ -1,11 +1,21 @@
+import { dismissFailedMail } from '../messages/dismissMail';
 import { takeTask } from './assignment';
+import { bookJob } from './booking';
 import { jobWrites } from './jobs';
+import { markMaterialUnused, markMaterialUsed } from './materials';
+import { completeJob, holdJob, reopenJob } from './status';
 import { setTaskStatus, taskWrites } from './tasks';
 
 export const jobOperations = [
-  jobWrites.create,
-  jobWrites.update,
+  ...Object.values(jobWrites),
+  bookJob,
+  holdJob,
+  completeJob,
+  reopenJob,
+  dismissFailedMail,
   ...Object.values(taskWrites),
   setTaskStatus,
   takeTask,
+  markMaterialUsed,
+  markMaterialUnused,
 ];

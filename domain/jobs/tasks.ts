@@ -8,6 +8,8 @@ import { checkUnconverted } from '../quotes/quotes';
 import type { Row } from '../records/collections';
 import { nextPosition } from '../records/order';
 import { say } from '../text/say';
+import { checkMayWorkOn } from './crews';
+import { addJobHistory } from './history';
 import { taskStatuses } from './records';
 
 type Task = Row<'tasks'>;
@@ -75,6 +77,19 @@ async function checkQuoteIsOpen(ctx: Context, task: Task): Promise<void> {
   }
 }
 
+/** A field worker changes only their own tasks, or one that was reassigned while they were offline. */
+async function checkMaySetStatus(ctx: Context, task: Task): Promise<void> {
+  if (ctx.actor.role !== 'field' || (!task.quoteId && task.assigneeIds.includes(ctx.actor.id))) {
+    return;
+  }
+  if (task.jobId && (await checkMayWorkOn(ctx, task.jobId, 'id')) === 'reassigned') {
+    return;
+  }
+  // Answers 404 instead of 403 for a task that the actor cannot see.
+  await ctx.find('tasks', task.id);
+  refuse(403, 'common.forbidden');
+}
+
 export const setTaskStatus = operation({
   route: 'POST /tasks/:id/status',
   title: say('jobs.setTaskStatus'),
@@ -82,9 +97,11 @@ export const setTaskStatus = operation({
   roles: everyone,
   input: byId.extend({ status: z.enum(taskStatuses) }),
   async run(ctx, { id, status }) {
-    const task = await ctx.find('tasks', id);
-    if (ctx.actor.role === 'field' && !task.assigneeIds.includes(ctx.actor.id)) {
-      refuse(403, 'common.forbidden');
+    const task = await ctx.related('tasks', id);
+    await checkMaySetStatus(ctx, task);
+    if (task.jobId && (status === 'done') !== (task.status === 'done')) {
+      const key = status === 'done' ? 'jobs.history.taskDone' : 'jobs.history.taskReopened';
+      addJobHistory(ctx, task.jobId, say(key, { name: task.name }));
     }
     return ctx.update('tasks', task, { status }).id;
   },

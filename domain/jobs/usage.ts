@@ -72,7 +72,7 @@ async function settleShare(records: Draft, share: Share): Promise<void> {
 export const isSpent = (line: Row<'lineItems'>) =>
   line.parentType === 'job' && line.kind !== 'labour' && (line.ordered || line.used);
 
-const spentOn = (line?: Row<'lineItems'>) =>
+export const getMaterialCost = (line?: Row<'lineItems'>) =>
   line && isSpent(line) ? lineAmount(line.qty, line.cost) : 0;
 
 export async function settleUsage(records: Draft): Promise<void> {
@@ -87,7 +87,7 @@ export async function settleUsage(records: Draft): Promise<void> {
     await settleShare(records, share);
   }
   for (const { before, after } of await records.changesOf('lineItems')) {
-    const growth = exact(spentOn(after)).minus(spentOn(before));
+    const growth = exact(getMaterialCost(after)).minus(getMaterialCost(before));
     const job = !growth.isZero() && (await records.get('jobs', (after ?? before)?.jobId ?? null));
     if (job) {
       records.derive('jobs', job, { costUsed: cents(growth.plus(job.costUsed)) });

@@ -38,3 +38,29 @@ export const clockOut = operation({
     return entryWrites.update.run(ctx, { id, clockOut: at < entry.clockIn ? entry.clockIn : at });
   },
 });
+
+/** Closes entry `id` and opens the next at the same instant. Null `taskId` and `jobId` mean general time. */
+export const switchTask = operation({
+  route: 'POST /time-entries/:id/switch',
+  title: say('jobs.switchTask'),
+  kind: 'timeEntries',
+  roles: everyone,
+  creates: true,
+  input: byId.extend({
+    at: field.instant.optional(),
+    jobId: field.optional(field.id),
+    taskId: field.optional(field.id),
+  }),
+  async run(ctx, { id, at = ctx.at, jobId, taskId }) {
+    const previous = await ctx.find('timeEntries', id);
+    if (previous.userId !== ctx.actor.id) {
+      refuse(403, 'common.forbidden');
+    }
+    const switchedAt = at < previous.clockIn ? previous.clockIn : at;
+    // An admin may have closed the entry while this phone was offline. The next one still counts.
+    if (!previous.clockOut) {
+      await clockOut.run(ctx, { id, at: switchedAt });
+    }
+    return clockIn.run(ctx, { at: switchedAt, jobId, taskId });
+  },
+});

@@ -1,10 +1,11 @@
-import { clockIn, clockOut } from './clock';
+import { clockIn, clockOut, switchTask } from './clock';
 import { entryWrites } from './entries';
 import { workRecordWrites } from './workRecords';
 
 export const timeOperations = [
   clockIn,
   clockOut,
+  switchTask,
   ...Object.values(entryWrites),
   ...Object.values(workRecordWrites),
 ];

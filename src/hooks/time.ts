@@ -1,16 +1,30 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 import { dayOf } from '@jobwren/domain/time/zone';
 import { useBusiness } from './business';
 
-/** The present instant, renewed every so many seconds. Keep it in the smallest part that needs it. */
-export function useNow(everySeconds = 60): string {
+/** Timers pause in the background, so `onTick` also runs when the app state changes. */
+function subscribeToTicks(onTick: () => void, intervalSeconds = 60): () => void {
+  const timer = setInterval(onTick, intervalSeconds * 1000);
+  const subscription = AppState.addEventListener('change', onTick);
+  return () => {
+    clearInterval(timer);
+    subscription.remove();
+  };
+}
+
+/** The current instant. Its component re-renders every `intervalSeconds`, so keep that one small. */
+export function useNow(intervalSeconds = 60): string {
   const [now, setNow] = useState(() => new Date().toISOString());
-  useEffect(() => {
-    const timer = setInterval(() => setNow(new Date().toISOString()), everySeconds * 1000);
-    return () => clearInterval(timer);
-  }, [everySeconds]);
+  useEffect(
+    () => subscribeToTicks(() => setNow(new Date().toISOString()), intervalSeconds),
+    [intervalSeconds],
+  );
   return now;
 }
 
-/** Today, in the business's zone. */
-export const useToday = () => dayOf(useNow(), useBusiness().timeZone);
+/** Today's date in the business's time zone. Re-renders only when the date changes. */
+export function useToday(): string {
+  const { timeZone } = useBusiness();
+  return useSyncExternalStore(subscribeToTicks, () => dayOf(new Date().toISOString(), timeZone));
+}

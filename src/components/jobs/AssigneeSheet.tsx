@@ -6,13 +6,20 @@ import type { Row } from '@jobwren/domain/records/collections';
 import { flashFailure } from '../../hooks/feedback';
 import { useAssigneeOptions } from '../../hooks/jobs';
 import { usePerform } from '../../hooks/local';
-import { ChoiceSheet } from '../common';
+import { ChoiceSheet, type Option } from '../common';
+
+interface AssigneeSheetProps {
+  task: Row<'tasks'>;
+  /** Replaces the default staff list, for example to sort it by distance. */
+  options?: Option[];
+  onClose(): void;
+}
 
 /** Edits a task's assignees. It writes once, on closing, so a mistaken tick notifies nobody. */
-export function AssigneeSheet({ task, onClose }: { task: Row<'tasks'>; onClose(): void }) {
+export function AssigneeSheet({ task, options, onClose }: AssigneeSheetProps) {
   const { t } = useTranslation();
   const perform = usePerform();
-  const options = useAssigneeOptions(task.assigneeIds);
+  const defaultOptions = useAssigneeOptions(task.assigneeIds);
   const [editedIds, setEditedIds] = useState<string[]>();
 
   function saveAndClose() {
@@ -26,7 +33,7 @@ export function AssigneeSheet({ task, onClose }: { task: Row<'tasks'>; onClose()
     <ChoiceSheet
       multiple
       title={t('jobs.assignees')}
-      options={options}
+      options={options ?? defaultOptions}
       chosen={editedIds ?? task.assigneeIds}
       onChange={setEditedIds}
       onClose={saveAndClose}
