@@ -1,6 +1,6 @@
 import { settleFiles } from '../files/settleFiles';
 import { settleBilling } from '../invoices/billing';
-import { settleCrews } from '../jobs/crews';
+import { settleJobs } from '../jobs/settle';
 import { settleUsage } from '../jobs/usage';
 import { settleDocumentTotals } from '../lines/documentTotals';
 import { settleDeferredQuoteMail } from '../quotes/send';
@@ -14,7 +14,7 @@ import type { Context } from './context';
 export async function settleWrite(ctx: Context): Promise<void> {
   await settleDocumentTotals(ctx.records);
   await settleLeadValues(ctx.records);
-  await settleCrews(ctx);
+  await settleJobs(ctx);
   await settleFiles(ctx.records);
   await settleDeferredQuoteMail(ctx);
 }

@@ -65,7 +65,6 @@ export const jobs = {
     openTasks: 'Still to do: {{names}}.',
     reference: 'Our reference: {{number}}',
     sent: 'Update emailed to {{to}}: {{message}}',
-    sentWithPhotos:
-      'Update emailed to {{to}} with photos ({{photoCount}}): {{message}}',
+    sentWithPhotos: 'Update emailed to {{to}} with photos ({{photoCount}}): {{message}}',
   },
 };

@@ -97,7 +97,11 @@ describe('job coordinates', () => {
   async function openJobAtSite() {
     const admin = await signUp(server);
     const { client, job } = await openJob(admin);
-    const site = await admin.post('/sites', { clientId: client.id, address: '1 Mill Lane', ...siteCoordinates });
+    const site = await admin.post('/sites', {
+      clientId: client.id,
+      address: '1 Mill Lane',
+      ...siteCoordinates,
+    });
     return { admin, site, job: await admin.patch(`/jobs/${job.id}`, { siteId: site.id }) };
   }
 
@@ -141,6 +145,8 @@ describe('deleting a job', () => {
     const admin = await signUp(server);
     const { job, task } = await openJob(admin);
     await recordWork(admin, task, '08:00', '09:00');
-    expect(await refusalOf(admin.delete(`/jobs/${job.id}`))).toMatchObject({ code: 'jobs.jobHasRecords' });
+    expect(await refusalOf(admin.delete(`/jobs/${job.id}`))).toMatchObject({
+      code: 'jobs.jobHasRecords',
+    });
   });
 });

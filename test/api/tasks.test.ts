@@ -19,7 +19,11 @@ describe('the inbox', () => {
     const { admin, worker, task } = await setUpTask({ isAssigned: false });
     await admin.patch(`/tasks/${task.id}`, { assigneeIds: [worker.id] });
     expect(await worker.list('/notices')).toMatchObject([
-      { title: 'Assigned to you: Rough-in', body: 'Rewire kitchen · No date yet', parentId: task.id },
+      {
+        title: 'Assigned to you: Rough-in',
+        body: 'Rewire kitchen · No date yet',
+        parentId: task.id,
+      },
     ]);
   });
 
@@ -66,7 +70,9 @@ describe('taking a task', () => {
   test('is refused when someone else took it first', async () => {
     const { admin, worker, task } = await setUpTask({ isAssigned: false });
     await admin.post(`/tasks/${task.id}/take`);
-    expect(await refusalOf(worker.post(`/tasks/${task.id}/take`))).toMatchObject({ code: 'jobs.taskAlreadyTaken' });
+    expect(await refusalOf(worker.post(`/tasks/${task.id}/take`))).toMatchObject({
+      code: 'jobs.taskAlreadyTaken',
+    });
   });
 
   test('offline lets the worker time and finish it before its job has synced', async () => {
@@ -77,15 +83,25 @@ describe('taking a task', () => {
     await phone.perform(clockOut, { id: entryId, at: onMonday('10:00') });
     await phone.perform(setTaskStatus, { id: task.id, status: 'done' });
     await phone.sync();
-    expect(await admin.get(`/tasks/${task.id}`)).toMatchObject({ assigneeIds: [worker.id], hoursUsed: '2', status: 'done' });
+    expect(await admin.get(`/tasks/${task.id}`)).toMatchObject({
+      assigneeIds: [worker.id],
+      hoursUsed: '2',
+      status: 'done',
+    });
   });
 });
 
 describe('task status', () => {
   test('cannot be changed by a worker on a colleague’s task', async () => {
     const { admin, worker, job } = await setUpTask({ isAssigned: true });
-    const { id } = await admin.post('/tasks', { jobId: job.id, name: 'Test', assigneeIds: [admin.id] });
-    expect(await refusalOf(worker.post(`/tasks/${id}/status`, { status: 'done' }))).toMatchObject({ status: 403 });
+    const { id } = await admin.post('/tasks', {
+      jobId: job.id,
+      name: 'Test',
+      assigneeIds: [admin.id],
+    });
+    expect(await refusalOf(worker.post(`/tasks/${id}/status`, { status: 'done' }))).toMatchObject({
+      status: 403,
+    });
   });
 
   test('set offline is accepted after the worker was taken off the job', async () => {
@@ -102,13 +118,19 @@ describe('dependencies', () => {
   async function setUpDependentTask() {
     const admin = await signUp(server);
     const { job, task } = await openJob(admin);
-    const dependent = await admin.post('/tasks', { jobId: job.id, name: 'Fit off', dependsOn: [task.id] });
+    const dependent = await admin.post('/tasks', {
+      jobId: job.id,
+      name: 'Fit off',
+      dependsOn: [task.id],
+    });
     return { admin, task, dependent };
   }
 
   test('a cycle is refused, naming its tasks', async () => {
     const { admin, task, dependent } = await setUpDependentTask();
-    const problem = await refusalOf(admin.patch(`/tasks/${task.id}`, { dependsOn: [dependent.id] }));
+    const problem = await refusalOf(
+      admin.patch(`/tasks/${task.id}`, { dependsOn: [dependent.id] }),
+    );
     expect(problem.detail).toContain('Rough-in → Fit off → Rough-in');
   });
 
@@ -122,7 +144,9 @@ describe('dependencies', () => {
 test('a task with recorded work cannot be deleted', async () => {
   const { admin, worker, task } = await setUpTask({ isAssigned: true });
   await recordWork(worker, task, '08:00', '09:00');
-  expect(await refusalOf(admin.delete(`/tasks/${task.id}`))).toMatchObject({ code: 'jobs.taskHasWork' });
+  expect(await refusalOf(admin.delete(`/tasks/${task.id}`))).toMatchObject({
+    code: 'jobs.taskHasWork',
+  });
 });
 
 describe('switching task', () => {
@@ -142,6 +166,8 @@ describe('switching task', () => {
     await phone.perform(switchTask, { id: first.id, taskId: task.id, at: onMonday('09:00') });
     await admin.patch(`/time-entries/${first.id}`, { clockOut: onMonday('08:30') });
     await phone.sync();
-    expect(await admin.list(`/time-entries?taskId=${task.id}`)).toMatchObject([{ clockIn: onMonday('09:00') }]);
+    expect(await admin.list(`/time-entries?taskId=${task.id}`)).toMatchObject([
+      { clockIn: onMonday('09:00') },
+    ]);
   });
 });

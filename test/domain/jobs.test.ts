@@ -27,7 +27,10 @@ describe('suggestWorkSpan', () => {
   const runningEntry = { clockIn: onMonday('08:00'), clockOut: null };
 
   test('covers the running entry', () => {
-    expect(suggestWorkSpan([runningEntry], [], now)).toEqual({ start: onMonday('08:00'), end: now });
+    expect(suggestWorkSpan([runningEntry], [], now)).toEqual({
+      start: onMonday('08:00'),
+      end: now,
+    });
   });
 
   test('starts where the previous work record ended', () => {
@@ -48,9 +51,13 @@ describe('suggestWorkSpan', () => {
 describe('getUsageByUser', () => {
   test('clocked 08:00 to 16:00 with a work record 09:00 to 12:00 is 8 hours', () => {
     const terms = { userId: 'wes', costRate: '40', timeInterval: 15 };
-    const timeEntries = [{ ...terms, clockIn: onMonday('08:00'), clockOut: onMonday('16:00'), roundedMinutes: 480 }];
+    const timeEntries = [
+      { ...terms, clockIn: onMonday('08:00'), clockOut: onMonday('16:00'), roundedMinutes: 480 },
+    ];
     const workRecords = [{ ...terms, start: onMonday('09:00'), end: onMonday('12:00') }];
-    expect(getUsageByUser({ tasks: [], timeEntries, workRecords })).toMatchObject([{ minutes: 480, cost: '320.00' }]);
+    expect(getUsageByUser({ tasks: [], timeEntries, workRecords })).toMatchObject([
+      { minutes: 480, cost: '320.00' },
+    ]);
   });
 
   test('splits an estimate among the assignees', () => {
@@ -93,6 +100,8 @@ describe('buildStatusUpdateText', () => {
   });
 
   test('progress lists finished and open tasks', () => {
-    expect(buildStatusUpdateText('progress', source)).toContain('Done: Rough-in.\nStill to do: Fit off.');
+    expect(buildStatusUpdateText('progress', source)).toContain(
+      'Done: Rough-in.\nStill to do: Fit off.',
+    );
   });
 });

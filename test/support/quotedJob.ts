@@ -3,7 +3,10 @@ import { newEmail } from './firm';
 /** Converts a quote with 100 m of cable at a cost of 2.00, and two 4-hour tasks, to a job. */
 export async function createQuotedJob(office, assigneeIds) {
   const client = await office.post('/clients', { name: 'Casey Client', email: newEmail('casey') });
-  const supplier = await office.post('/suppliers', { name: 'Volt Supply', email: newEmail('volt') });
+  const supplier = await office.post('/suppliers', {
+    name: 'Volt Supply',
+    email: newEmail('volt'),
+  });
   const quote = await office.post('/quotes', { clientId: client.id, title: 'Rewire kitchen' });
   await office.post('/line-items', {
     parentType: 'quote',

@@ -24,7 +24,9 @@ function sumLabour(entries, workRecords) {
   const counted = entries.filter(entry => entry.clockOut && entry.flag !== 'overlap');
   const listClockedMinutes = entry => listMinutes(entry.clockIn, entry.clockOut);
   const listUnclockedMinutes = record => {
-    const clocked = counted.filter(entry => entry.userId === record.userId).flatMap(listClockedMinutes);
+    const clocked = counted
+      .filter(entry => entry.userId === record.userId)
+      .flatMap(listClockedMinutes);
     return listMinutes(record.start, record.end).filter(minute => !clocked.includes(minute));
   };
   const price = (row, rawMinutes) => {
@@ -39,7 +41,10 @@ function sumLabour(entries, workRecords) {
 }
 
 async function fetchLabour(admin, filter) {
-  return sumLabour(await admin.list(`/time-entries?${filter}`), await admin.list(`/work-records?${filter}`));
+  return sumLabour(
+    await admin.list(`/time-entries?${filter}`),
+    await admin.list(`/work-records?${filter}`),
+  );
 }
 
 async function expectTotalsToEqualFreshSums(admin) {
@@ -59,16 +64,37 @@ async function expectTotalsToEqualFreshSums(admin) {
 /** Each edit returns an operation and its input. `pickId` selects a record that the phone holds. */
 const edits = {
   clockIn: ({ task, start }) => [clockIn, { taskId: task.id, at: start }],
-  clockOut: ({ pickId, end }) => [clockOut, { id: pickId('timeEntries', { clockOut: null }), at: end }],
-  switchTask: ({ pickId, task, end }) => [switchTask, { id: pickId('timeEntries', { clockOut: null }), taskId: task.id, at: end }],
-  addEntry: ({ task, start, end }) => [entryWrites.create, { taskId: task.id, clockIn: start, clockOut: end }],
-  retimeEntry: ({ pickId, start, end }) => [entryWrites.update, { id: pickId('timeEntries'), clockIn: start, clockOut: end }],
-  moveEntry: ({ pickId, task }) => [entryWrites.update, { id: pickId('timeEntries'), taskId: task.id }],
+  clockOut: ({ pickId, end }) => [
+    clockOut,
+    { id: pickId('timeEntries', { clockOut: null }), at: end },
+  ],
+  switchTask: ({ pickId, task, end }) => [
+    switchTask,
+    { id: pickId('timeEntries', { clockOut: null }), taskId: task.id, at: end },
+  ],
+  addEntry: ({ task, start, end }) => [
+    entryWrites.create,
+    { taskId: task.id, clockIn: start, clockOut: end },
+  ],
+  retimeEntry: ({ pickId, start, end }) => [
+    entryWrites.update,
+    { id: pickId('timeEntries'), clockIn: start, clockOut: end },
+  ],
+  moveEntry: ({ pickId, task }) => [
+    entryWrites.update,
+    { id: pickId('timeEntries'), taskId: task.id },
+  ],
   deleteEntry: ({ pickId }) => [entryWrites.remove, { id: pickId('timeEntries') }],
   addWork: ({ task, start, end }) => [workRecordWrites.create, { taskId: task.id, start, end }],
-  retimeWork: ({ pickId, start, end }) => [workRecordWrites.update, { id: pickId('workRecords'), start, end }],
+  retimeWork: ({ pickId, start, end }) => [
+    workRecordWrites.update,
+    { id: pickId('workRecords'), start, end },
+  ],
   deleteWork: ({ pickId }) => [workRecordWrites.remove, { id: pickId('workRecords') }],
-  addMaterial: ({ task, qty }) => [lineWrites.create, { parentType: 'job', parentId: task.jobId, description: 'Clips', qty }],
+  addMaterial: ({ task, qty }) => [
+    lineWrites.create,
+    { parentType: 'job', parentId: task.jobId, description: 'Clips', qty },
+  ],
   priceMaterial: ({ lineId, qty }) => [lineWrites.update, { id: lineId, qty, cost: '1.337' }],
   useMaterial: ({ lineId, qty }) => [markMaterialUsed, { id: lineId, qty }],
   unuseMaterial: ({ lineId }) => [markMaterialUnused, { id: lineId }],
@@ -76,7 +102,10 @@ const edits = {
 };
 
 const stepArbitrary = fc.record({
-  editName: fc.oneof(fc.constantFrom('addEntry', 'addWork'), { weight: 3, arbitrary: fc.constantFrom(...Object.keys(edits)) }),
+  editName: fc.oneof(fc.constantFrom('addEntry', 'addWork'), {
+    weight: 3,
+    arbitrary: fc.constantFrom(...Object.keys(edits)),
+  }),
   phoneIndex: fc.nat(1),
   recordIndex: fc.nat(20),
   taskIndex: fc.nat(3),
@@ -87,7 +116,9 @@ const stepArbitrary = fc.record({
 
 async function performEdit(phone, task, { editName, recordIndex, startMinute, durationMinutes }) {
   function pickId(kind, where) {
-    const rows = phone.view.list(kind, where).sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+    const rows = phone.view
+      .list(kind, where)
+      .sort((a, b) => a.createdAt.localeCompare(b.createdAt));
     return rows[recordIndex % rows.length]?.id;
   }
   const start = addMinutes(onMonday('06:00'), startMinute);
@@ -104,25 +135,31 @@ async function performEdit(phone, task, { editName, recordIndex, startMinute, du
 }
 
 test('stored job and task totals equal a fresh sum after any run of edits on two phones', async () => {
-  const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 25, maxLength: 45 }), async steps => {
-    const admin = await signUp(server);
-    await admin.patch(`/staff/${admin.id}`, { costRate: '61.37' });
-    const worker = await hire(server, admin, 'field', { costRate: '33.33' });
-    const jobs = [await createQuotedJob(admin, [worker.id]), await createQuotedJob(admin, [worker.id])];
-    const tasks = jobs.flatMap(job => job.tasks);
-    const phones = [await openPhone(server, admin), await openPhone(server, worker)];
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { minLength: 25, maxLength: 45 }),
+    async steps => {
+      const admin = await signUp(server);
+      await admin.patch(`/staff/${admin.id}`, { costRate: '61.37' });
+      const worker = await hire(server, admin, 'field', { costRate: '33.33' });
+      const jobs = [
+        await createQuotedJob(admin, [worker.id]),
+        await createQuotedJob(admin, [worker.id]),
+      ];
+      const tasks = jobs.flatMap(job => job.tasks);
+      const phones = [await openPhone(server, admin), await openPhone(server, worker)];
 
-    for (const step of steps) {
-      const phone = phones[step.phoneIndex];
-      await performEdit(phone, tasks[step.taskIndex], step);
-      if (step.syncsAfter) {
+      for (const step of steps) {
+        const phone = phones[step.phoneIndex];
+        await performEdit(phone, tasks[step.taskIndex], step);
+        if (step.syncsAfter) {
+          await phone.sync();
+        }
+      }
+      for (const phone of phones) {
         await phone.sync();
       }
-    }
-    for (const phone of phones) {
-      await phone.sync();
-    }
-    await expectTotalsToEqualFreshSums(admin);
-  });
+      await expectTotalsToEqualFreshSums(admin);
+    },
+  );
   await fc.assert(property, { numRuns: 8 });
 }, 180_000);
