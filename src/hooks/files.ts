@@ -51,7 +51,7 @@ export function useExportFile() {
   });
   return {
     shareFile: async (file: Row<'files'>) => sharing.share(await fetchLocalCopy(file)),
-    openFile: async (file: Row<'files'>) => sharing.share(await fetchLocalCopy(file)),
+    openFile: async (file: Row<'files'>) => sharing.open(await fetchLocalCopy(file)),
   };
 }
 

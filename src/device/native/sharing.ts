@@ -1,21 +1,52 @@
-import { CachesDirectoryPath, copyFile, mkdir, writeFile } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  copyFile,
+  exists,
+  mkdir,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import { errorCodes, isErrorWithCode, viewDocument } from '@react-native-documents/viewer';
 import Share from 'react-native-share';
 import { v4 as uuid } from 'uuid';
-import type { Sharing } from '../device';
+import type { Shareable, Sharing } from '../device';
+import { toFilePath } from './filePath';
+
+const EXPORTS_PATH = `${CachesDirectoryPath}/shared`;
+
+/** Returns the URI of a copy named `fileName`. Other apps take a file's name and type from disk. */
+async function createNamedCopy(file: Shareable): Promise<string> {
+  const directory = `${EXPORTS_PATH}/${uuid()}`;
+  const name = file.fileName.replace(/[/\\]/g, '-');
+  await mkdir(directory);
+  await ('uri' in file
+    ? copyFile(toFilePath(file.uri), `${directory}/${name}`)
+    : writeFile(`${directory}/${name}`, file.text, 'utf8'));
+  return `file://${directory}/${encodeURIComponent(name)}`;
+}
+
+async function openShareSheet(url: string, type: string): Promise<void> {
+  await Share.open({ url, type, failOnCancel: false });
+}
 
 export const sharing: Sharing = {
-  async share(file) {
-    // The other app shows the name that the file has on disk.
-    const folder = `${CachesDirectoryPath}/shared/${uuid()}`;
-    const name = file.fileName.replace(/[/\\]/g, '-');
-    await mkdir(folder);
-    await ('uri' in file
-      ? copyFile(decodeURIComponent(file.uri), `${folder}/${name}`)
-      : writeFile(`${folder}/${name}`, file.text, 'utf8'));
-    await Share.open({
-      url: `file://${folder}/${encodeURIComponent(name)}`,
-      type: file.mime,
-      failOnCancel: false,
-    });
+  share: async file => openShareSheet(await createNamedCopy(file), file.mime),
+
+  async open(file) {
+    const uri = await createNamedCopy(file);
+    try {
+      await viewDocument({ uri, mimeType: file.mime, headerTitle: file.fileName });
+    } catch (error) {
+      if (!isErrorWithCode(error) || error.code !== errorCodes.UNABLE_TO_OPEN_FILE_TYPE) {
+        throw error;
+      }
+      await openShareSheet(uri, file.mime);
+    }
+  },
+
+  async eraseCopies() {
+    if (await exists(EXPORTS_PATH)) {
+      await unlink(EXPORTS_PATH);
+    }
   },
 };
