@@ -2,6 +2,7 @@ export const files = {
   missing: 'Attach a file.',
   empty: 'This file is empty.',
   tooLarge: 'Files can be up to {{limit}} MB.',
+  tooLargeForProxy: 'Your server is not set up for a file this large. Tell your admin.',
   tooManyPixels: 'Photos can be up to {{limit}} megapixels.',
   unreadablePhoto: 'This photo is damaged, or is not a JPEG, PNG, WebP or GIF.',
   needsOneParent: 'A file belongs to one job, lead or quote.',
@@ -11,5 +12,6 @@ export const files = {
   noThumbnail: 'Only photos have a thumbnail.',
   deleted: 'This file has been deleted.',
   contentMissing: 'The server no longer has this file. Ask your admin to restore it.',
+  lost: 'The server was restored from a backup that does not hold this file.',
   localCopyMissing: 'This file is no longer on this phone.',
 };

@@ -4,6 +4,7 @@ import { dirname, join, resolve } from 'node:path';
 import { getStoragePath } from '@jobwren/domain/files/addFile';
 import type { Row } from '@jobwren/domain/records/collections';
 import type { BackgroundTask } from '../background/task';
+import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { resizePhoto } from './images';
 
@@ -29,16 +30,23 @@ export const readStoredFile = (settings: Settings, file: StoredFile): Promise<Bu
 export const readPhoto = (settings: Settings, file: StoredFile, maxDimension = 1600) =>
   resizePhoto(join(getFileDirectory(settings, file), ORIGINAL_NAME), maxDimension);
 
-/** Creates a directory for one upload, and removes those that a crashed process left behind. */
+const getStagingRoot = (settings: Settings) => resolve(settings.FILES_DIR, 'staging');
+
+/** Creates the directory of one upload. Its name starts with its creation time. */
 export async function createStagingDirectory(settings: Settings): Promise<string> {
-  const stagingRoot = resolve(settings.FILES_DIR, 'staging');
-  const directory = join(stagingRoot, `${Date.now()}-${randomUUID()}`);
+  const directory = join(getStagingRoot(settings), `${Date.now()}-${randomUUID()}`);
   await mkdir(directory, { recursive: true });
+  return directory;
+}
+
+/** Removes the staging directories that a crashed process left behind. */
+export async function removeAbandonedUploads({ settings }: Services): Promise<void> {
+  const stagingRoot = getStagingRoot(settings);
+  await mkdir(stagingRoot, { recursive: true });
   const isExpired = (name: string) => parseInt(name, 10) < Date.now() - STAGING_TTL_MS;
   for (const name of (await readdir(stagingRoot)).filter(isExpired)) {
     await removeDirectory(join(stagingRoot, name));
   }
-  return directory;
 }
 
 export async function moveToStorage(

@@ -3,6 +3,7 @@ import { fileInput } from '@jobwren/domain/files/addFile';
 import type { Row } from '@jobwren/domain/records/collections';
 import type { FileDirectory, FileSystem } from '../device/files';
 import { Unreachable, type Api } from './api';
+import { fetchRecordPage } from './records';
 import { uploadFile } from './upload';
 
 export type FileVariant = 'original' | 'thumbnail';
@@ -21,6 +22,18 @@ export const postFile = (
 
 export const deleteFile = (api: Api, id: string, signal?: AbortSignal) =>
   api.request({ method: 'DELETE', path: `/files/${id}`, signal });
+
+export async function fetchUploadedFileIds(api: Api, uploaderId: string): Promise<Set<string>> {
+  const ids = new Set<string>();
+  let cursor: string | null = null;
+  do {
+    const query: object = { uploaderId, cursor, limit: 500 };
+    const page = await fetchRecordPage<'files'>(api, '/files', query);
+    page.items.forEach(file => ids.add(file.id));
+    cursor = page.next;
+  } while (cursor);
+  return ids;
+}
 
 interface FileDownload {
   id: string;

@@ -1,6 +1,7 @@
 import { isNil } from 'es-toolkit';
+import { refuse } from '@jobwren/domain/core/refusal';
 import type { FileSystem, LocalFile } from '../device/files';
-import type { Api, Call } from './api';
+import { Unreachable, type Api, type Call } from './api';
 
 const BASE_TIMEOUT_SECONDS = 120;
 const MIN_BYTES_PER_SECOND = 16_000;
@@ -26,5 +27,13 @@ export async function uploadFile<T>(
   }
   await fileSystem.appendToForm(body, 'file', file);
   const timeoutSeconds = BASE_TIMEOUT_SECONDS + Math.ceil(file.size / MIN_BYTES_PER_SECOND);
-  return api.request<T>({ ...call, method: 'POST', body, timeoutSeconds });
+  try {
+    return await api.request<T>({ ...call, method: 'POST', body, timeoutSeconds });
+  } catch (error) {
+    // A reverse proxy's body limit rejects every retry too.
+    if (error instanceof Unreachable && error.status === 413) {
+      refuse(413, 'files.tooLargeForProxy');
+    }
+    throw error;
+  }
 }

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
 import { useFormats } from '../../hooks/business';
+import { useWorkspace } from '../../hooks/contexts';
 import { useFormatFileSize, useUploads } from '../../hooks/files';
 import { useGo } from '../../hooks/navigation';
 import { size } from '../../theme';
-import { ItemRow, RoundButton, Section, Surface } from '../common';
+import { Banner, ItemRow, RoundButton, Section, Surface } from '../common';
 import { FileThumbnail } from './FileThumbnail';
 import { RefusedUploadActions } from './RefusedUploadActions';
 import { useDeleteFile } from './useDeleteFile';
@@ -32,9 +33,18 @@ function UploadRow({ file, trailing }: { file: Row<'files'>; trailing?: ReactNod
 export function UploadList() {
   const { t } = useTranslation();
   const deleteFile = useDeleteFile();
+  const { fileActions } = useWorkspace();
   const { pending, refused } = useUploads();
+  const retryUploads = () =>
+    Promise.all(refused.map(({ file }) => fileActions.retryUpload(file.id)));
   return (
     <>
+      {refused.length > 1 && (
+        <Banner
+          text={t('files.refusedCount', { count: refused.length })}
+          action={{ label: t('files.retryAll'), onPress: retryUploads }}
+        />
+      )}
       {refused.slice(0, MAX_VISIBLE_UPLOADS).map(({ file }) => (
         <Surface key={file.id}>
           <UploadRow

@@ -18,7 +18,7 @@ import { toFilePath } from './filePath';
 const IDLE_TIMEOUT_MS = 30_000;
 
 /** `unlink` rejects when `path` does not exist. */
-async function removePath(path: string): Promise<void> {
+export async function removePath(path: string): Promise<void> {
   if (await exists(path)) {
     await unlink(path);
   }

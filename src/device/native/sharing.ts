@@ -1,23 +1,24 @@
-import {
-  CachesDirectoryPath,
-  copyFile,
-  exists,
-  mkdir,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, copyFile, mkdir, writeFile } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, viewDocument } from '@react-native-documents/viewer';
+import { once } from 'es-toolkit';
 import Share from 'react-native-share';
 import { v4 as uuid } from 'uuid';
 import type { Shareable, Sharing } from '../device';
 import { toFilePath } from './filePath';
+import { removePath } from './fileSystem';
 
 const EXPORTS_PATH = `${CachesDirectoryPath}/shared`;
+
+const eraseCopies = () => removePath(EXPORTS_PATH);
+
+// Another app may still be reading a recent copy, so copies are kept until the next launch.
+const eraseCopiesOfLastLaunch = once(() => Promise.allSettled([eraseCopies()]));
 
 /** Returns the URI of a copy named `fileName`. Other apps take a file's name and type from disk. */
 async function createNamedCopy(file: Shareable): Promise<string> {
   const directory = `${EXPORTS_PATH}/${uuid()}`;
   const name = file.fileName.replace(/[/\\]/g, '-');
+  await eraseCopiesOfLastLaunch();
   await mkdir(directory);
   await ('uri' in file
     ? copyFile(toFilePath(file.uri), `${directory}/${name}`)
@@ -44,9 +45,5 @@ export const sharing: Sharing = {
     }
   },
 
-  async eraseCopies() {
-    if (await exists(EXPORTS_PATH)) {
-      await unlink(EXPORTS_PATH);
-    }
-  },
+  eraseCopies,
 };

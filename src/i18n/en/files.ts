@@ -49,6 +49,8 @@ export const files = {
   deleteUnsentText: 'It has not been uploaded, so this may be the only copy.',
   uploads: 'Waiting to upload',
   refusedFlash: 'A file was not accepted, and is kept on this phone. {{detail}}',
+  refusedCount: '{{count}} files were not accepted.',
+  retryAll: 'Retry files',
   moveToJob: 'Move to a job',
   noJobPhotos: 'This job has no photos yet.',
   selectedCount: '{{count}} of at most {{max}} chosen',

@@ -33,7 +33,7 @@ export class FileActions {
     try {
       // Content first: a kill in between leaves only an unreferenced file, which is evicted.
       await fileCache.importOriginal(file.id, source.uri);
-      await uploadQueue.addUpload(file);
+      await uploadQueue.addUpload({ file });
     } catch (error) {
       releaseFile();
       throw new NotStored(`Cannot store file id=${file.id}: ${String(error)}`);

@@ -2,6 +2,7 @@ import type { FileDependencies } from './dependencies';
 import { FileActions } from './fileActions';
 import { FileCache } from './fileCache';
 import { FileTransfers } from './fileTransfers';
+import { queueLostFiles } from './lostFiles';
 
 /** Opens one user's files on this phone. Needs no network. */
 export async function openFileServices(workspace: Omit<FileDependencies, 'fileCache'>) {
@@ -15,5 +16,6 @@ export async function openFileServices(workspace: Omit<FileDependencies, 'fileCa
     fileCache,
     fileActions: new FileActions(dependencies),
     fileTransfers: new FileTransfers(dependencies),
+    queueLostFiles: () => queueLostFiles(dependencies),
   };
 }

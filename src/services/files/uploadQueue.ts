@@ -75,8 +75,8 @@ export class UploadQueue {
     };
   }
 
-  addUpload(file: Row<'files'>): Promise<void> {
-    return this.writeEntry(file.id, { file });
+  addUpload(upload: Upload): Promise<void> {
+    return this.writeEntry(upload.file.id, upload);
   }
 
   /**

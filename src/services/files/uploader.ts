@@ -89,7 +89,8 @@ export class Uploader {
   /** An entry stays queued, and so visible, until the local copy has caught up with its upload. */
   private async removeConfirmedUploads(): Promise<void> {
     const { uploadQueue, copy } = this.dependencies;
-    const isConfirmed = ({ file, isDeleted, uploadedVersion = Infinity }: Upload) =>
+    const isConfirmed = ({ file, problem, isDeleted, uploadedVersion = Infinity }: Upload) =>
+      !problem &&
       !isDeleted &&
       (!!copy.records.get('files', file.id) || uploadedVersion <= (copy.mark?.version ?? 0));
 
