@@ -43,6 +43,8 @@ export async function startServer(settings: Settings, { afterRestore = false } =
   const app = createApp(allRoutes(services), authenticate, log);
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   const http = app.listen(settings.PORT, settings.HOST);
+  // Node's default of 5 minutes would cut off a large upload on a weak signal.
+  http.requestTimeout = 60 * 60_000;
   await once(http, 'listening');
 
   async function stop() {

@@ -42,6 +42,16 @@ export const browserDevice: Device = {
         'uri' in file ? file.uri : URL.createObjectURL(new Blob([file.text], { type: file.mime }));
       Object.assign(document.createElement('a'), { href, download: file.fileName }).click();
     },
+    async open(file) {
+      // Any other type is downloaded, because a blob URL runs with this page's origin.
+      if ('uri' in file && file.mime === 'application/pdf') {
+        window.open(file.uri);
+      } else {
+        await this.share(file);
+      }
+    },
+    // A browser download leaves no copy with the app.
+    async eraseCopies() {},
   },
   photoPicker,
   documentPicker,

@@ -1,4 +1,5 @@
 import { deleteExpiredCredentials } from '../auth/expiredCredentials';
+import { removeAbandonedUploads } from '../files/storage';
 import type { Services } from '../services';
 import { releaseStaleLocks } from './staleLocks';
 
@@ -11,4 +12,5 @@ interface PeriodicTask {
 export const periodicTasks: Record<string, PeriodicTask> = {
   releaseStaleLocks: { schedule: '* * * * *', run: releaseStaleLocks },
   deleteExpiredCredentials: { schedule: '17 3 * * *', run: deleteExpiredCredentials },
+  removeAbandonedUploads: { schedule: '23 3 * * *', run: removeAbandonedUploads },
 };

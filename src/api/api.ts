@@ -7,7 +7,15 @@ import type {
 } from '@jobwren/domain/business/signUp';
 
 /** No answer came from our server. The same call may work later. */
-export class Unreachable extends Error {}
+export class Unreachable extends Error {
+  /** `status` is set if something else answered, such as a proxy. */
+  constructor(
+    message?: string,
+    readonly status?: number,
+  ) {
+    super(message);
+  }
+}
 
 /** The session has ended, and a refresh did not bring it back. */
 export class SessionEnded extends Error {}

@@ -20,7 +20,7 @@ function answerOf<T>({ status, data }: Reply): T {
     return data as T;
   }
   // An error page from a proxy or a Wi-Fi portal is no refusal of ours.
-  throw isProblem(data) ? new Refusal(data) : new Unreachable(`HTTP ${status}`);
+  throw isProblem(data) ? new Refusal(data) : new Unreachable(`HTTP ${status}`, status);
 }
 
 const over =

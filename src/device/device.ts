@@ -37,6 +37,10 @@ export type Shareable = { fileName: string; mime: string } & ({ uri: string } | 
 export interface Sharing {
   /** Offers a file to other apps. Closing the sheet is no failure. */
   share(file: Shareable): Promise<void>;
+  /** Shows a file in the system viewer, or shares it if no installed app opens its type. */
+  open(file: Shareable): Promise<void>;
+  /** Removes the temporary copies that `share` and `open` made. */
+  eraseCopies(): Promise<void>;
 }
 
 export interface DatePickerProps {

@@ -31,6 +31,7 @@ export class Exchange {
     private readonly outbox: Outbox,
     private readonly replica: Replica,
     private readonly phone: Phone,
+    private readonly queueLostFiles: () => Promise<void>,
   ) {}
 
   get unsent(): Entry[] {
@@ -85,6 +86,7 @@ export class Exchange {
     // Without a cursor ('first') the server cannot report a restore, so the phone checks anyway.
     if (page.fresh === 'restored' || page.fresh === 'first') {
       await this.offerLostWrites();
+      await this.queueLostFiles();
     }
     if (page.fresh || this.incoming) {
       this.incoming = {

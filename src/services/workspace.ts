@@ -48,8 +48,6 @@ export async function openWorkspace(
   const replica = new Replica(copy, outbox, uploadQueue, phone);
   await replica.refresh(copy.records.all());
   const priceDownloader = new EditionDownloader(api, priceEditions, copy, replica, user.id);
-  const exchange = new Exchange(api, copy, outbox, replica, phone);
-  const syncer = new Syncer(exchange, copy, outbox, uploadQueue);
   const fileServices = await openFileServices({
     api,
     phone,
@@ -59,6 +57,8 @@ export async function openWorkspace(
     replica,
     uploadQueue,
   });
+  const exchange = new Exchange(api, copy, outbox, replica, phone, fileServices.queueLostFiles);
+  const syncer = new Syncer(exchange, copy, outbox, uploadQueue);
   return {
     account: { user, business },
     deviceId: phone.deviceId,

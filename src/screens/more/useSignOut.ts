@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/common';
-import { useAppDispatch, useBackend, useWorkspace } from '../../hooks/contexts';
+import { useAppDispatch, useBackend, useDevice, useWorkspace } from '../../hooks/contexts';
 import { session } from '../../store/session';
 
 /** Asks first. The business's records leave the phone; the user's own unsent work stays. */
@@ -8,6 +8,7 @@ export function useSignOut() {
   const { t } = useTranslation();
   const [confirm, dispatch] = [useConfirm(), useAppDispatch()];
   const { auth } = useBackend();
+  const { sharing } = useDevice();
   const { syncer, copy, fileTransfers, priceDownloader } = useWorkspace();
   return async () => {
     const count = syncer.state.unsent + syncer.state.refused;
@@ -25,6 +26,7 @@ export function useSignOut() {
         auth.signOut(),
         copy.erase(),
         fileTransfers.eraseCache(),
+        sharing.eraseCopies(),
         priceDownloader.eraseEditions(),
       ]).finally(() => dispatch(session.actions.signedOut()));
     }
