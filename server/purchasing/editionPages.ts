@@ -2,7 +2,8 @@ import { takeWhile } from 'es-toolkit';
 import type { Knex } from 'knex';
 import type { Actor } from '@jobwren/domain/access/roles';
 import { refuse } from '@jobwren/domain/core/refusal';
-import { buildPriceItemId, type EditionPage } from '@jobwren/domain/purchasing/priceItems';
+import type { EditionPage } from '@jobwren/domain/purchasing/priceItems';
+import { selectEditionItems } from './editions';
 
 const MAX_PAGE_ITEMS = 4000;
 // A phone stores a page under one key, and Android's SQLite cursor window holds 2 MB.
@@ -16,10 +17,7 @@ export async function readEditionPage(
 ): Promise<EditionPage> {
   const tupleColumns = ['code', 'description', 'unit', ...(actor.role === 'field' ? [] : ['cost'])];
   const tupleSql = `array_to_json(array[${tupleColumns.map(column => `${column}::text`).join()}])`;
-  const rows: { searchLine: string; itemLine: string }[] = await db('price_items')
-    .where('business_id', actor.businessId)
-    .where('id', '>=', buildPriceItemId(editionId, startIndex))
-    .where('id', '<', buildPriceItemId(editionId, startIndex + MAX_PAGE_ITEMS))
+  const rows: { searchLine: string; itemLine: string }[] = await selectEditionItems(db, { businessId: actor.businessId, editionId }, startIndex, MAX_PAGE_ITEMS)
     .orderBy('id')
     .select('search_text as searchLine', db.raw(`${tupleSql}::text as "itemLine"`));
   // Checked after the read: an edition that is still current had all its rows during the read.

@@ -1,0 +1,62 @@
+import { createReadStream } from 'node:fs';
+import { Readable } from 'node:stream';
+import { text as collectText } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import AutoDetectDecoderStream from 'autodetect-decoder-stream';
+import Papa from 'papaparse';
+import { refuse } from '@jobwren/domain/core/refusal';
+
+const ENCODING_SAMPLE_BYTES = 1024 * 1024;
+const CHUNK_CHARACTERS = 128 * 1024;
+// The signatures of ZIP (.xlsx, .ods, .numbers) and PDF, or the NUL runs of other binary formats.
+const BINARY_CONTENT = /^PK\p{Cc}{2}|^%PDF|\0\0/u;
+
+/** The file's text, with every line ending normalized to LF. */
+export async function readCsvText(filePath: string): Promise<string> {
+  const text = await pipeline(
+    createReadStream(filePath),
+    new AutoDetectDecoderStream({ consumeSize: ENCODING_SAMPLE_BYTES }),
+    collectText,
+  );
+  if (BINARY_CONTENT.test(text.slice(0, 1024))) {
+    refuse(422, 'imports.notCsv');
+  }
+  return text.replace(/\r*\n|\r/g, '\n');
+}
+
+export const parseLeadingRows = (text: string, delimiter: string, rowCount: number) =>
+  Papa.parse<string[]>(text.slice(0, CHUNK_CHARACTERS), {
+    delimiter,
+    newline: '\n',
+    preview: rowCount,
+  }).data;
+
+async function* splitIntoChunks(text: string) {
+  for (let offset = 0; offset < text.length; offset += CHUNK_CHARACTERS) {
+    yield text.slice(offset, offset + CHUNK_CHARACTERS);
+    await yieldToEventLoop();
+  }
+}
+
+export interface CsvRow {
+  /** 1-based. A quoted line break does not start a new row. */
+  rowNumber: number;
+  cells: string[];
+  hasQuoteError: boolean;
+}
+
+/** Parses in chunks, so that other requests run in between. Rejects if `visitRow` throws. */
+export function forEachCsvRow(text: string, delimiter: string, visitRow: (row: CsvRow) => void) {
+  return new Promise<void>((resolve, reject) => {
+    let rowNumber = 0;
+    Papa.parse<string[]>(Readable.from(splitIntoChunks(text)), {
+      delimiter,
+      newline: '\n',
+      step: ({ data, errors }) =>
+        visitRow({ rowNumber: ++rowNumber, cells: data, hasQuoteError: errors.length > 0 }),
+      complete: () => resolve(),
+      error: reject,
+    });
+  });
+}

@@ -1,0 +1,117 @@
+import { chunk, compact, pick } from 'es-toolkit';
+import { z } from 'zod';
+import { parse } from '@jobwren/domain/core/parse';
+import { Refusal } from '@jobwren/domain/core/refusal';
+import {
+  getFieldLabelKey,
+  SAMPLE_COUNT,
+  type ImportField,
+  type ImportResult,
+} from '@jobwren/domain/imports/imports';
+import { derivedId } from '@jobwren/domain/operations/context';
+import { clients } from '@jobwren/domain/sales/records';
+import { say } from '@jobwren/domain/text/say';
+import type { Services } from '../services';
+import { applyOverrides, refuseUnmappedField, suggestMapping } from './columnMapping';
+import { collapseWhitespace } from './csvTable';
+import type { ImportRequest } from './importRequest';
+import {
+  readMappedRows,
+  refuseWithoutValidRows,
+  type RowValues,
+  type SkipReason,
+} from './mappedRows';
+
+export const MAX_CLIENT_ROWS = 20_000;
+// Each batch holds the business lock once, so other users' writes commit in between.
+const INSERT_BATCH_SIZE = 250;
+const NAME_FIELDS = ['name', 'contactName', 'firstName', 'lastName'] as const;
+
+const clientSchema = z.object(
+  pick(clients.editable, ['name', 'contactName', 'email', 'phone', 'address']),
+);
+type ClientValues = z.output<typeof clientSchema>;
+
+const joinWords = (...parts: (string | undefined)[]) => collapseWhitespace(compact(parts).join(' '));
+
+function buildClientValues(values: RowValues): ClientValues {
+  const [name = '', ...otherNames] = compact([
+    joinWords(values.name),
+    joinWords(values.contactName),
+    joinWords(values.firstName, values.lastName),
+  ]);
+  const locality = joinWords(values.city, values.region, values.postcode);
+  const { email = '' } = values;
+  return {
+    name,
+    contactName: otherNames.find(otherName => otherName !== name) ?? '',
+    // The first address of a cell such as "Sam <sam@example.com>; accounts@example.com".
+    email: email.split(/[,;<>\n]|mailto:/).find(part => part.includes('@')) ?? email,
+    phone: joinWords(values.mobile || values.phone).replace(/^'/, ''),
+    address: compact([values.address, values.addressLine2, locality]).join(', '),
+  };
+}
+
+function explainInvalidClient(error: unknown): SkipReason {
+  const fieldError = error instanceof Refusal && error.problem.errors[0];
+  if (!fieldError) {
+    throw error;
+  }
+  const field = say(getFieldLabelKey(fieldError.field as ImportField));
+  return { key: 'imports.row.invalidField', values: { field, detail: fieldError.detail } };
+}
+
+/** Clients with the same name and first contact detail share an id, so a repeated import adds none. */
+const deriveClientId = ({ name, email, phone, address }: ClientValues) =>
+  derivedId(
+    'imported client',
+    name.toLowerCase(),
+    email || phone.replace(/\D/g, '') || address.toLowerCase(),
+  );
+
+export async function importClients(
+  { ledger }: Services,
+  { actor, table, columns, preview, reportProgress }: ImportRequest,
+): Promise<ImportResult> {
+  const { headers } = table;
+  const mapping = applyOverrides('clients', headers, suggestMapping('clients', headers), columns);
+  if (!NAME_FIELDS.some(field => mapping[field])) {
+    refuseUnmappedField('clients', 'name', headers);
+  }
+
+  const clientsById = new Map<string, ClientValues>();
+  const { errors, errorCount } = await readMappedRows(table, mapping, MAX_CLIENT_ROWS, values => {
+    try {
+      const client = parse(clientSchema, buildClientValues(values));
+      const id = deriveClientId(client);
+      clientsById.set(id, clientsById.get(id) ?? client);
+    } catch (error) {
+      const hasName = NAME_FIELDS.some(field => values[field]);
+      return hasName ? explainInvalidClient(error) : { key: 'imports.row.noName' };
+    }
+  });
+  if (clientsById.size === 0) {
+    refuseWithoutValidRows(errors);
+  }
+
+  const existingClients = await ledger.recordsOf(actor).list('clients');
+  const existingIds = new Set(existingClients.flatMap(row => [row.id, deriveClientId(row)]));
+  const newClients = [...clientsById].filter(([id]) => !existingIds.has(id));
+  const batches = preview ? [] : chunk(newClients, INSERT_BATCH_SIZE);
+  for (const [batchIndex, batch] of batches.entries()) {
+    await ledger.write(actor, ctx => {
+      batch.forEach(([id, client]) => ctx.insert('clients', { ...client, id }));
+    });
+    reportProgress((batchIndex + 1) / batches.length);
+  }
+  return {
+    imported: newClients.length,
+    added: newClients.length,
+    changed: 0,
+    unchanged: clientsById.size - newClients.length,
+    dropped: 0,
+    errorCount,
+    errors,
+    samples: [...clientsById.values()].slice(0, SAMPLE_COUNT),
+  };
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import type { Row } from '@jobwren/domain/records/collections';
+import { useFormats } from '../../hooks/business';
+import { useGo } from '../../hooks/navigation';
+import { useSyncState } from '../../hooks/sync';
+import { ItemRow, type PillProps } from '../common';
+import { numberOf } from '../records/statuses';
+
+const STATUS_TONES = { draft: 'info', waiting: 'warning', sent: 'good', send_failed: 'danger' } as const;
+
+export function useOrderPill(order: Row<'purchaseOrders'>): PillProps {
+  const { t } = useTranslation();
+  const { online } = useSyncState();
+  const status = order.status === 'draft' && !online ? 'waiting' : order.status;
+  return { label: t(`purchasing.statuses.${status}`), tone: STATUS_TONES[status] };
+}
+
+interface PurchaseOrderRowProps {
+  order: Row<'purchaseOrders'>;
+  jobTitle?: string;
+  card?: boolean;
+}
+
+export function PurchaseOrderRow({ order, jobTitle, card }: PurchaseOrderRowProps) {
+  const navigation = useGo();
+  const { money, date } = useFormats();
+  return (
+    <ItemRow
+      card={card}
+      title={order.parties?.to.name ?? ''}
+      meta={[numberOf(order), date(order.issueDate ?? order.createdAt), jobTitle]}
+      pill={useOrderPill(order)}
+      value={money(order.total)}
+      onPress={() => navigation.navigate('PurchaseOrder', { id: order.id })}
+    />
+  );
+}

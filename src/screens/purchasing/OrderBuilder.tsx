@@ -1,0 +1,106 @@
+import { sortBy, xor } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { orderJobMaterials } from '@jobwren/domain/purchasing/orders';
+import { splitBySupplier, sumGroupTotals } from '@jobwren/domain/purchasing/orderSplit';
+import type { Row } from '@jobwren/domain/records/collections';
+import { Chips, Facts, Surface } from '../../components/common';
+import { DateField, FormPage, TextField } from '../../components/form';
+import { useBusiness, useFormats } from '../../hooks/business';
+import { useEntryForm } from '../../hooks/forms';
+import { usePerform, useRecord } from '../../hooks/local';
+import { SupplierGroupCard } from './SupplierGroupCard';
+
+interface OrderBuilderProps {
+  job: Row<'jobs'>;
+  /** The job's lines that can be ordered. */
+  lines: Row<'lineItems'>[];
+  onOrdered(): void;
+}
+
+export function OrderBuilder({ job, lines, onOrdered }: OrderBuilderProps) {
+  const { t } = useTranslation();
+  const perform = usePerform();
+  const { money } = useFormats();
+  const business = useBusiness();
+  const site = useRecord('sites', job.siteId);
+  const client = useRecord('clients', job.clientId);
+  const siteAddress = site?.address ?? client?.address ?? '';
+
+  const splitSelection = (excludedIds: string[]) =>
+    splitBySupplier(
+      lines.filter(line => !excludedIds.includes(line.id)),
+      business.taxRate,
+    );
+
+  const form = useEntryForm({
+    initial: {
+      excludedIds: [] as string[],
+      deliveryAddress: siteAddress,
+      requiredDate: null as string | null,
+      notes: '',
+    },
+    draftKey: `purchaseOrders/${job.id}`,
+    async submit({ excludedIds, ...details }) {
+      const groups = splitSelection(excludedIds);
+      await perform(orderJobMaterials, {
+        ...details,
+        id: job.id,
+        lineIds: groups.flatMap(group => group.lines.map(line => line.id)),
+        expectedTotal: sumGroupTotals(groups),
+      });
+      onOrdered();
+    },
+  });
+
+  const excludedIds = form.watch('excludedIds');
+  const selections = splitSelection(excludedIds);
+  const orderCount = selections.filter(selection => selection.supplierId).length;
+  const groups = sortBy(splitBySupplier(lines, business.taxRate), [group => !!group.supplierId]);
+  const addressOptions = [
+    ...(siteAddress ? [{ value: siteAddress, label: t('purchasing.builder.toSite') }] : []),
+    ...(business.address && business.address !== siteAddress
+      ? [{ value: business.address, label: t('purchasing.builder.toBusiness') }]
+      : []),
+    { value: '', label: t('purchasing.builder.pickUp') },
+  ];
+  const total = {
+    label: t('purchasing.builder.total', { taxLabel: business.taxLabel }),
+    value: money(sumGroupTotals(selections)),
+    strong: true,
+  };
+
+  return (
+    <FormPage
+      form={form}
+      title={t('purchasing.orderMaterials')}
+      subtitle={job.title}
+      footer={<Facts facts={[total]} />}
+      submitLabel={t('purchasing.builder.send', { count: Math.max(orderCount, 1) })}
+    >
+      {groups.map(group => (
+        <SupplierGroupCard
+          key={group.supplierId ?? 'none'}
+          group={group}
+          selection={selections.find(({ supplierId }) => supplierId === group.supplierId)}
+          onToggleLine={lineId => form.set({ excludedIds: xor(excludedIds, [lineId]) })}
+        />
+      ))}
+      <Surface title={t('purchasing.delivery')}>
+        <Chips
+          wrap
+          options={addressOptions}
+          value={form.watch('deliveryAddress')}
+          onChange={deliveryAddress => form.set({ deliveryAddress })}
+        />
+        <TextField
+          {...form.field('deliveryAddress')}
+          label={t('purchasing.deliverTo')}
+          hint={t('purchasing.builder.deliverToHint')}
+          kind="long"
+        />
+        <DateField {...form.field('requiredDate')} label={t('purchasing.requiredDate')} clearable />
+        <TextField {...form.field('notes')} label={t('purchasing.builder.notes')} kind="long" />
+      </Surface>
+    </FormPage>
+  );
+}

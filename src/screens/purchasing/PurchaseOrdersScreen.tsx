@@ -1,0 +1,44 @@
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ArchiveFooter, Chips, LongList, Page } from '../../components/common';
+import { PurchaseOrderRow } from '../../components/purchasing/PurchaseOrderRow';
+import { useArchivedRecords } from '../../hooks/archivedRecords';
+import { useLocal } from '../../hooks/local';
+import { usePurchaseOrders } from '../../hooks/purchaseOrders';
+import { matchesWords } from '../../utils/search';
+
+const FILTERS = ['all', 'send_failed', 'sent'] as const;
+
+export function PurchaseOrdersScreen() {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const where = filter === 'all' ? {} : { status: filter };
+  const archive = useArchivedRecords('purchaseOrders', { where, searchText });
+  const jobTitles = useLocal(['jobTitlesById'], records =>
+    Object.fromEntries(records.list('jobs').map(job => [job.id, job.title])),
+  );
+  const matches = matchesWords(searchText);
+  const orders = usePurchaseOrders(where).filter(order =>
+    matches(order.number, order.parties?.to.name, jobTitles[order.jobId]),
+  );
+  const filterOptions = FILTERS.map(value => ({
+    value,
+    label: t(value === 'all' ? 'common.all' : `purchasing.statuses.${value}`),
+  }));
+
+  return (
+    <Page title={t('purchasing.orders')} layout="fill">
+      <LongList
+        items={[...orders, ...archive.rows]}
+        keyOf={order => order.id}
+        renderRow={order => <PurchaseOrderRow card order={order} jobTitle={jobTitles[order.jobId]} />}
+        search={{ label: t('purchasing.searchOrders'), value: searchText, onChange: setSearchText }}
+        filters={<Chips options={filterOptions} value={filter} onChange={setFilter} />}
+        empty={{ icon: ShoppingCart, title: t('purchasing.noOrders'), hint: t('purchasing.noOrdersHint') }}
+        footer={<ArchiveFooter archive={archive} />}
+      />
+    </Page>
+  );
+}
