@@ -46,7 +46,10 @@ export async function buildOrderDocument(records: Source, id: string): Promise<P
     sums: sumsOf(order, lines, parties.from),
     closing: [
       { label: say('purchasing.document.notes'), value: order.notes },
-      { label: say('purchasing.document.invoicing'), value: say('purchasing.document.invoicingText') },
+      {
+        label: say('purchasing.document.invoicing'),
+        value: say('purchasing.document.invoicingText'),
+      },
     ],
   });
 }

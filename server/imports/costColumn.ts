@@ -4,7 +4,8 @@ import { exact, withPlaces } from '@jobwren/domain/money/decimal';
 
 const COST_DECIMALS = 6;
 const MAX_CELL_LENGTH = 60;
-const CURRENCY = '(?:[A-Z]{0,3} ?\\p{Sc}|AUD|NZD|USD|CAD|GBP|EUR|ZAR|SGD|CHF|SEK|NOK|DKK|INR|kr\\.?)';
+const CURRENCY =
+  '(?:[A-Z]{0,3} ?[$£€¥₹]|\\$ ?(?:AUD?|NZD?|USD?|CAD?)|£GB|AUD|NZD|USD|CAD|GBP|EUR|ZAR|SGD|CHF|SEK|NOK|DKK|INR|kr\\.?)';
 const CURRENCY_AFFIX = new RegExp(`^${CURRENCY}|${CURRENCY}$`, 'giu');
 
 // Digits are grouped in threes, or in twos above the last three (Indian style).

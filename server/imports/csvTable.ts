@@ -13,6 +13,7 @@ const MAX_HEADER_LENGTH = 100;
 const DATA_CELL = /^\W*\d[\d.,\s]*\W*$|\S@\S/;
 
 export interface CsvTable {
+  kind: ImportKind;
   text: string;
   delimiter: string;
   /** Unique and non-empty. */
@@ -94,6 +95,7 @@ export async function openCsvTable(kind: ImportKind, filePath: string): Promise<
   const dataIndex = hasHeader ? startIndex + 1 : startIndex;
   const sampleRows = rows.slice(dataIndex).filter(cells => cells.some(Boolean));
   return {
+    kind,
     text,
     delimiter,
     headers: nameColumns(hasHeader ? firstCells : firstCells.map(() => '')),

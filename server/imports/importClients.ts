@@ -1,4 +1,4 @@
-import { chunk, compact, pick } from 'es-toolkit';
+import { chunk, compact } from 'es-toolkit';
 import { z } from 'zod';
 import { parse } from '@jobwren/domain/core/parse';
 import { Refusal } from '@jobwren/domain/core/refusal';
@@ -27,12 +27,13 @@ export const MAX_CLIENT_ROWS = 20_000;
 const INSERT_BATCH_SIZE = 250;
 const NAME_FIELDS = ['name', 'contactName', 'firstName', 'lastName'] as const;
 
-const clientSchema = z.object(
-  pick(clients.editable, ['name', 'contactName', 'email', 'phone', 'address']),
-);
+const clientSchema = z
+  .object(clients.editable)
+  .pick({ name: true, contactName: true, email: true, phone: true, address: true });
 type ClientValues = z.output<typeof clientSchema>;
 
-const joinWords = (...parts: (string | undefined)[]) => collapseWhitespace(compact(parts).join(' '));
+const joinWords = (...parts: (string | undefined)[]) =>
+  collapseWhitespace(compact(parts).join(' '));
 
 function buildClientValues(values: RowValues): ClientValues {
   const [name = '', ...otherNames] = compact([

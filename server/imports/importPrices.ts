@@ -47,7 +47,11 @@ export async function importPrices(
   { actor, table, columns, decimalSeparator, preview, reportProgress }: ImportRequest,
 ): Promise<ImportResult> {
   const { headers } = table;
-  const suggested = suggestMapping('prices', headers, await findSavedMapping(services.db, supplier));
+  const suggested = suggestMapping(
+    'prices',
+    headers,
+    await findSavedMapping(services.db, supplier),
+  );
   const mapping = applyOverrides('prices', headers, suggested, columns);
   const hasUnmappedColumns = Object.keys(mapping).length < headers.length;
   for (const field of ['code', 'cost', 'description'] as const) {

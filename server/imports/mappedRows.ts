@@ -24,7 +24,7 @@ const REPLACEMENT_CHARACTER = '\ufffd';
  * code with another row's cost. Such a cell is malformed, or has exactly the delimiters of the
  * rest of its first row and of the start of its last.
  */
-function hasMergedRows({ cells, hasQuoteError }: CsvRow, { delimiter }: CsvTable): boolean {
+function hasMergedRows({ cells, hasQuoteError }: CsvRow, { kind, delimiter }: CsvTable): boolean {
   const countDelimiters = (line = '') => line.split(delimiter).length - 1;
   return cells.some((cell, columnIndex) => {
     if (!cell.includes('\n')) {
@@ -35,7 +35,8 @@ function hasMergedRows({ cells, hasQuoteError }: CsvRow, { delimiter }: CsvTable
       cells.length > 2 &&
       countDelimiters(lines[0]) === cells.length - 1 - columnIndex &&
       countDelimiters(lines.at(-1)) === columnIndex;
-    return hasQuoteError || hasRowShape;
+    // A client's address can have that shape legitimately.
+    return hasQuoteError || (kind === 'prices' && hasRowShape);
   });
 }
 

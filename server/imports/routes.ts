@@ -103,7 +103,8 @@ export function createImportRoutes(services: Services): Route[] {
     }),
     route({
       route: 'POST /suppliers/:id/price-list',
-      title: 'Replace a price list from a multipart `file` or an `uploadId`; ?preview=true only checks',
+      title:
+        'Replace a price list from a multipart `file` or an `uploadId`; ?preview=true only checks',
       roles: officeStaff,
       input: buildOptionsSchema('prices').extend({ ...byId.shape, ...uploadReference.shape }),
       async handle(call) {

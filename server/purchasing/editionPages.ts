@@ -17,7 +17,12 @@ export async function readEditionPage(
 ): Promise<EditionPage> {
   const tupleColumns = ['code', 'description', 'unit', ...(actor.role === 'field' ? [] : ['cost'])];
   const tupleSql = `array_to_json(array[${tupleColumns.map(column => `${column}::text`).join()}])`;
-  const rows: { searchLine: string; itemLine: string }[] = await selectEditionItems(db, { businessId: actor.businessId, editionId }, startIndex, MAX_PAGE_ITEMS)
+  const rows: { searchLine: string; itemLine: string }[] = await selectEditionItems(
+    db,
+    { businessId: actor.businessId, editionId },
+    startIndex,
+    MAX_PAGE_ITEMS,
+  )
     .orderBy('id')
     .select('search_text as searchLine', db.raw(`${tupleSql}::text as "itemLine"`));
   // Checked after the read: an edition that is still current had all its rows during the read.

@@ -50,8 +50,15 @@ async function copyItems(trx: Knex, businessId: string, editionId: string, editi
     let index = 0;
     for (const batch of chunk(edition.items, COPY_BATCH_SIZE)) {
       const lines = batch.map(({ code, description, unit, cost }) => {
-        const ids = [businessId, buildPriceItemId(editionId, index++), edition.supplierId, editionId];
-        return [...ids, code, description, unit, cost, buildSearchText(code, description)].join('\t');
+        const ids = [
+          businessId,
+          buildPriceItemId(editionId, index++),
+          edition.supplierId,
+          editionId,
+        ];
+        return [...ids, code, description, unit, cost, buildSearchText(code, description)].join(
+          '\t',
+        );
       });
       // Items contain no tab or newline, so the backslash is the only special character of COPY.
       yield `${lines.join('\n').replaceAll('\\', '\\\\')}\n`;

@@ -6,7 +6,12 @@ import { useSyncState } from '../../hooks/sync';
 import { ItemRow, type PillProps } from '../common';
 import { numberOf } from '../records/statuses';
 
-const STATUS_TONES = { draft: 'info', waiting: 'warning', sent: 'good', send_failed: 'danger' } as const;
+const STATUS_TONES = {
+  draft: 'info',
+  waiting: 'warning',
+  sent: 'good',
+  send_failed: 'danger',
+} as const;
 
 export function useOrderPill(order: Row<'purchaseOrders'>): PillProps {
   const { t } = useTranslation();

@@ -39,7 +39,12 @@ export const purchasing = {
   noOrdersHint: 'To order materials, open a job and go to Orders.',
   unorderedCount_one: '1 material is not ordered yet',
   unorderedCount_other: '{{count}} materials are not ordered yet',
-  statuses: { draft: 'Sending', waiting: 'Sends when online', sent: 'Sent', send_failed: 'Send failed' },
+  statuses: {
+    draft: 'Sending',
+    waiting: 'Sends when online',
+    sent: 'Sent',
+    send_failed: 'Send failed',
+  },
   materials: 'Materials',
   delivery: 'Delivery',
   deliverTo: 'Deliver to',

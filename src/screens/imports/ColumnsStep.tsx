@@ -16,7 +16,12 @@ import { useEntryForm } from '../../hooks/forms';
 import { ServerProgress } from './ImportProgress';
 import { StepHeader, type StepProps } from './StepHeader';
 
-export function ColumnsStep({ kind, heading, csvImport, upload }: StepProps & { upload: CsvUpload }) {
+export function ColumnsStep({
+  kind,
+  heading,
+  csvImport,
+  upload,
+}: StepProps & { upload: CsvUpload }) {
   const { t } = useTranslation();
   const { preview, previousOptions } = csvImport;
   const { uploadId, headers } = upload;
@@ -33,7 +38,11 @@ export function ColumnsStep({ kind, heading, csvImport, upload }: StepProps & { 
     submit: ({ columns = {}, decimalSeparator }) =>
       preview.mutateAsync(
         // A cleared picker holds null; an untouched empty one holds undefined.
-        { uploadId, decimalSeparator, columns: mapValues(columns, name => (name === null ? '' : name)) },
+        {
+          uploadId,
+          decimalSeparator,
+          columns: mapValues(columns, name => (name === null ? '' : name)),
+        },
         { onError: revealSeparatorQuestion },
       ),
   });
@@ -62,7 +71,9 @@ export function ColumnsStep({ kind, heading, csvImport, upload }: StepProps & { 
               }))}
             />
           )}
-          {preview.isPending && <ServerProgress label={t('imports.checking')} uploadId={uploadId} />}
+          {preview.isPending && (
+            <ServerProgress label={t('imports.checking')} uploadId={uploadId} />
+          )}
         </>
       }
     >

@@ -33,7 +33,11 @@ export function PriceImportScreen({ route }: ScreenProps<'PriceImport'>) {
   const { supplierId } = route.params;
   const supplier = useRecord('suppliers', supplierId);
   return (
-    <ImportWizard kind="prices" path={`/suppliers/${supplierId}/price-list`} subtitle={supplier?.name} />
+    <ImportWizard
+      kind="prices"
+      path={`/suppliers/${supplierId}/price-list`}
+      subtitle={supplier?.name}
+    />
   );
 }
 

@@ -1,5 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Banner, ItemRow, Page, Section, Surface, Txt } from '../../components/common';
+import {
+  ActionButton,
+  Banner,
+  ItemRow,
+  Page,
+  Section,
+  Surface,
+  Txt,
+} from '../../components/common';
 import { useFormats } from '../../hooks/business';
 import { explain } from '../../hooks/feedback';
 import { ChangeCounts } from './ChangeCounts';

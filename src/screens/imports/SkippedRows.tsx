@@ -1,6 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { formatCsv } from '@jobwren/domain/core/csv';
+import { addByteOrderMark, formatCsv } from '@jobwren/domain/core/csv';
 import type { ImportResult } from '@jobwren/domain/imports/imports';
 import { ItemRow, Section, Txt } from '../../components/common';
 import { useFormats } from '../../hooks/business';
@@ -15,8 +15,12 @@ export function SkippedRows({ result: { errors, errorCount } }: { result: Import
 
   function shareErrors() {
     const header = [t('imports.errorFile.row'), t('imports.errorFile.reason')];
-    const text = formatCsv([header, ...errors.map(({ row, reason }) => [row, reason])]);
-    return sharing.share({ fileName: t('imports.errorFile.name'), mime: 'text/csv', text });
+    const csv = formatCsv([header, ...errors.map(({ row, reason }) => [row, reason])]);
+    return sharing.share({
+      fileName: t('imports.errorFile.name'),
+      mime: 'text/csv',
+      text: addByteOrderMark(csv),
+    });
   }
 
   if (errorCount === 0) {

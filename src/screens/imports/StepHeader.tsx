@@ -11,7 +11,13 @@ export interface StepProps {
   csvImport: CsvImport;
 }
 
-export function StepHeader({ step, csvImport }: { step: 'columns' | 'preview'; csvImport: CsvImport }) {
+export function StepHeader({
+  step,
+  csvImport,
+}: {
+  step: 'columns' | 'preview';
+  csvImport: CsvImport;
+}) {
   const { t } = useTranslation();
   const { upload, preview, confirmation, pickFile } = csvImport;
   const isBusy = preview.isPending || confirmation.isPending;

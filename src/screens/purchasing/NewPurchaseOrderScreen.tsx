@@ -60,7 +60,10 @@ function QuoteOrdering({ quote }: { quote: Row<'quotes'> }) {
       </WithRecord>
     );
   }
-  const convert = { label: convertQuote.title, onPress: () => perform(convertQuote, { id: quote.id }) };
+  const convert = {
+    label: convertQuote.title,
+    onPress: () => perform(convertQuote, { id: quote.id }),
+  };
   const isAccepted = quote.status === 'accepted';
   return (
     <Page layout="form" title={t('purchasing.orderMaterials')} subtitle={quote.title}>

@@ -30,10 +30,18 @@ export function PriceListsScreen({ navigation }: ScreenProps<'PriceLists'>) {
       footer={footer}
     >
       {suppliers.some(supplier => supplier.editionId) && (
-        <SearchBox label={t('purchasing.search.label')} value={searchText} onChange={setSearchText} />
+        <SearchBox
+          label={t('purchasing.search.label')}
+          value={searchText}
+          onChange={setSearchText}
+        />
       )}
       {suppliers.length === 0 && (
-        <Blank icon={Truck} title={t('purchasing.noSuppliers')} hint={t('purchasing.noSuppliersHint')} />
+        <Blank
+          icon={Truck}
+          title={t('purchasing.noSuppliers')}
+          hint={t('purchasing.noSuppliersHint')}
+        />
       )}
       {isSearching ? (
         <PriceResults searchText={searchText} />

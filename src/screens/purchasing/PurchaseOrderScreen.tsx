@@ -77,14 +77,21 @@ function PurchaseOrder({ order }: OrderProps) {
     </>
   );
   const deliveryFacts = [
-    { label: t('purchasing.deliverTo'), value: order.deliveryAddress || t('purchasing.builder.pickUp') },
+    {
+      label: t('purchasing.deliverTo'),
+      value: order.deliveryAddress || t('purchasing.builder.pickUp'),
+    },
     { label: t('purchasing.requiredDate'), value: requiredDate && formats.date(requiredDate) },
     { label: t('common.notes'), value: order.notes },
   ];
   return (
     <Page
       layout="form"
-      title={order.number ? t('purchasing.orderTitle', { number: order.number }) : t('purchasing.draftOrder')}
+      title={
+        order.number
+          ? t('purchasing.orderTitle', { number: order.number })
+          : t('purchasing.draftOrder')
+      }
       subtitle={issueDate ? formats.date(issueDate) : undefined}
       footer={footer}
     >
@@ -120,7 +127,11 @@ function PurchaseOrder({ order }: OrderProps) {
         <Facts facts={deliveryFacts} />
       </Surface>
       {order.status === 'send_failed' && (
-        <DeleteButton operation={deleteOrder} id={id} warning={t('purchasing.deleteOrderWarning')} />
+        <DeleteButton
+          operation={deleteOrder}
+          id={id}
+          warning={t('purchasing.deleteOrderWarning')}
+        />
       )}
     </Page>
   );

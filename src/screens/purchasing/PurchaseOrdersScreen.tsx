@@ -33,10 +33,16 @@ export function PurchaseOrdersScreen() {
       <LongList
         items={[...orders, ...archive.rows]}
         keyOf={order => order.id}
-        renderRow={order => <PurchaseOrderRow card order={order} jobTitle={jobTitles[order.jobId]} />}
+        renderRow={order => (
+          <PurchaseOrderRow card order={order} jobTitle={jobTitles[order.jobId]} />
+        )}
         search={{ label: t('purchasing.searchOrders'), value: searchText, onChange: setSearchText }}
         filters={<Chips options={filterOptions} value={filter} onChange={setFilter} />}
-        empty={{ icon: ShoppingCart, title: t('purchasing.noOrders'), hint: t('purchasing.noOrdersHint') }}
+        empty={{
+          icon: ShoppingCart,
+          title: t('purchasing.noOrders'),
+          hint: t('purchasing.noOrdersHint'),
+        }}
         footer={<ArchiveFooter archive={archive} />}
       />
     </Page>

@@ -18,7 +18,12 @@ export function SupplierFormScreen({ route, navigation }: ScreenProps<'SupplierF
   return (
     <FormPage form={form} title={t(record ? 'purchasing.editSupplier' : 'purchasing.addSupplier')}>
       <Surface>
-        <TextField {...form.field('name')} label={t('common.name')} kind="name" autoFocus={!record} />
+        <TextField
+          {...form.field('name')}
+          label={t('common.name')}
+          kind="name"
+          autoFocus={!record}
+        />
         <TextField
           {...form.field('email')}
           label={t('common.email')}

@@ -70,11 +70,19 @@ function Supplier({ supplier }: { supplier: Row<'suppliers'> }) {
       {!searchText && <SupplierDetails supplier={supplier} />}
       {supplier.editionId ? (
         <>
-          <SearchBox label={t('purchasing.search.label')} value={searchText} onChange={setSearchText} />
+          <SearchBox
+            label={t('purchasing.search.label')}
+            value={searchText}
+            onChange={setSearchText}
+          />
           <PriceResults searchText={searchText} supplierId={id} />
         </>
       ) : (
-        <Blank icon={Tags} title={t('purchasing.noPriceList')} hint={t('purchasing.noPriceListHint')} />
+        <Blank
+          icon={Tags}
+          title={t('purchasing.noPriceList')}
+          hint={t('purchasing.noPriceListHint')}
+        />
       )}
     </Page>
   );

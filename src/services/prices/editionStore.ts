@@ -30,6 +30,8 @@ export class EditionStore {
   editions: StoredEdition[] = [];
   readonly changed = new Signal();
   private readonly pageCache = new Map<string, SearchablePage>();
+  // Initially true: the previous run may have been killed before it removed them.
+  private mayHaveOrphanedPages = true;
 
   constructor(private readonly storage: Storage) {}
 
@@ -57,10 +59,20 @@ export class EditionStore {
     ]);
   }
 
-  /** Deletes every stored page that does not belong to one of `editions`. */
+  /** Deletes every stored edition that is not in `editions`. */
   async retainEditions(editions: StoredEdition[]): Promise<void> {
-    await this.saveManifest(editions);
-    const retainedKeys = new Set(editions.flatMap(listPageKeys));
+    if (editions.length < this.editions.length) {
+      await this.saveManifest(editions);
+      this.mayHaveOrphanedPages = true;
+    }
+    if (this.mayHaveOrphanedPages) {
+      await this.removeOrphanedPages();
+      this.mayHaveOrphanedPages = false;
+    }
+  }
+
+  private async removeOrphanedPages(): Promise<void> {
+    const retainedKeys = new Set(this.editions.flatMap(listPageKeys));
     const storedKeys = await keysUnder(this.storage, PAGE_KEY_PREFIX);
     const obsoleteKeys = storedKeys.filter(key => !retainedKeys.has(key));
     await this.storage.removeMany(obsoleteKeys);
