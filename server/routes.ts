@@ -3,6 +3,7 @@ import { authRoutes } from './auth/routes';
 import { createFileRoutes } from './files/routes';
 import { openApiRoute } from './http/openApi';
 import { publicRoute, type Route } from './http/route';
+import { createImportRoutes } from './imports/routes';
 import { createInvoicePdfRoutes } from './invoices/routes';
 import { pdfRoutes } from './pdf/routes';
 import { createPurchasingRoutes } from './purchasing/routes';
@@ -28,6 +29,7 @@ export function allRoutes(services: Services): Route[] {
     ...createSalesRoutes(services),
     ...syncRoutes(services.ledger),
     ...createPurchasingRoutes(services),
+    ...createImportRoutes(services),
     ...pdfRoutes(services),
     ...createFileRoutes(services),
     ...buildTimesheetRoutes(services),

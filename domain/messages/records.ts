@@ -50,6 +50,7 @@ export const mails = collection({
       'invite',
       'reset',
       'quote',
+      'purchaseOrder',
       'reminder',
       'invoice',
     ]),

@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import { auth } from './auth';
 import { common } from './common';
 import { files } from './files';
+import { imports } from './imports';
 import { invoices } from './invoices';
 import { jobs } from './jobs';
 import { purchasing } from './purchasing';
@@ -14,6 +15,7 @@ const english = {
   auth,
   common,
   files,
+  imports,
   invoices,
   jobs,
   purchasing,

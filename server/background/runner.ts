@@ -2,6 +2,7 @@ import { mapValues } from 'es-toolkit';
 import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
 import { removeStoredFile } from '../files/storage';
 import { deliverMail } from '../mail/deliver';
+import { deleteEdition } from '../purchasing/editionCleanup';
 import { sendReminder } from '../sales/sendReminder';
 import type { Services } from '../services';
 import { periodicTasks } from './periodicTasks';
@@ -12,6 +13,7 @@ import type { TaskName } from './triggers';
 const tasks: Record<TaskName, BackgroundTask> = {
   deliverMail,
   removeStoredFile,
+  deleteEdition,
   sendReminder,
   flagLongShift,
 };

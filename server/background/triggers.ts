@@ -1,6 +1,7 @@
 import type { Kind, Row } from '@jobwren/domain/records/collections';
 import type { Draft } from '@jobwren/domain/records/draft';
 import { getLongShiftDeadline } from '@jobwren/domain/time/flags';
+import { findReplacedEditions } from '../purchasing/editionCleanup';
 
 /** When a record calls for its task to run, or null where it does not. */
 const trigger =
@@ -24,6 +25,7 @@ const createDeletionTrigger = (kind: Kind) => async (draft: Draft) =>
 const triggers = {
   removeStoredFile: createDeletionTrigger('files'),
   deliverMail: trigger('mails', mail => (mail.status === 'queued' ? mail.createdAt : null)),
+  deleteEdition: findReplacedEditions,
   sendReminder: trigger('reminders', reminder => (reminder.sentApp ? null : reminder.at)),
   flagLongShift: trigger('timeEntries', getLongShiftDeadline),
 };

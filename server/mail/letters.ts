@@ -1,6 +1,7 @@
 import type { Row } from '@jobwren/domain/records/collections';
 import { inviteLetter, resetLetter } from '../auth/letters';
 import { invoiceLetter } from '../invoices/letter';
+import { purchaseOrderEmail } from '../purchasing/orderEmail';
 import { quoteEmail } from '../quotes/email';
 import { reminderEmail } from '../sales/reminderEmail';
 import type { Letter } from './letter';
@@ -9,6 +10,7 @@ export const letters: Record<Row<'mails'>['kind'], Letter> = {
   invite: inviteLetter,
   reset: resetLetter,
   quote: quoteEmail,
+  purchaseOrder: purchaseOrderEmail,
   reminder: reminderEmail,
   invoice: invoiceLetter,
 };

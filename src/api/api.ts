@@ -28,6 +28,8 @@ export interface Call {
   /** The answer is text, such as CSV, and not JSON. */
   asText?: boolean;
   signal?: AbortSignal;
+  /** Called with the sent share of `body`, from 0 to 1. */
+  onUploadProgress?(fraction: number): void;
   timeoutSeconds?: number;
 }
 

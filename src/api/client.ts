@@ -35,6 +35,8 @@ const over =
         params: call.query,
         data: call.body,
         signal: call.signal,
+        onUploadProgress:
+          call.onUploadProgress && (event => call.onUploadProgress?.(event.progress ?? 0)),
         timeout: (call.timeoutSeconds ?? 20) * 1000,
         responseType: call.asText ? 'text' : 'json',
         transitional: { silentJSONParsing: false },

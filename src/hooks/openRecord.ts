@@ -8,6 +8,7 @@ const screenOf: Partial<Record<Kind, keyof Routes>> = {
   quotes: 'Quote',
   jobs: 'Job',
   tasks: 'Task',
+  purchaseOrders: 'PurchaseOrder',
   invoices: 'Invoice',
 };
 

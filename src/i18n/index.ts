@@ -6,6 +6,7 @@ import { dashboard } from './en/dashboard';
 import { dateRange } from './en/dateRange';
 import { documents } from './en/documents';
 import { files } from './en/files';
+import { imports } from './en/imports';
 import { invoices } from './en/invoices';
 import { jobs } from './en/jobs';
 import { map } from './en/map';
@@ -22,6 +23,7 @@ const translation = {
   dateRange,
   documents,
   files,
+  imports,
   invoices,
   jobs,
   map,

@@ -1,10 +1,12 @@
 import type { Screens } from '../hooks/navigation';
 import { businessScreens } from '../screens/business';
 import { fileScreens } from '../screens/files';
+import { importScreens } from '../screens/imports';
 import { invoiceScreens } from '../screens/invoices';
 import { jobScreens } from '../screens/jobs';
 import { mapScreens } from '../screens/map';
 import { moreScreens } from '../screens/more';
+import { purchasingScreens } from '../screens/purchasing';
 import { quoteScreens } from '../screens/quotes';
 import { salesScreens } from '../screens/sales';
 import { Tabs } from './Tabs';
@@ -14,6 +16,8 @@ export const signedInScreens: Screens = {
   Tabs,
   ...salesScreens,
   ...quoteScreens,
+  ...purchasingScreens,
+  ...importScreens,
   ...jobScreens,
   ...mapScreens,
   ...invoiceScreens,

@@ -10,9 +10,11 @@ interface MeterProps {
   used: number;
   /** 0 means that there is no budget. */
   budget: number;
+  /** Overrides the budget colours, for progress towards a goal. */
+  color?: string;
 }
 
-export function Meter({ label, figures, used, budget }: MeterProps) {
+export function Meter({ label, figures, used, budget, color }: MeterProps) {
   const share = budget > 0 ? used / budget : 0;
   const level = share > 1 ? 'over' : share >= 0.8 ? 'near' : 'under';
   const percent = Math.round(Math.min(share, 1) * 100);
@@ -35,7 +37,10 @@ export function Meter({ label, figures, used, budget }: MeterProps) {
         style={styles.track}
       >
         <View
-          style={[styles.fill, { width: `${percent}%`, backgroundColor: meterColors[level] }]}
+          style={[
+            styles.fill,
+            { width: `${percent}%`, backgroundColor: color ?? meterColors[level] },
+          ]}
         />
       </View>
     </Stack>

@@ -2,8 +2,10 @@ import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
-import { adminOnly, everyone, type Role } from '@jobwren/domain/access/roles';
+import { adminOnly, everyone, officeStaff, type Role } from '@jobwren/domain/access/roles';
 import type { Routes } from '../../hooks/navigation';
 
 interface MenuItem {
@@ -15,6 +17,20 @@ interface MenuItem {
 }
 
 export const menu: MenuItem[] = [
+  {
+    screen: 'PurchaseOrders',
+    title: 'purchasing.orders',
+    hint: 'purchasing.ordersHint',
+    icon: ShoppingCart,
+    roles: officeStaff,
+  },
+  {
+    screen: 'PriceLists',
+    title: 'purchasing.priceLists',
+    hint: 'purchasing.priceListsHint',
+    icon: Tags,
+    roles: officeStaff,
+  },
   {
     screen: 'Staff',
     title: 'business.staff',
