@@ -1,6 +1,7 @@
 import { createAccountingRoutes } from './accounting/routes';
 import { authRoutes } from './auth/routes';
 import { createFileRoutes } from './files/routes';
+import { createBusinessRoutes } from './business/routes';
 import { openApiRoute } from './http/openApi';
 import { publicRoute, type Route } from './http/route';
 import { createImportRoutes } from './imports/routes';
@@ -26,6 +27,7 @@ export function allRoutes(services: Services): Route[] {
   const routes = [
     health,
     ...authRoutes(services),
+    ...createBusinessRoutes(services),
     ...createSalesRoutes(services),
     ...syncRoutes(services.ledger),
     ...createPurchasingRoutes(services),

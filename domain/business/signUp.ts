@@ -20,6 +20,7 @@ export const signInInput = z.strictObject({
   email: field.email,
   password: z.string().min(1).max(200),
 });
+export const deleteBusinessInput = signInInput.pick({ password: true });
 export const refreshInput = z.strictObject({ refreshToken: z.string().max(200) });
 export const forgotInput = z.strictObject({ email: field.email });
 export const redeemInput = z.strictObject({

@@ -1,6 +1,7 @@
 export const auth = {
   signIn: 'Sign in to continue.',
   wrongLogin: 'That email and password do not match.',
+  wrongPassword: 'That is not your password.',
   deactivated: 'This account has been deactivated. Ask your admin.',
   emailTaken: 'This email already has an account.',
   signupClosed: 'This server already has its business. Ask its admin for an invitation.',

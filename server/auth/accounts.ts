@@ -62,6 +62,14 @@ export async function checkPassword(
   return account.active ? account : refuse(403, 'auth.deactivated');
 }
 
+/** Re-authenticates a signed-in user before an irreversible action. */
+export async function confirmPassword({ db }: Services, user: Actor, password: string) {
+  const { hash } = await db('passwords').where(ofUser(user)).first('hash');
+  if (!(await argon2.verify(hash, password))) {
+    refuseField('password', 'auth.wrongPassword');
+  }
+}
+
 export async function mailResetCode({ db, ledger }: Services, email: string): Promise<void> {
   const account = await findAccount(db, email);
   if (account?.active) {

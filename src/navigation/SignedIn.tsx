@@ -6,6 +6,7 @@ import { AccentContext, useAppStore, useDevice, WorkspaceContext } from '../hook
 import { flash, flashNotStored } from '../hooks/feedback';
 import { rereadLocal } from '../hooks/local';
 import { i18n } from '../i18n';
+import { eraseSyncedData } from '../services/eraseData';
 import type { Workspace } from '../services/workspace';
 import { session } from '../store/session';
 import { keepSlice } from '../store/store';
@@ -46,7 +47,10 @@ export function SignedIn({ workspace }: { workspace: Workspace }) {
       fileTransfers.uploader.refused.subscribe(({ detail }) =>
         flash(i18n.t('files.refusedFlash', { detail }), 'danger'),
       ),
-      syncer.sessionEnded.subscribe(() => store.dispatch(session.actions.expired())),
+      // A deactivated user's phone must not keep the business's records.
+      syncer.sessionEnded.subscribe(() =>
+        eraseSyncedData(workspace).finally(() => store.dispatch(session.actions.expired())),
+      ),
       keepSlice(store, 'ui', storage, flashNotStored),
       () => syncer.stop(),
       () => fileTransfers.stop(),

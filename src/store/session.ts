@@ -21,7 +21,7 @@ export const session = createSlice({
       account: payload,
       expiredFor: null,
     }),
-    signedOut: state => ({ ...state, account: null }),
+    signedOut: state => ({ ...state, account: null, expiredFor: null }),
     expired: state => ({
       ...state,
       account: null,

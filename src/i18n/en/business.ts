@@ -1,4 +1,23 @@
 export const business = {
+  data: {
+    title: 'Your data',
+    hint: 'Export everything, or delete the business',
+    exportTitle: 'Take a copy',
+    exportText:
+      'One ZIP file with every client, lead, quote, job, timesheet and invoice, as spreadsheets. It needs a connection.',
+    includeFiles: 'Include photos and documents',
+    export: 'Export everything',
+    closeTitle: 'Leave Jobwren',
+    closeText: 'Remove the business, its staff accounts and all its records from the server.',
+    deleteTitle: 'Delete business',
+    deleteWarning:
+      'This cannot be undone. Export your data first: you may have to keep invoices and timesheets by law.',
+    deleteText:
+      'This deletes {{name}} with every staff account, client, job, timesheet, invoice and photo. Everyone is signed out.',
+    password: 'Your password',
+    delete: 'Delete everything for good',
+    deleted: '{{name}} has been deleted.',
+  },
   staff: 'Staff',
   staffHint: 'People, roles and rates',
   searchStaff: 'Search staff',

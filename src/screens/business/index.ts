@@ -1,5 +1,7 @@
 import type { Screens } from '../../hooks/navigation';
+import { BusinessDataScreen } from './BusinessDataScreen';
 import { BusinessScreen } from './BusinessScreen';
+import { DeleteBusinessScreen } from './DeleteBusinessScreen';
 import { InviteScreen } from './InviteScreen';
 import { StaffMemberScreen } from './StaffMemberScreen';
 import { StaffScreen } from './StaffScreen';
@@ -8,6 +10,8 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Business: undefined;
+      BusinessData: undefined;
+      DeleteBusiness: undefined;
       Staff: undefined;
       StaffMember: { id: string };
       Invite: undefined;
@@ -17,6 +21,8 @@ declare global {
 
 export const businessScreens: Screens = {
   Business: BusinessScreen,
+  BusinessData: BusinessDataScreen,
+  DeleteBusiness: DeleteBusinessScreen,
   Staff: StaffScreen,
   StaffMember: StaffMemberScreen,
   Invite: InviteScreen,
