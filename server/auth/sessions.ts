@@ -54,11 +54,14 @@ export async function createSessions(db: Knex, secret: string) {
     /** A token's successor follows from it, so a phone that lost the reply gets the same one again. */
     async refresh(token: string): Promise<Tokens> {
       const successor = keyedHash(secret, 'successor', token);
+      const user = await holding(token)
+        .join('users', { 'users.business_id': 'sessions.business_id', 'users.id': 'user_id' })
+        .first('active');
+      if (user && !user.active) {
+        refuse(401, 'auth.deactivated');
+      }
       const rotated = await holding(token)
         .where('expires_at', '>', db.fn.now())
-        .whereRaw(
-          '(select active from users where (business_id, id) = (sessions.business_id, sessions.user_id))',
-        )
         .update(
           { previous_hash: stored(token), token_hash: stored(successor), expires_at: expiry() },
           ['id', 'business_id'],

@@ -63,8 +63,7 @@ export async function writeExportArchive(
     const path = join(getFileDirectory(settings, file), ORIGINAL_NAME);
     // A file may have been deleted since the snapshot.
     if (existsSync(path)) {
-      const fileName = getDownloadName(file).replace(/[/\\]/g, '-');
-      await addEntry(`files/${file.id} ${fileName}`, createReadStream(path), 0);
+      await addEntry(`files/${file.id} ${getDownloadName(file)}`, createReadStream(path), 0);
     }
   }
   await archive.close();

@@ -18,7 +18,11 @@ export class Unreachable extends Error {
 }
 
 /** The session has ended, and a refresh did not bring it back. */
-export class SessionEnded extends Error {}
+export class SessionEnded extends Error {
+  constructor(readonly isDeactivated = false) {
+    super('Session ended');
+  }
+}
 
 export interface Call {
   method?: 'GET' | 'POST' | 'PATCH' | 'DELETE';

@@ -72,7 +72,10 @@ export function httpBackend(baseUrl: string, keychain: Keychain): Backend {
   async function refresh(expired: Tokens): Promise<Tokens> {
     const fresh = await post<Tokens>('/auth/refresh', { refreshToken: expired.refreshToken }).catch(
       error => {
-        throw error instanceof Refusal && error.problem.status === 401 ? new SessionEnded() : error;
+        if (error instanceof Refusal && error.problem.status === 401) {
+          throw new SessionEnded(error.problem.code === 'auth.deactivated');
+        }
+        throw error;
       },
     );
     return held === expired ? keep(fresh) : Promise.reject(new SessionEnded());

@@ -34,7 +34,7 @@ function ScreensOfRole() {
 /** One user's screens, with their workspace syncing behind them. */
 export function SignedIn({ workspace }: { workspace: Workspace }) {
   const store = useAppStore();
-  const { connectivity } = useDevice();
+  const { connectivity, sharing } = useDevice();
   const [client] = useState(() => new QueryClient({ defaultOptions }));
 
   useEffect(() => {
@@ -47,10 +47,13 @@ export function SignedIn({ workspace }: { workspace: Workspace }) {
       fileTransfers.uploader.refused.subscribe(({ detail }) =>
         flash(i18n.t('files.refusedFlash', { detail }), 'danger'),
       ),
-      // A deactivated user's phone must not keep the business's records.
-      syncer.sessionEnded.subscribe(() =>
-        eraseSyncedData(workspace).finally(() => store.dispatch(session.actions.expired())),
-      ),
+      syncer.sessionEnded.subscribe(async ({ isDeactivated }) => {
+        store.dispatch(session.actions.expired());
+        // A session also ends in a server restore, when the phone may hold the only copy of a file.
+        if (isDeactivated) {
+          await eraseSyncedData(workspace, sharing);
+        }
+      }),
       keepSlice(store, 'ui', storage, flashNotStored),
       () => syncer.stop(),
       () => fileTransfers.stop(),
@@ -60,7 +63,7 @@ export function SignedIn({ workspace }: { workspace: Workspace }) {
     fileTransfers.start(connectivity, syncer);
     priceDownloader.start(connectivity);
     return () => stops.forEach(stop => stop());
-  }, [workspace, client, connectivity, store]);
+  }, [workspace, client, connectivity, sharing, store]);
 
   return (
     <WorkspaceContext value={workspace}>

@@ -22,7 +22,7 @@ const WAIT_SECONDS = 25;
 export class Syncer {
   state: SyncState = { online: true, loaded: false, unsent: 0, refused: 0 };
   readonly changed = new Signal();
-  readonly sessionEnded = new Signal();
+  readonly sessionEnded = new Signal<SessionEnded>();
   private readonly answered = new Signal();
   private caughtUp = false;
   private stopWatching: (() => void)[] = [];
@@ -93,7 +93,7 @@ export class Syncer {
     this.report(false);
     this.answered.emit();
     if (error instanceof SessionEnded) {
-      this.sessionEnded.emit();
+      this.sessionEnded.emit(error);
     }
   }
 

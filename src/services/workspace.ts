@@ -1,4 +1,3 @@
-import { v4 as uuid } from 'uuid';
 import type { Account, Api } from '../api/api';
 import type { Storage } from '../device/device';
 import type { FileSystem } from '../device/files';
@@ -10,20 +9,8 @@ import { Outbox } from './outbox';
 import { EditionDownloader } from './prices/editionDownloader';
 import { EditionStore } from './prices/editionStore';
 import { Replica } from './replica';
-import { readJson } from './storedJson';
+import { openStorageMetadata } from './storageFormat';
 import { Syncer } from './syncer';
-
-/** The version of all that one user's storage holds. A change to it needs a migration here. */
-const FORMAT = 1;
-
-async function identify(storage: Storage): Promise<string> {
-  const stored = await readJson<{ deviceId: string }>(storage, 'about');
-  const about = stored ?? { format: FORMAT, deviceId: uuid() };
-  if (!stored) {
-    await storage.setItem('about', JSON.stringify(about));
-  }
-  return about.deviceId;
-}
 
 /** Opens one user's copy and queue on this phone. It needs no network. */
 export async function openWorkspace(
@@ -33,7 +20,8 @@ export async function openWorkspace(
   { user, business }: Account,
   now = () => Date.now(),
 ) {
-  const phone = { user, deviceId: await identify(storage), now };
+  const { deviceId } = await openStorageMetadata(storage);
+  const phone = { user, deviceId, now };
   const copy = new LocalCopy(storage);
   const outbox = new Outbox(storage);
   const uploadQueue = new UploadQueue(storage);

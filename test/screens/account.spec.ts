@@ -110,3 +110,52 @@ test('a refused change waits under "Needs attention"', async ({ openApp, server 
   await app.tap('Discard');
   await app.see('Everything is sent');
 });
+
+test('a save on a full phone is reported, and the form keeps its input', async ({
+  server,
+  openApp,
+}) => {
+  const admin = await signUp(server);
+  const app = await openApp(admin);
+  await app.tab('More');
+  await app.tapRow('Business settings');
+  await app.fill({ 'Business name': 'Renamed Electrical' });
+  await app.page.evaluate(() => {
+    window.IDBObjectStore.prototype.put = () => {
+      throw new window.DOMException('Quota exceeded', 'QuotaExceededError');
+    };
+  });
+  await app.tap('Save');
+  await app.see('Not saved: this phone’s storage is full');
+  await expect(app.field('Business name')).toHaveValue('Renamed Electrical');
+  expect(await admin.get('/business')).toMatchObject({ name: 'Test Electrical' });
+});
+
+test('a screen that throws offers a way back, and the queue still syncs', async ({
+  server,
+  openApp,
+}) => {
+  const admin = await signUp(server);
+  const app = await openApp(admin);
+  await app.setOffline(true);
+  await app.tab('More');
+  await app.tapRow('Business settings');
+  await app.submit({ 'Business name': 'Renamed Electrical' });
+  // The Sync screen formats the time of each unsent write while it renders.
+  await app.page.evaluate(() => {
+    const { prototype } = Intl.DateTimeFormat;
+    const original = Object.getOwnPropertyDescriptor(prototype, 'format');
+    Object.defineProperty(prototype, 'format', { value: undefined });
+    window.restoreDateFormat = () => Object.defineProperty(prototype, 'format', original);
+  });
+  await app.tapRow('Sync');
+  await app.see('This screen could not be shown');
+  await app.shot('screen-error');
+  await app.page.evaluate(() => {
+    window.restoreDateFormat();
+  });
+  app.complaints = [];
+  await app.tap('Back to the start');
+  await app.setOffline(false);
+  await expect.poll(() => admin.get('/business')).toMatchObject({ name: 'Renamed Electrical' });
+});

@@ -51,6 +51,7 @@ export const common = {
   gone: 'No longer here',
   goneHint: 'It was deleted, or you no longer have access to it.',
   mishap: 'This screen could not be shown',
+  updateNeeded: 'Update Jobwren to go on',
   mishapHint: 'Everything that you saved is safe on this phone.',
   backToStart: 'Back to the start',
 };

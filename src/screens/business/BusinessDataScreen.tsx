@@ -34,8 +34,8 @@ export function BusinessDataScreen({ navigation }: ScreenProps<'BusinessData'>) 
       <Surface title={t('business.data.exportTitle')}>
         <Txt>{t('business.data.exportText')}</Txt>
         <TickRow
-          label={t('business.data.includeFiles')}
-          checked={includeFiles}
+          title={t('business.data.includeFiles')}
+          ticked={includeFiles}
           onChange={setIncludeFiles}
         />
         <ActionButton icon={Download} label={t('business.data.export')} onPress={shareExport} />

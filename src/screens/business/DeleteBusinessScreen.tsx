@@ -5,7 +5,7 @@ import { deleteBusiness } from '../../api/business';
 import { ActionButton, Banner, Page, Surface, Txt } from '../../components/common';
 import { TextField } from '../../components/form';
 import { useBusiness } from '../../hooks/business';
-import { useAppDispatch, useBackend, useWorkspace } from '../../hooks/contexts';
+import { useAppDispatch, useBackend, useDevice, useWorkspace } from '../../hooks/contexts';
 import { flash } from '../../hooks/feedback';
 import { useEntryForm } from '../../hooks/forms';
 import { eraseAllData } from '../../services/eraseData';
@@ -15,13 +15,14 @@ export function DeleteBusinessScreen() {
   const { t } = useTranslation();
   const { name } = useBusiness();
   const { auth } = useBackend();
+  const { sharing } = useDevice();
   const workspace = useWorkspace();
   const dispatch = useAppDispatch();
   const form = useEntryForm({
     initial: { password: '' },
     async submit(values) {
       await deleteBusiness(workspace.api, parse(deleteBusinessInput, values));
-      await Promise.all([auth.signOut(), eraseAllData(workspace)]);
+      await Promise.all([auth.signOut(), eraseAllData(workspace, sharing)]);
       dispatch(session.actions.signedOut());
       flash(t('business.data.deleted', { name }));
     },

@@ -1,5 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import Database from 'lucide-react-native/icons/database';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
@@ -43,6 +44,13 @@ export const menu: MenuItem[] = [
     title: 'business.settings',
     hint: 'business.settingsHint',
     icon: Settings,
+    roles: adminOnly,
+  },
+  {
+    screen: 'BusinessData',
+    title: 'business.data.title',
+    hint: 'business.data.hint',
+    icon: Database,
     roles: adminOnly,
   },
   { screen: 'Sync', title: 'more.sync', hint: 'more.syncHint', icon: RefreshCw, roles: everyone },

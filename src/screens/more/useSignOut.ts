@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/common';
 import { useAppDispatch, useBackend, useDevice, useWorkspace } from '../../hooks/contexts';
+import { eraseSyncedData } from '../../services/eraseData';
 import { session } from '../../store/session';
 
 /** Asks first. The business's records leave the phone; the user's own unsent work stays. */
@@ -9,9 +10,9 @@ export function useSignOut() {
   const [confirm, dispatch] = [useConfirm(), useAppDispatch()];
   const { auth } = useBackend();
   const { sharing } = useDevice();
-  const { syncer, copy, fileTransfers, priceDownloader } = useWorkspace();
+  const workspace = useWorkspace();
   return async () => {
-    const count = syncer.state.unsent + syncer.state.refused;
+    const count = workspace.syncer.state.unsent + workspace.syncer.state.refused;
     const text = count > 0 ? t('more.signOutUnsent', { count }) : t('more.signOutText');
     if (
       await confirm({
@@ -21,14 +22,9 @@ export function useSignOut() {
         destructive: count > 0,
       })
     ) {
-      await syncer.stop();
-      await Promise.all([
-        auth.signOut(),
-        copy.erase(),
-        fileTransfers.eraseCache(),
-        sharing.eraseCopies(),
-        priceDownloader.eraseEditions(),
-      ]).finally(() => dispatch(session.actions.signedOut()));
+      await Promise.all([eraseSyncedData(workspace, sharing), auth.signOut()]).finally(() =>
+        dispatch(session.actions.signedOut()),
+      );
     }
   };
 }
