@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readdir, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { MAX_FILE_BYTES } from '@jobwren/domain/files/limits';
-import { readPhoto } from '../../server/files/storage';
+import {
+  createStagingDirectory,
+  readPhoto,
+  removeAbandonedUploads,
+} from '../../server/files/storage';
 import { createDocument, createPhoto, downloadContent, uploadContent } from '../support/files';
 import { openJob, refusalOf, signUp } from '../support/firm';
 import { setUpServerFixture } from '../support/serverFixture';
@@ -161,4 +165,12 @@ describe('deletion', () => {
     await admin.delete(`/files/${id}`);
     expect((await refusalOf(uploadToJob(createDocument(), { id }))).status).toBe(410);
   });
+});
+
+test('only expired staging directories are removed', async ({ onTestFinished }) => {
+  const active = await createStagingDirectory(server.services.settings);
+  onTestFinished(() => rm(active, { recursive: true }));
+  await mkdir(getDiskPath('staging/1000-expired'));
+  await removeAbandonedUploads(server.services);
+  expect(await readdir(getDiskPath('staging'))).toEqual([basename(active)]);
 });

@@ -105,6 +105,14 @@ describe('a queued file', () => {
     expect(await listServerFiles()).toMatchObject([{ name: 'next.pdf' }]);
   });
 
+  test('does not delay records', async () => {
+    await addFile();
+    const leadId = await phone.perform(leadWrites.create, { title: 'Solar' });
+    await phone.sync();
+    expect(await admin.get(`/leads/${leadId}`)).toMatchObject({ title: 'Solar' });
+    expect(phone.uploadQueue.pending).toHaveLength(1);
+  });
+
   test('that is deleted is never uploaded', async () => {
     await phone.fileActions.deleteFile(await addFile());
     await syncEverything();
@@ -183,6 +191,15 @@ describe('a refused file', () => {
     await phone.fileActions.retryUpload(id, job.id);
     await syncEverything();
     expect(await listServerFiles()).toMatchObject([{ id, leadId: null }]);
+  });
+
+  test("is the result of a proxy's body limit", async () => {
+    const id = await addFile();
+    phone.loses = () => {
+      throw new Unreachable('HTTP 413', 413);
+    };
+    await sendNext();
+    expect(await getLocalFile(id)).toMatchObject({ uploadState: 'failed' });
   });
 
   test.each([

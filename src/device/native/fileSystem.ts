@@ -26,6 +26,9 @@ export async function removePath(path: string): Promise<void> {
 
 function downloadToPath(toFile: string, { url, headers, signal }: DownloadRequest) {
   return new Promise<DownloadResultT>((resolve, reject) => {
+    if (signal?.aborted) {
+      throw new Error(`Download aborted before start: url=${url}`);
+    }
     const { jobId, promise } = downloadFile({
       fromUrl: url,
       toFile,
