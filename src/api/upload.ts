@@ -6,7 +6,10 @@ import { Unreachable, type Api, type Call } from './api';
 const BASE_TIMEOUT_SECONDS = 120;
 const MIN_BYTES_PER_SECOND = 16_000;
 
-export interface UploadRequest extends Pick<Call, 'path' | 'query' | 'signal'> {
+export interface UploadRequest extends Pick<
+  Call,
+  'path' | 'query' | 'signal' | 'onUploadProgress'
+> {
   /** Sent as the part named `file`. */
   file: LocalFile;
   /** Null and undefined values are omitted. */
