@@ -1,3 +1,4 @@
+import { seedFiles } from './files';
 import { demoStaff, foundFirm, type DemoServer } from './firm';
 import { seedWonWork } from './wonWork';
 
@@ -8,4 +9,5 @@ export async function seedDemo(server: DemoServer): Promise<void> {
   }
   const firm = await foundFirm(server);
   await seedWonWork(firm);
+  await seedFiles(firm);
 }

@@ -5,6 +5,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { issueInvoice } from '@jobwren/domain/invoices/issue';
 import { leadWrites } from '@jobwren/domain/sales/leads';
 import { dropDatabase, ensureDatabase } from '../../dev/postgres';
+import { createDocument, toLocalFile } from '../support/files';
 import { newEmail, openJob, recordWork, signUp } from '../support/firm';
 import { openPhone } from '../support/phone';
 import { setUpServerFixture } from '../support/serverFixture';
@@ -93,6 +94,22 @@ test('a phone that was signed out during the restore also offers its lost writes
   await phone.reopen();
   await phone.sync();
   expect(phone.outbox.refused).toMatchObject([{ subject: 'Lost' }]);
+});
+
+test('a phone keeps a file that the server lost, and uploads it again on retry', async () => {
+  const leadId = await syncNewLead('In backup');
+  await backUpDatabase();
+  const id = await phone.fileActions.addFile(toLocalFile(createDocument()), { parent: { leadId } });
+  await expect.poll(() => phone.fileTransfers.uploader.sendNext()).toBe(true);
+  await phone.sync();
+  await restoreDatabase();
+  await phone.sync();
+  await phone.fileTransfers.prefetcher.updateCache();
+  expect(phone.uploadQueue.refused).toMatchObject([{ problem: { code: 'files.lost' } }]);
+
+  await phone.fileActions.retryUpload(id);
+  await phone.fileTransfers.uploader.sendNext();
+  expect(await admin.list('/files')).toMatchObject([{ id }]);
 });
 
 test('a discarded lost write is not offered again', async () => {
