@@ -4,6 +4,7 @@ import { bookJob } from './booking';
 import { jobWrites } from './jobs';
 import { markMaterialUnused, markMaterialUsed } from './materials';
 import { completeJob, holdJob, reopenJob } from './status';
+import { sendStatusUpdate } from './statusUpdates';
 import { setTaskStatus, taskWrites } from './tasks';
 
 export const jobOperations = [
@@ -12,6 +13,7 @@ export const jobOperations = [
   holdJob,
   completeJob,
   reopenJob,
+  sendStatusUpdate,
   dismissFailedMail,
   ...Object.values(taskWrites),
   setTaskStatus,

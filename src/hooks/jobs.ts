@@ -1,38 +1,60 @@
 import { orderBy, sortBy } from 'es-toolkit';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isTaskDueOn } from '@jobwren/domain/jobs/dueTasks';
+import { isJobUnderWay } from '@jobwren/domain/jobs/status';
 import type { Row } from '@jobwren/domain/records/collections';
-import { dayOf } from '@jobwren/domain/time/zone';
 import { useBusiness, useMe, useStaff } from './business';
-import { useLocal, useRecords } from './local';
+import { useLocal, useRecord, useRecords } from './local';
 import { useToday } from './time';
 
-export const isUnderWay = (job: Row<'jobs'>) =>
-  job.status === 'scheduled' || job.status === 'active';
+export { isJobUnderWay as isUnderWay };
 
 export const useJobs = () =>
   useLocal(['jobs'], records =>
     orderBy(records.list('jobs'), ['createdAt'], ['desc']).map(job => ({
       job,
       client: records.get('clients', job.clientId),
+      site: records.get('sites', job.siteId),
     })),
   );
 
-/** The user's tasks that are booked for today, or are still to do from before or have no date. */
+/** The user's job tasks and events, by start time. `job` is missing until a taken task has synced. */
+function useAssignedTasks() {
+  const userId = useMe().id;
+  return useLocal(['assignedTasks', userId], records => {
+    const rows = records
+      .list('tasks', { assigneeIds: userId, quoteId: null })
+      .map(task => ({ task, job: records.get('jobs', task.jobId) }))
+      .filter(({ job }) => !job || isJobUnderWay(job));
+    return sortBy(rows, [
+      ({ task }) => task.start === null,
+      ({ task }) => task.start ?? '',
+      ({ task }) => task.position,
+    ]);
+  });
+}
+
+/** The tasks that the user can clock in on. */
+export const useStartableTasks = () =>
+  useAssignedTasks().filter(({ task }) => task.jobId && task.status !== 'done');
+
+/** Today's part of `useAssignedTasks`, with finished tasks last. */
 export function useTodaysTasks() {
-  const me = useMe();
+  const assignedTasks = useAssignedTasks();
   const today = useToday();
   const { timeZone } = useBusiness();
-  return useLocal(['todaysTasks', me.id, today, timeZone], records => {
-    const mine = records
-      .list('tasks', { assigneeIds: me.id, quoteId: null })
-      .map(task => ({ task, job: records.get('jobs', task.jobId) }));
-    const due = mine.filter(({ task, job }) => {
-      const begun = !task.start || dayOf(task.start, timeZone) <= today;
-      const bookedToday = begun && !!task.start && dayOf(task.end ?? task.start, timeZone) >= today;
-      return job ? isUnderWay(job) && (task.status === 'done' ? bookedToday : begun) : bookedToday;
-    });
-    return sortBy(due, [({ task }) => task.start ?? '9', ({ task }) => task.position]);
-  });
+  return useMemo(() => {
+    const dueTasks = assignedTasks.filter(({ task }) => isTaskDueOn(task, today, timeZone));
+    return sortBy(dueTasks, [({ task }) => task.status === 'done']);
+  }, [assignedTasks, today, timeZone]);
+}
+
+/** A job's client and site. Without a site, `address` is the client's. */
+export function useJobSite(job: Row<'jobs'>) {
+  const client = useRecord('clients', job.clientId);
+  const site = useRecord('sites', job.siteId);
+  return { client, site, address: (site ?? client)?.address.replace(/\s*\n\s*/g, ', ') ?? '' };
 }
 
 /** The time entry that the user is clocked in on. */

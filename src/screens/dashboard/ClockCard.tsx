@@ -1,97 +1,88 @@
-import { maxBy } from 'es-toolkit';
 import Play from 'lucide-react-native/icons/play';
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useTranslation } from 'react-i18next';
-import { clockIn, clockOut } from '@jobwren/domain/time/clock';
+import type { Row } from '@jobwren/domain/records/collections';
+import { minutesBetween } from '@jobwren/domain/time/rounding';
 import { ActionButton, dotted, Inline, Stack, Surface, Txt } from '../../components/common';
-import { useFormats, useMe } from '../../hooks/business';
-import { useRunningEntry } from '../../hooks/jobs';
-import { useLocal, usePerform, useRecord } from '../../hooks/local';
-import { useGo } from '../../hooks/navigation';
+import { useFormats } from '../../hooks/business';
+import { useClock, useLatestEntry } from '../../hooks/clock';
+import { useStartableTasks } from '../../hooks/jobs';
+import { useRemembered } from '../../hooks/remembered';
 import { useNow } from '../../hooks/time';
+import { tones } from '../../theme';
+import { ElapsedTime } from './ElapsedTime';
+import { RunningClock } from './RunningClock';
 
-function RunningTime({ since }: { since: string }) {
-  const seconds = Math.max(0, Math.floor((Date.parse(useNow(1)) - Date.parse(since)) / 1000));
-  const rest = [Math.floor(seconds / 60) % 60, seconds % 60].map(part =>
-    String(part).padStart(2, '0'),
-  );
+type Entry = Row<'timeEntries'>;
+
+/** After this long, a break is shown as an ordinary clock-out. */
+const MAX_BREAK_MINUTES = 4 * 60;
+
+function BreakClock({ pausedEntry, onEndDay }: { pausedEntry: Entry; onEndDay(): void }) {
+  const { t } = useTranslation();
+  const { time } = useFormats();
+  const { startTask } = useClock();
+  // The task may have been finished or reassigned during the break.
+  const task = useStartableTasks().find(row => row.task.id === pausedEntry.taskId)?.task;
+  const now = useNow();
+  const startedAt = pausedEntry.clockOut ?? now;
+  if (minutesBetween(startedAt, now) >= MAX_BREAK_MINUTES) {
+    return <StoppedClock latestEntry={pausedEntry} />;
+  }
   return (
-    <Txt variant="display" role="timer" figures>
-      {[Math.floor(seconds / 3600), ...rest].join(':')}
-    </Txt>
+    <Surface>
+      <Stack gap="none">
+        <Txt variant="meta">{t('dashboard.onBreakSince', { time: time(startedAt) })}</Txt>
+        <ElapsedTime since={startedAt} color={tones.warning.strong} />
+        <Txt>
+          {task ? t('dashboard.resumesTask', { name: task.name }) : t('dashboard.breakNotCounted')}
+        </Txt>
+      </Stack>
+      <Inline wrap>
+        <ActionButton grow look="tinted" label={t('dashboard.endDay')} onPress={onEndDay} />
+        <ActionButton
+          grow
+          icon={Play}
+          label={t('dashboard.resume')}
+          onPress={() => startTask(task?.id ?? null)}
+        />
+      </Inline>
+    </Surface>
   );
 }
 
-function LastEntry() {
+function StoppedClock({ latestEntry }: { latestEntry?: Entry }) {
   const { t } = useTranslation();
   const { span } = useFormats();
-  const userId = useMe().id;
-  const last = useLocal(['lastEntry', userId], records =>
-    maxBy(records.list('timeEntries', { userId }), entry => Date.parse(entry.clockIn)),
-  );
+  const { startTask } = useClock();
   return (
-    last && (
-      <Txt variant="meta">
-        {dotted(
-          t('dashboard.lastEntry'),
-          span(last.clockIn, last.clockOut),
-          t('dashboard.minutes', { count: last.roundedMinutes }),
+    <Surface>
+      <Stack gap="xs">
+        <Txt variant="section">{t('dashboard.notClockedIn')}</Txt>
+        {latestEntry && (
+          <Txt variant="meta">
+            {dotted(
+              t('dashboard.lastEntry', { span: span(latestEntry.clockIn, latestEntry.clockOut) }),
+              t('dashboard.minutes', { count: latestEntry.roundedMinutes }),
+            )}
+          </Txt>
         )}
-      </Txt>
-    )
+      </Stack>
+      <ActionButton icon={Play} label={t('dashboard.clockIn')} onPress={() => startTask(null)} />
+    </Surface>
   );
 }
 
 export function ClockCard() {
-  const { t } = useTranslation();
-  const [perform, go, formats] = [usePerform(), useGo(), useFormats()];
-  const entry = useRunningEntry();
-  const task = useRecord('tasks', entry?.taskId);
-  if (!entry) {
-    return (
-      <Surface>
-        <Stack gap="xs">
-          <Txt variant="section">{t('dashboard.notClockedIn')}</Txt>
-          <LastEntry />
-        </Stack>
-        <ActionButton
-          icon={Play}
-          label={t('dashboard.clockIn')}
-          onPress={() => perform(clockIn, { at: new Date().toISOString() })}
-        />
-      </Surface>
-    );
+  const { runningEntry } = useClock();
+  const latestEntry = useLatestEntry();
+  // A break is stored as a gap between two entries. Only this phone knows that the gap is a break.
+  const [pausedEntryId, setPausedEntryId] = useRemembered('clock/pausedEntryId', '');
+
+  if (runningEntry) {
+    return <RunningClock entry={runningEntry} onBreak={() => setPausedEntryId(runningEntry.id)} />;
   }
-  const { id, jobId } = entry;
-  return (
-    <Surface>
-      <Stack gap="none">
-        <Txt variant="meta">
-          {dotted(t('dashboard.clockedInSince', { time: formats.time(entry.clockIn) }), task?.name)}
-        </Txt>
-        <RunningTime since={entry.clockIn} />
-      </Stack>
-      {jobId && (
-        <Inline wrap>
-          <ActionButton
-            grow
-            look="tinted"
-            label={t('jobs.recordWork')}
-            onPress={() => go.navigate('WorkForm', { jobId, taskId: task?.id })}
-          />
-          <ActionButton
-            grow
-            look="tinted"
-            label={t('documents.onJob.add')}
-            onPress={() => go.navigate('LineForm', { parentType: 'job', parentId: jobId })}
-          />
-        </Inline>
-      )}
-      <ActionButton
-        icon={CircleStop}
-        label={t('dashboard.clockOut')}
-        onPress={() => perform(clockOut, { id, at: new Date().toISOString() })}
-      />
-    </Surface>
-  );
+  if (latestEntry?.id === pausedEntryId) {
+    return <BreakClock pausedEntry={latestEntry} onEndDay={() => setPausedEntryId('')} />;
+  }
+  return <StoppedClock latestEntry={latestEntry} />;
 }

@@ -1,30 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { dotted, Initials, Inline, Page, Pill, Section, TwoColumns } from '../../components/common';
-import { JobRow } from '../../components/jobs/JobRow';
-import { useBusiness, useFormats, useMe } from '../../hooks/business';
-import { isUnderWay, useJobs } from '../../hooks/jobs';
+import { dotted, Initials, Inline, Page, Pill, TwoColumns } from '../../components/common';
+import { useBusiness, useFormats, useIsOffice, useMe } from '../../hooks/business';
 import { useToday } from '../../hooks/time';
 import { ClockCard } from './ClockCard';
-import { FailedMail } from './FailedMail';
+import { FieldFigures } from './FieldFigures';
+import { FirstSteps } from './FirstSteps';
+import { JobBudgets } from './JobBudgets';
+import { OfficeFigures } from './OfficeFigures';
+import { OfficeToDo } from './OfficeToDo';
 import { TodaysTasks } from './TodaysTasks';
-
-const MOST_BUDGETS = 5;
-
-function JobBudgets() {
-  const { t } = useTranslation();
-  const underWay = useJobs().filter(({ job }) => isUnderWay(job));
-  return (
-    <Section title={t('dashboard.budgets')} empty={t('dashboard.noBudgets')}>
-      {underWay.slice(0, MOST_BUDGETS).map(row => (
-        <JobRow key={row.job.id} {...row} />
-      ))}
-    </Section>
-  );
-}
 
 export function DashboardScreen() {
   const { t } = useTranslation();
   const me = useMe();
+  const isOffice = useIsOffice();
   return (
     <Page
       title={t('dashboard.hello', { name: me.name.split(' ')[0] })}
@@ -41,11 +30,13 @@ export function DashboardScreen() {
           <>
             <ClockCard />
             <TodaysTasks />
+            {me.role === 'admin' && <FirstSteps />}
+            {isOffice && <OfficeToDo />}
           </>
         }
         second={
           <>
-            <FailedMail />
+            {isOffice ? <OfficeFigures /> : <FieldFigures />}
             <JobBudgets />
           </>
         }

@@ -1,14 +1,29 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
-import { clockIn } from '@jobwren/domain/time/clock';
-import { Blank, ItemRow, RoundButton, Section, Waiting } from '../../components/common';
+import { isTaskOverdue } from '@jobwren/domain/jobs/dueTasks';
+import type { Row } from '@jobwren/domain/records/collections';
+import { dayOf } from '@jobwren/domain/time/zone';
+import {
+  Blank,
+  ItemRow,
+  RoundButton,
+  Section,
+  Waiting,
+  type PillProps,
+} from '../../components/common';
+import { usePagedRows } from '../../components/jobs/usePagedRows';
 import { taskPill } from '../../components/records/statuses';
-import { useFormats } from '../../hooks/business';
-import { useRunningEntry, useTodaysTasks } from '../../hooks/jobs';
-import { usePerform } from '../../hooks/local';
+import { useBusiness, useFormats } from '../../hooks/business';
+import { useClock } from '../../hooks/clock';
+import { useTodaysTasks } from '../../hooks/jobs';
+import { useRecord } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { useSyncState } from '../../hooks/sync';
+import { useToday } from '../../hooks/time';
+
+const PAGE_SIZE = 8;
 
 function NoTasks() {
   const { t } = useTranslation();
@@ -20,34 +35,63 @@ function NoTasks() {
   );
 }
 
+function TodaysTaskRow({ task, job }: { task: Row<'tasks'>; job?: Row<'jobs'> }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const { time, dayAndTime } = useFormats();
+  const { timeZone } = useBusiness();
+  const today = useToday();
+  const { runningEntry, startTask } = useClock();
+  const client = useRecord('clients', job?.clientId);
+  const isRunning = runningEntry?.taskId === task.id;
+  const canStart = !!task.jobId && task.status !== 'done' && !isRunning;
+  const formatStart = task.start && dayOf(task.start, timeZone) === today ? time : dayAndTime;
+
+  function getPill(): PillProps | false {
+    if (isRunning) {
+      return { label: t('jobs.running'), tone: 'good' };
+    }
+    if (isTaskOverdue(task, today, timeZone)) {
+      return { label: t('jobs.overdue'), tone: 'warning' };
+    }
+    return task.status === 'done' && taskPill(task);
+  }
+
+  return (
+    <ItemRow
+      title={task.name}
+      meta={[
+        task.start && formatStart(task.start),
+        job?.title !== task.name && job?.title,
+        client?.name,
+      ]}
+      pill={getPill()}
+      onPress={() => go.navigate('Task', { id: task.id })}
+      trailing={
+        canStart && (
+          <RoundButton
+            icon={runningEntry ? ArrowLeftRight : Play}
+            label={t(runningEntry ? 'dashboard.switchToTask' : 'dashboard.startTask', {
+              name: task.name,
+            })}
+            onPress={() => startTask(task.id)}
+          />
+        )
+      }
+    />
+  );
+}
+
 export function TodaysTasks() {
   const { t } = useTranslation();
-  const [perform, go, formats] = [usePerform(), useGo(), useFormats()];
-  const running = useRunningEntry();
-  const tasks = useTodaysTasks();
+  const { visibleRows, showMoreButton } = usePagedRows(useTodaysTasks(), PAGE_SIZE);
   return (
     <Section title={t('dashboard.today')}>
-      {tasks.length === 0 && <NoTasks />}
-      {tasks.map(({ task, job }) => (
-        <ItemRow
-          key={task.id}
-          title={task.name}
-          meta={[task.start && formats.dayAndTime(task.start), job?.title]}
-          pill={task.status !== 'todo' && taskPill(task)}
-          onPress={() => go.navigate('Task', { id: task.id })}
-          trailing={
-            !running &&
-            job &&
-            task.status !== 'done' && (
-              <RoundButton
-                icon={Play}
-                label={t('dashboard.start', { name: task.name })}
-                onPress={() => perform(clockIn, { taskId: task.id, at: new Date().toISOString() })}
-              />
-            )
-          }
-        />
+      {visibleRows.length === 0 && <NoTasks />}
+      {visibleRows.map(row => (
+        <TodaysTaskRow key={row.task.id} {...row} />
       ))}
+      {showMoreButton}
     </Section>
   );
 }

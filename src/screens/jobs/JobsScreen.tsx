@@ -2,43 +2,73 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { jobStatuses } from '@jobwren/domain/jobs/records';
-import { Chips, LongList, Page } from '../../components/common';
+import type { Row } from '@jobwren/domain/records/collections';
+import { ArchiveFooter, Chips, LongList, Page } from '../../components/common';
 import { JobRow } from '../../components/jobs/JobRow';
+import { useArchivedRecords } from '../../hooks/archivedRecords';
 import { useIsOffice } from '../../hooks/business';
 import { useJobs } from '../../hooks/jobs';
+import { useRecords } from '../../hooks/local';
+import { useGo } from '../../hooks/navigation';
 import { useRemembered } from '../../hooks/remembered';
 import { matchesWords } from '../../utils/search';
 
+type StatusFilter = Row<'jobs'>['status'] | 'all';
+
+/** The matching jobs on the phone, followed by the matching archived jobs from the server. */
+function useJobSearch(searchText: string, status: StatusFilter) {
+  const localRows = useJobs();
+  const clients = useRecords('clients');
+  // Only invoiced jobs leave the working set.
+  const archive = useArchivedRecords('jobs', {
+    searchText,
+    enabled: status === 'all' || status === 'invoiced',
+  });
+  const matchesSearch = matchesWords(searchText);
+  const matchingRows = localRows.filter(
+    ({ job, client, site }) =>
+      (status === 'all' || status === job.status) &&
+      matchesSearch(job.number, job.title, client?.name, (site ?? client)?.address),
+  );
+  const archivedRows = archive.rows.map(job => ({
+    job,
+    client: clients.find(client => client.id === job.clientId),
+  }));
+  return { rows: [...matchingRows, ...archivedRows], archive };
+}
+
 export function JobsScreen() {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const [status, setStatus] = useRemembered('jobs/status', 'all');
-  const matches = matchesWords(query);
-  const jobs = useJobs();
-  const hint = t(useIsOffice() ? 'jobs.noneHint' : 'jobs.noneHintField');
-  const statuses = jobStatuses.map(value => ({ value, label: t(`jobs.statuses.${value}`) }));
+  const go = useGo();
+  const isOffice = useIsOffice();
+  const [searchText, setSearchText] = useState('');
+  const [status, setStatus] = useRemembered<StatusFilter>('jobs/status', 'all');
+  const { rows, archive } = useJobSearch(searchText, status);
+  const statusOptions = jobStatuses.map(value => ({ value, label: t(`jobs.statuses.${value}`) }));
+  const emptyText =
+    status === 'all'
+      ? { title: t('jobs.none'), hint: t(isOffice ? 'jobs.noneHint' : 'jobs.noneHintField') }
+      : {
+          title: t('jobs.noneWithStatus'),
+          action: { label: t('jobs.showAll'), onPress: () => setStatus('all') },
+        };
   return (
     <Page title={t('common.tabs.Jobs')} layout="fill">
       <LongList
-        items={jobs.filter(
-          ({ job, client }) =>
-            ['all', job.status].includes(status) && matches(job.number, job.title, client?.name),
-        )}
+        items={rows}
         keyOf={({ job }) => job.id}
-        search={{ label: t('jobs.search'), value: query, onChange: setQuery }}
+        search={{ label: t('jobs.search'), value: searchText, onChange: setSearchText }}
         filters={
           <Chips
-            options={[{ value: 'all', label: t('common.all') }, ...statuses]}
+            options={[{ value: 'all', label: t('common.all') }, ...statusOptions]}
             value={status}
             onChange={setStatus}
           />
         }
-        empty={
-          jobs.length > 0
-            ? { icon: Briefcase, title: t('common.noMatches') }
-            : { icon: Briefcase, title: t('jobs.none'), hint }
-        }
-        renderRow={row => <JobRow card {...row} />}
+        empty={{ icon: Briefcase, ...emptyText }}
+        renderRow={({ job, client }) => <JobRow card job={job} client={client} />}
+        footer={<ArchiveFooter archive={archive} />}
+        add={isOffice && { label: t('jobs.newJob'), onPress: () => go.navigate('NewJob', {}) }}
       />
     </Page>
   );

@@ -3,6 +3,7 @@ import { taskWrites } from '@jobwren/domain/jobs/tasks';
 import { inOrder } from '@jobwren/domain/records/order';
 import { DeleteButton, Surface } from '../../components/common';
 import { ChoiceField, DateField, FormPage, TextField } from '../../components/form';
+import { PinField } from '../../components/map/PinField';
 import { useRecordForm } from '../../hooks/forms';
 import { useAssigneeOptions } from '../../hooks/jobs';
 import { useLocal, useRecord } from '../../hooks/local';
@@ -35,7 +36,17 @@ export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>) {
   const form = useRecordForm('tasks', {
     writes: taskWrites,
     record,
-    blank: { name: '', estHours: '0', assigneeIds, start, end, dependsOn: [], notes: '' },
+    blank: {
+      name: '',
+      estHours: '0',
+      assigneeIds,
+      start,
+      end,
+      dependsOn: [],
+      notes: '',
+      lat: null,
+      lng: null,
+    },
     fixed: { jobId, quoteId },
     onSaved: navigation.goBack,
   });
@@ -82,6 +93,17 @@ export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>) {
         )}
         <TextField {...form.field('notes')} label={t('common.notes')} kind="long" />
       </Surface>
+      {job && (
+        <Surface>
+          <PinField
+            label={t('jobs.workPosition')}
+            hint={t('jobs.workPositionHint')}
+            lat={form.field('lat')}
+            lng={form.field('lng')}
+            near={job}
+          />
+        </Surface>
+      )}
       {record && (
         <DeleteButton
           operation={taskWrites.remove}

@@ -1,80 +1,128 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { taskStatuses } from '@jobwren/domain/jobs/records';
-import { setTaskStatus } from '@jobwren/domain/jobs/tasks';
 import type { Row } from '@jobwren/domain/records/collections';
+import { inOrder } from '@jobwren/domain/records/order';
 import {
-  Chips,
-  Facts,
-  Glyph,
+  ActionButton,
+  Banner,
+  dotted,
+  Inline,
   ItemRow,
   Page,
   RoundButton,
   Section,
   Surface,
-  Txt,
+  TwoColumns,
   WithRecord,
 } from '../../components/common';
-import { HoursMeter } from '../../components/jobs/Budget';
-import { numberOf } from '../../components/records/statuses';
-import { useFormats, useIsOffice, useNames } from '../../hooks/business';
-import { usePerform, useRecord } from '../../hooks/local';
+import { AssigneeSheet } from '../../components/jobs/AssigneeSheet';
+import { QuickActions } from '../../components/jobs/QuickActions';
+import { numberOf, taskPill } from '../../components/records/statuses';
+import { useIsOffice } from '../../hooks/business';
+import { useRecord, useRecords } from '../../hooks/local';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
+import { JobSite, useSiteActions } from './JobSite';
+import { LocationCard } from './LocationCard';
+import { TaskSummary } from './TaskSummary';
+import { useTaskActions } from './useTaskActions';
 import { WorkSection } from './WorkSection';
 
-function Task({ task }: { task: Row<'tasks'> }) {
+type Task = Row<'tasks'>;
+
+function TaskSite({ task, job }: { task: Task; job: Row<'jobs'> }) {
   const { t } = useTranslation();
-  const [perform, go, namesOf, formats] = [usePerform(), useGo(), useNames(), useFormats()];
+  const go = useGo();
+  const openJob = {
+    label: t('jobs.openJob'),
+    icon: Briefcase,
+    onPress: () => go.navigate('Job', { id: job.id }),
+  };
+  return (
+    <Surface>
+      <JobSite job={job} />
+      <QuickActions actions={[...useSiteActions(job, task), openJob]} />
+    </Surface>
+  );
+}
+
+function TaskDependencies({ task }: { task: Task }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const dependencies = useRecords('tasks', { jobId: task.jobId }).filter(({ id }) =>
+    task.dependsOn.includes(id),
+  );
+  return (
+    <Section title={t('jobs.dependsOn')}>
+      {inOrder(dependencies).map(dependency => (
+        <ItemRow
+          key={dependency.id}
+          title={dependency.name}
+          pill={taskPill(dependency)}
+          onPress={() => go.push('Task', { id: dependency.id })}
+        />
+      ))}
+    </Section>
+  );
+}
+
+function TaskDetail({ task }: { task: Task }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const isOffice = useIsOffice();
   const job = useRecord('jobs', task.jobId);
-  const client = useRecord('clients', job?.clientId);
-  const { id } = task;
+  const [isAssigning, setIsAssigning] = useState(false);
+  const actions = useTaskActions(task, () => setIsAssigning(true));
+  const isEvent = !task.jobId && !task.quoteId;
   return (
     <Page
       title={task.name}
-      subtitle={job?.title}
+      subtitle={job ? dotted(numberOf(job), job.title) : t(isEvent ? 'jobs.event' : 'jobs.task')}
       actions={
-        useIsOffice() && (
+        isOffice && (
           <RoundButton
             onBand
             icon={Pencil}
-            label={t('jobs.editTask')}
-            onPress={() => go.navigate('TaskForm', { id })}
+            label={t(isEvent ? 'jobs.editEvent' : 'jobs.editTask')}
+            onPress={() => go.navigate('TaskForm', { id: task.id })}
           />
         )
       }
+      footer={
+        actions.length > 0 && (
+          <Inline wrap>
+            {actions.map(action => (
+              <ActionButton
+                key={action.label}
+                grow
+                look={action === actions.at(-1) ? 'solid' : 'tinted'}
+                {...action}
+              />
+            ))}
+          </Inline>
+        )
+      }
     >
-      <Surface>
-        <Facts
-          facts={[
-            {
-              label: t('jobs.assignees'),
-              value: namesOf(...task.assigneeIds) || t('jobs.unassigned'),
-            },
-            { label: t('jobs.booked'), value: task.start && formats.span(task.start, task.end) },
-          ]}
-        />
-        {!!task.notes && <Txt>{task.notes}</Txt>}
-        <HoursMeter used={task.hoursUsed} budget={task.estHours} />
-        <Chips
-          options={taskStatuses.map(value => ({ value, label: t(`jobs.taskStatuses.${value}`) }))}
-          value={task.status}
-          onChange={status => perform(setTaskStatus, { id, status })}
-        />
-      </Surface>
-      {job && (
-        <>
-          <Section>
-            <ItemRow
-              leading={<Glyph icon={Briefcase} />}
-              title={job.title}
-              meta={[numberOf(job), client?.name]}
-              onPress={() => go.navigate('Job', { id: job.id })}
-            />
-          </Section>
-          <WorkSection jobId={job.id} taskId={id} />
-        </>
-      )}
+      <TwoColumns
+        first={
+          <>
+            <TaskSummary task={task} />
+            {job && <TaskSite task={task} job={job} />}
+            {!job && !!task.jobId && <Banner text={t('jobs.jobDetailsPending')} />}
+          </>
+        }
+        second={
+          <>
+            {job && task.dependsOn.length > 0 && <TaskDependencies task={task} />}
+            {!!task.jobId && (job || task.assigneeIds.length > 0) && (
+              <WorkSection jobId={task.jobId} taskId={task.id} />
+            )}
+            <LocationCard title={t('jobs.workPosition')} record={task} />
+          </>
+        }
+      />
+      {isAssigning && <AssigneeSheet task={task} onClose={() => setIsAssigning(false)} />}
     </Page>
   );
 }
@@ -82,7 +130,7 @@ function Task({ task }: { task: Row<'tasks'> }) {
 export function TaskScreen({ route }: ScreenProps<'Task'>) {
   return (
     <WithRecord kind="tasks" id={route.params.id}>
-      {task => <Task task={task} />}
+      {task => <TaskDetail task={task} />}
     </WithRecord>
   );
 }

@@ -1,50 +1,107 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
+import type { Row } from '@jobwren/domain/records/collections';
 import { inOrder } from '@jobwren/domain/records/order';
 import { workRecordWrites } from '@jobwren/domain/time/workRecords';
-import { DeleteButton, Surface } from '../../components/common';
+import { DeleteButton, Inline, Surface, Txt, WithRecord } from '../../components/common';
+import { FileGallery } from '../../components/files/FileGallery';
 import { ChoiceField, DateField, FormPage, TextField } from '../../components/form';
-import { useRecordForm } from '../../hooks/forms';
-import { useRunningEntry } from '../../hooks/jobs';
+import { useIsOffice, useMe } from '../../hooks/business';
+import { useRecordForm, type Binding } from '../../hooks/forms';
+import { useAssigneeOptions } from '../../hooks/jobs';
 import { useRecord, useRecords } from '../../hooks/local';
-import type { ScreenProps } from '../../hooks/navigation';
-import { useNow } from '../../hooks/time';
+import { useCurrentPosition } from '../../hooks/location';
+import { useGo, type ScreenProps } from '../../hooks/navigation';
+import { colors, size } from '../../theme';
+import { useNewWorkForm } from './useNewWorkForm';
 
-export function WorkFormScreen({ route: { params }, navigation }: ScreenProps<'WorkForm'>) {
+function WorkFields({ field }: { field(name: 'start' | 'end' | 'notes'): Binding }) {
   const { t } = useTranslation();
-  const record = useRecord('workRecords', params.id);
-  const tasks = inOrder(useRecords('tasks', { jobId: params.jobId }));
-  const [running, now] = [useRunningEntry(), useNow()];
+  return (
+    <>
+      <DateField {...field('start')} label={t('jobs.start')} withTime="08:00" />
+      <DateField {...field('end')} label={t('jobs.end')} withTime="16:00" />
+      <TextField {...field('notes')} label={t('jobs.whatWasDone')} kind="long" />
+    </>
+  );
+}
+
+function GpsStatus({ position, isLocating }: ReturnType<typeof useCurrentPosition>) {
+  const { t } = useTranslation();
+  const Icon = position || isLocating ? MapPin : MapPinOff;
+  const resultText = t(position ? 'jobs.gps.found' : 'jobs.gps.unavailable');
+  return (
+    <Inline>
+      <Icon size={size.icon} color={colors.quiet} />
+      <Txt variant="meta" grow>
+        {isLocating ? t('jobs.gps.locating') : resultText}
+      </Txt>
+    </Inline>
+  );
+}
+
+function NewWorkForm({ jobId, taskId }: { jobId: string; taskId?: string }) {
+  const { t } = useTranslation();
+  const userId = useMe().id;
+  const isOffice = useIsOffice();
+  const job = useRecord('jobs', jobId);
+  const tasks = inOrder(useRecords('tasks', { jobId }));
+  const workerOptions = useAssigneeOptions();
+  const gps = useCurrentPosition();
+  const { form, recordId } = useNewWorkForm(jobId, taskId, gps.position);
+  return (
+    <FormPage form={form} title={t('jobs.recordWork')} subtitle={job?.title}>
+      <Surface>
+        <ChoiceField
+          {...form.field('taskId')}
+          label={t('jobs.task')}
+          options={tasks.map(task => ({ value: task.id, label: task.name }))}
+        />
+        {isOffice && (
+          <ChoiceField {...form.field('userId')} label={t('jobs.worker')} options={workerOptions} />
+        )}
+        <WorkFields field={form.field} />
+        {form.watch('userId') === userId && <GpsStatus {...gps} />}
+      </Surface>
+      <FileGallery parent={{ jobId, workRecordId: recordId }} photosOnly />
+    </FormPage>
+  );
+}
+
+function EditWorkForm({ record }: { record: Row<'workRecords'> }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const task = useRecord('tasks', record.taskId);
   const form = useRecordForm('workRecords', {
     writes: workRecordWrites,
     record,
-    blank: {
-      taskId: params.taskId ?? tasks[0]?.id ?? '',
-      start: running?.clockIn ?? new Date(Date.parse(now) - 3600_000).toISOString(),
-      end: now,
-      notes: '',
-    },
-    fixed: { taskId: params.taskId ?? tasks[0]?.id },
-    onSaved: navigation.goBack,
+    blank: { start: '', end: '', notes: '' },
+    onSaved: go.goBack,
   });
+  const isOverRecordScreen = go.getState().routes.at(-2)?.name === 'WorkRecord';
   return (
-    <FormPage
-      form={form}
-      title={t(params.id ? 'jobs.editWork' : 'jobs.recordWork')}
-      subtitle={useRecord('jobs', params.jobId)?.title}
-    >
+    <FormPage form={form} title={t('jobs.editWork')} subtitle={task?.name}>
       <Surface>
-        {!params.id && (
-          <ChoiceField
-            {...form.field('taskId')}
-            label={t('jobs.task')}
-            options={tasks.map(task => ({ value: task.id, label: task.name }))}
-          />
-        )}
-        <DateField {...form.field('start')} label={t('jobs.start')} withTime="08:00" />
-        <DateField {...form.field('end')} label={t('jobs.end')} withTime="16:00" />
-        <TextField {...form.field('notes')} label={t('jobs.whatWasDone')} kind="long" />
+        <WorkFields field={form.field} />
       </Surface>
-      {record && <DeleteButton operation={workRecordWrites.remove} id={record.id} />}
+      <DeleteButton
+        operation={workRecordWrites.remove}
+        id={record.id}
+        warning={t('jobs.deleteWorkWarning')}
+        back={isOverRecordScreen ? 2 : 1}
+      />
     </FormPage>
+  );
+}
+
+export function WorkFormScreen({ route }: ScreenProps<'WorkForm'>) {
+  const { id, jobId, taskId } = route.params;
+  return id ? (
+    <WithRecord kind="workRecords" id={id}>
+      {record => <EditWorkForm record={record} />}
+    </WithRecord>
+  ) : (
+    <NewWorkForm jobId={jobId} taskId={taskId} />
   );
 }

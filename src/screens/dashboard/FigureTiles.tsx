@@ -1,0 +1,53 @@
+import { chunk } from 'es-toolkit';
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+import { Glyph, Inline, Stack, Tappable, Txt } from '../../components/common';
+import { cardStyle } from '../../components/common/Surface';
+import { space, type Tone } from '../../theme';
+
+export interface Figure {
+  label: string;
+  value: string;
+  detail: string;
+  icon: LucideIcon;
+  tone: Tone;
+  onPress(): void;
+}
+
+function FigureTile({ label, value, detail, icon, tone, onPress }: Figure) {
+  return (
+    <Tappable
+      aria-label={`${label}: ${value}, ${detail}`}
+      onPress={onPress}
+      style={[cardStyle, styles.tile]}
+    >
+      <Inline>
+        <Glyph icon={icon} tone={tone} />
+        <Txt variant="label" grow>
+          {label}
+        </Txt>
+      </Inline>
+      <Stack gap="none">
+        <Txt variant="heading" figures numberOfLines={1} adjustsFontSizeToFit>
+          {value}
+        </Txt>
+        <Txt variant="meta">{detail}</Txt>
+      </Stack>
+    </Tappable>
+  );
+}
+
+export function FigureTiles({ figures }: { figures: Figure[] }) {
+  return chunk(figures, 2).map((rowFigures, rowIndex) => (
+    <Inline key={rowIndex} gap="md" style={styles.row}>
+      {rowFigures.map(figure => (
+        <FigureTile key={figure.label} {...figure} />
+      ))}
+    </Inline>
+  ));
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  tile: { flex: 1, gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.md },
+});

@@ -1,0 +1,59 @@
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Check from 'lucide-react-native/icons/check';
+import Settings from 'lucide-react-native/icons/settings';
+import Tags from 'lucide-react-native/icons/tags';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+import { Glyph, ItemRow, Section } from '../../components/common';
+import { useLocal } from '../../hooks/local';
+import { useGo } from '../../hooks/navigation';
+import { useRemembered } from '../../hooks/remembered';
+import { useSyncState } from '../../hooks/sync';
+import type { Records } from '../../services/recordStore';
+
+function readCompletedSteps(records: Records) {
+  return {
+    details: records.list('business').some(business => !!business.bankDetails),
+    staff: records.list('users').length > 1,
+    prices: records.list('suppliers').some(supplier => !!supplier.editionId),
+    lead: records.list('leads').length > 0,
+    job: records.list('jobs').length > 0,
+  };
+}
+
+/** The admin's onboarding checklist. Renders nothing once it is complete or hidden. */
+export function FirstSteps() {
+  const { t } = useTranslation();
+  const go = useGo();
+  const { loaded } = useSyncState();
+  const [isHidden, setIsHidden] = useRemembered('dashboard/firstStepsHidden', false);
+  const completed = useLocal(['completedFirstSteps'], readCompletedSteps);
+  if (!loaded || isHidden || Object.values(completed).every(Boolean)) {
+    return null;
+  }
+
+  const steps = [
+    { name: 'details', icon: Settings, onPress: () => go.navigate('Business') },
+    { name: 'staff', icon: UserPlus, onPress: () => go.navigate('Invite') },
+    { name: 'prices', icon: Tags, onPress: () => go.navigate('PriceLists') },
+    { name: 'lead', icon: TrendingUp, onPress: () => go.navigate('LeadForm', {}) },
+    { name: 'job', icon: Briefcase, onPress: () => go.navigate('NewJob', {}) },
+  ] as const;
+  return (
+    <Section
+      title={t('dashboard.firstSteps.title')}
+      action={{ label: t('dashboard.firstSteps.hide'), onPress: () => setIsHidden(true) }}
+    >
+      {steps.map(({ name, icon, onPress }) => (
+        <ItemRow
+          key={name}
+          leading={completed[name] ? <Glyph icon={Check} tone="good" /> : <Glyph icon={icon} />}
+          title={t(`dashboard.firstSteps.${name}`)}
+          meta={[completed[name] ? t('common.done') : t(`dashboard.firstSteps.${name}Hint`)]}
+          onPress={completed[name] ? undefined : onPress}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,98 @@
+import { compact } from 'es-toolkit';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileText from 'lucide-react-native/icons/file-text';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import {
+  completeJob,
+  holdJob,
+  isJobFinished,
+  isJobUnderWay,
+  reopenJob,
+} from '@jobwren/domain/jobs/status';
+import type { Row } from '@jobwren/domain/records/collections';
+import { Glyph, ItemRow, RoundButton, Sheet, type Action } from '../../components/common';
+import { usePerform, useRecords } from '../../hooks/local';
+import { useGo } from '../../hooks/navigation';
+
+interface MenuItem extends Required<Action> {
+  detail?: string | false;
+}
+
+function useMenuItems(job: Row<'jobs'>): MenuItem[] {
+  const { t } = useTranslation();
+  const [go, perform] = [useGo(), usePerform()];
+  const { id, quoteId } = job;
+  const openTaskCount = useRecords('tasks', { jobId: id }).filter(
+    task => task.status !== 'done',
+  ).length;
+  return compact([
+    { label: t('jobs.editJob'), icon: Pencil, onPress: () => go.navigate('JobForm', { id }) },
+    {
+      label: t('jobs.location.title'),
+      icon: MapPin,
+      onPress: () => go.navigate('JobLocation', { id }),
+    },
+    quoteId && {
+      label: t('jobs.openQuote'),
+      icon: FileText,
+      onPress: () => go.navigate('Quote', { id: quoteId }),
+    },
+    isJobUnderWay(job) && {
+      label: holdJob.title,
+      detail: t('jobs.holdHint'),
+      icon: CirclePause,
+      onPress: () => perform(holdJob, { id }),
+    },
+    !isJobUnderWay(job) && {
+      label: reopenJob.title,
+      icon: RotateCcw,
+      onPress: () => perform(reopenJob, { id }),
+    },
+    !isJobFinished(job) && {
+      label: completeJob.title,
+      detail: openTaskCount > 0 && t('jobs.openTasks', { count: openTaskCount }),
+      icon: CircleCheck,
+      onPress: () => perform(completeJob, { id }),
+    },
+  ]);
+}
+
+/** The title bar button that opens the office's actions on a job. */
+export function JobMenu({ job }: { job: Row<'jobs'> }) {
+  const { t } = useTranslation();
+  const items = useMenuItems(job);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectItem(item: MenuItem) {
+    setIsOpen(false);
+    return item.onPress();
+  }
+
+  return (
+    <>
+      <RoundButton onBand icon={Ellipsis} label={t('jobs.menu')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={t('jobs.menu')} onClose={() => setIsOpen(false)}>
+          <ScrollView>
+            {items.map(item => (
+              <ItemRow
+                key={item.label}
+                leading={<Glyph icon={item.icon} />}
+                title={item.label}
+                meta={[item.detail]}
+                onPress={() => selectItem(item)}
+              />
+            ))}
+          </ScrollView>
+        </Sheet>
+      )}
+    </>
+  );
+}
