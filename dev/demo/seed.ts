@@ -1,5 +1,6 @@
 import { seedFiles } from './files';
 import { demoStaff, foundFirm, type DemoServer } from './firm';
+import { seedJobs } from './jobs';
 import { seedWonWork } from './wonWork';
 
 /** Fills in the demo business once, through the API, as its staff would have. */
@@ -10,4 +11,5 @@ export async function seedDemo(server: DemoServer): Promise<void> {
   const firm = await foundFirm(server);
   await seedWonWork(firm);
   await seedFiles(firm);
+  await seedJobs(firm);
 }

@@ -53,6 +53,7 @@ export const mails = collection({
       'purchaseOrder',
       'reminder',
       'invoice',
+      'statusUpdate',
     ]),
     to: field.email,
     message: field.text(field.LONG_TEXT),

@@ -1,6 +1,7 @@
 import type { Row } from '@jobwren/domain/records/collections';
 import { inviteLetter, resetLetter } from '../auth/letters';
 import { invoiceLetter } from '../invoices/letter';
+import { statusUpdateEmail } from '../jobs/statusUpdateEmail';
 import { purchaseOrderEmail } from '../purchasing/orderEmail';
 import { quoteEmail } from '../quotes/email';
 import { reminderEmail } from '../sales/reminderEmail';
@@ -13,4 +14,5 @@ export const letters: Record<Row<'mails'>['kind'], Letter> = {
   purchaseOrder: purchaseOrderEmail,
   reminder: reminderEmail,
   invoice: invoiceLetter,
+  statusUpdate: statusUpdateEmail,
 };
