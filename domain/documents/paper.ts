@@ -18,7 +18,8 @@ interface Labelled {
 
 export interface CaptionedImage {
   caption: string;
-  dataUri: string;
+  mime: string;
+  base64: string;
 }
 
 /** The content of a quote, order or invoice. One layout serves them all. */
@@ -115,10 +116,10 @@ function renderHeader({ parties: { from }, title, logo, badge }: Paper, number: 
   </header>`;
 }
 
-const renderImagePage = ({ caption, dataUri }: CaptionedImage) =>
+const renderImagePage = ({ caption, mime, base64 }: CaptionedImage) =>
   html`<figure>
     <figcaption class="text">${caption}</figcaption>
-    <img alt="" src="${dataUri}" />
+    <img alt="" src="data:${mime};base64,${base64}" />
   </figure>`;
 
 export function printable(paper: Paper): Printable {

@@ -1,6 +1,12 @@
 import { grayscale, ParseSpeeds, PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 import { PAGE } from './styles';
 
+export const PDF_MIME = 'application/pdf';
+
+/** Some document providers report no MIME type, so the extension counts too. */
+export const isPdf = (file: { mime: string; name: string }) =>
+  file.mime === PDF_MIME || /\.pdf$/i.test(file.name);
+
 /** A PDF as bytes or as base64. */
 type PdfData = Uint8Array | string;
 

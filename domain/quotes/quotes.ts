@@ -24,15 +24,15 @@ export const quoteWrites = recordOperations('quotes', {
     taxRate: async ctx => (await ctx.business()).taxRate,
     terms: async ctx => (await ctx.business()).quoteTerms,
     title: async (ctx, quote) => (await ctx.records.get('leads', quote.leadId))?.title ?? '',
-    clientId: async (ctx, quote) =>
-      (await ctx.records.get('leads', quote.leadId))?.clientId ?? null,
     async expiryDate(ctx) {
       const business = await ctx.business();
       return getDefaultExpiryDate(business, dayOf(ctx.at, business.timeZone));
     },
   },
-  async prepare(ctx, { row, before }) {
-    checkUnconverted(row);
+  async prepare(ctx, { row: input, before }) {
+    checkUnconverted(input);
+    const lead = await ctx.records.get('leads', input.leadId);
+    const row = { ...input, clientId: input.clientId ?? lead?.clientId ?? null };
     if (!row.clientId && !row.leadId) {
       refuseField('clientId', 'quotes.needsRecipient');
     }
@@ -40,7 +40,6 @@ export const quoteWrites = recordOperations('quotes', {
     if (site && site.clientId !== row.clientId) {
       refuseField('siteId', 'quotes.siteOfOtherClient');
     }
-    const lead = await ctx.records.get('leads', row.leadId);
     if (lead && lead.id !== before?.leadId && ['new', 'contacted'].includes(lead.stage)) {
       moveLead(ctx, lead, 'quoted');
     }

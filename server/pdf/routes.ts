@@ -1,28 +1,35 @@
-import { officeStaff } from '@jobwren/domain/access/roles';
+import { officeStaff, type Actor } from '@jobwren/domain/access/roles';
 import type { Printable } from '@jobwren/domain/documents/paper';
-import { invoiceDocument } from '@jobwren/domain/invoices/document';
 import { nameOf } from '@jobwren/domain/operations/context';
 import { byId } from '@jobwren/domain/operations/operation';
 import { collections, type Kind } from '@jobwren/domain/records/collections';
 import type { Source } from '@jobwren/domain/records/source';
 import { route } from '../http/route';
-import { createQuotePdfRoute } from '../quotes/routes';
 import type { Services } from '../services';
 
-export function pdfRoutes(services: Services) {
-  const { ledger, printer } = services;
-  const pdfOf = (kind: Kind, documentOf: (records: Source, id: string) => Promise<Printable>) =>
-    route({
-      route: `GET ${collections[kind].path}/:id/pdf`,
-      title: `The ${nameOf(kind).thing} as a PDF`,
-      roles: officeStaff,
-      input: byId,
-      async handle({ actor, input, response }) {
-        const document = await ledger.read(actor, records => documentOf(records, input.id));
-        const pdf = await printer.print(document.html);
-        response.attachment(document.fileName).send(pdf);
-      },
-    });
+/** Creates `GET <collection path>/:id/pdf`. */
+export const createPdfRoute = (
+  kind: Kind,
+  renderPdf: (actor: Actor, id: string) => Promise<{ fileName: string; pdf: Buffer }>,
+) =>
+  route({
+    route: `GET ${collections[kind].path}/:id/pdf`,
+    title: `The ${nameOf(kind).thing} as a PDF`,
+    roles: officeStaff,
+    input: byId,
+    async handle({ actor, input, response }) {
+      const { fileName, pdf } = await renderPdf(actor, input.id);
+      response.attachment(fileName).send(pdf);
+    },
+  });
 
-  return [createQuotePdfRoute(services), pdfOf('invoices', invoiceDocument)];
-}
+/** The PDF route of a document that has no attachments. */
+export const createPrintableRoute = (
+  { ledger, printer }: Services,
+  kind: Kind,
+  renderDocument: (records: Source, id: string) => Promise<Printable>,
+) =>
+  createPdfRoute(kind, async (actor, id) => {
+    const { fileName, html } = await ledger.read(actor, records => renderDocument(records, id));
+    return { fileName, pdf: await printer.print(html) };
+  });

@@ -1,12 +1,33 @@
-import { compact } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import { refuse } from '@jobwren/domain/core/refusal';
-import { loadQuoteDocument } from '@jobwren/domain/quotes/document';
+import { getDownloadName } from '@jobwren/domain/files/fileTypes';
+import { loadQuoteDocument, type QuoteDocument } from '@jobwren/domain/quotes/document';
 import { isUndecided } from '@jobwren/domain/quotes/expiry';
 import { recordQuoteMail } from '@jobwren/domain/quotes/send';
 import { formatsFor } from '@jobwren/domain/text/format';
 import { say } from '@jobwren/domain/text/say';
+import { readStoredFile } from '../files/storage';
 import type { Letter } from '../mail/letter';
+import type { Services } from '../services';
 import { renderQuotePdf } from './pdf';
+
+/** Base64 adds a third, which keeps the message under the 25 MB that most mailboxes accept. */
+const MAX_ATTACHMENT_MEGABYTES = 18;
+
+async function buildAttachments(services: Services, document: QuoteDocument) {
+  const { fileName, pdf, separateFiles } = await renderQuotePdf(services, document);
+  if (pdf.length + sumBy(separateFiles, file => file.size) > MAX_ATTACHMENT_MEGABYTES * 1e6) {
+    refuse(413, 'quotes.attachmentsTooLarge', { limit: MAX_ATTACHMENT_MEGABYTES });
+  }
+  const separateAttachments = await Promise.all(
+    separateFiles.map(async file => ({
+      filename: getDownloadName(file),
+      contentType: file.mime,
+      content: await readStoredFile(services.settings, file),
+    })),
+  );
+  return [{ filename: fileName, content: pdf }, ...separateAttachments];
+}
 
 export const quoteEmail: Letter = {
   async write({ mail, business, services }) {
@@ -19,7 +40,6 @@ export const quoteEmail: Letter = {
     if (quote.total !== quote.sentTotal) {
       refuse(409, 'common.totalChanged', { total: money(quote.total) });
     }
-    const { fileName, pdf } = await renderQuotePdf(services, document);
     const number = quote.number ?? '';
     const summary = compact([
       say('quotes.mail.body', { number, total: money(quote.total) }),
@@ -35,7 +55,7 @@ export const quoteEmail: Letter = {
         summary.join(' '),
         isUndecided(quote) ? say('quotes.mail.howToAccept') : '',
       ],
-      attachments: [{ filename: fileName, content: pdf }],
+      attachments: await buildAttachments(services, document),
     };
   },
   recordResult: recordQuoteMail,

@@ -1,8 +1,36 @@
-import { printable } from '@jobwren/domain/documents/paper';
+import { partition } from 'es-toolkit';
+import { printable, type CaptionedImage } from '@jobwren/domain/documents/paper';
+import { appendPdf, isPdf, loadPdf } from '@jobwren/domain/documents/pdf';
+import { isPhoto } from '@jobwren/domain/files/fileTypes';
 import type { QuoteDocument } from '@jobwren/domain/quotes/document';
+import { readPhoto, readStoredFile } from '../files/storage';
 import type { Services } from '../services';
 
-export async function renderQuotePdf({ printer }: Services, { paper }: QuoteDocument) {
-  const { fileName, html } = printable(paper);
-  return { fileName, pdf: await printer.print(html) };
+/**
+ * Prints the quote, then its photos, then its PDFs. `separateFiles` are the attachments that could
+ * not be merged: other types, and PDFs that are corrupt or need a password.
+ */
+export async function renderQuotePdf(
+  { printer, settings }: Services,
+  { paper, files }: QuoteDocument,
+) {
+  const [photos, documents] = partition(files, isPhoto);
+  const [pdfFiles, separateFiles] = partition(documents, isPdf);
+  const images: CaptionedImage[] = [];
+  for (const photo of photos) {
+    const jpeg = await readPhoto(settings, photo);
+    images.push({ caption: photo.name, mime: 'image/jpeg', base64: jpeg.toString('base64') });
+  }
+  const { fileName, html } = printable({ ...paper, images });
+  const pdf = await printer.print(html);
+  if (pdfFiles.length === 0) {
+    return { fileName, pdf, separateFiles };
+  }
+  const merged = await loadPdf(pdf);
+  for (const file of pdfFiles) {
+    if (!(await appendPdf(merged, await readStoredFile(settings, file)))) {
+      separateFiles.push(file);
+    }
+  }
+  return { fileName, pdf: Buffer.from(await merged.save()), separateFiles };
 }

@@ -1,9 +1,13 @@
-import { readFile, writeFile } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, readFile, writeFile } from '@dr.pogodin/react-native-fs';
+import { errorCodes, isErrorWithCode, viewDocument } from '@react-native-documents/viewer';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
-import { drawPageNumbers, loadPdf } from '@jobwren/domain/documents/pdf';
+import { v4 as uuid } from 'uuid';
+import { drawPageNumbers, loadPdf, PDF_MIME } from '@jobwren/domain/documents/pdf';
 import { PAGE, PAGE_RULE } from '@jobwren/domain/documents/styles';
 import type { Printer } from '../device';
+import { toFilePath } from './filePath';
+import { sharing } from './sharing';
 
 // iOS takes its margins from the `margins` option. Android ignores that option and reads @page.
 const pageStyles = Platform.OS === 'android' ? `<style>${PAGE_RULE}</style>` : '';
@@ -12,10 +16,28 @@ export const printer: Printer = {
   async toPdf(html) {
     // Without textZoom, Android's WebView scales the text by the system font size.
     const { uri } = await printToFileAsync({ ...PAGE, html: html + pageStyles, textZoom: 100 });
-    const path = decodeURIComponent(uri);
+    const path = toFilePath(uri);
     const document = await loadPdf(await readFile(path, 'base64'));
     await drawPageNumbers(document);
     await writeFile(path, await document.saveAsBase64(), 'base64');
     return uri;
+  },
+
+  async savePdf(base64) {
+    const path = `${CachesDirectoryPath}/${uuid()}.pdf`;
+    await writeFile(path, base64, 'base64');
+    return `file://${path}`;
+  },
+
+  async previewPdf({ uri, fileName }) {
+    try {
+      await viewDocument({ uri, mimeType: PDF_MIME, headerTitle: fileName });
+    } catch (error) {
+      if (!isErrorWithCode(error) || error.code !== errorCodes.UNABLE_TO_OPEN_FILE_TYPE) {
+        throw error;
+      }
+      // An Android phone may have no PDF viewer installed.
+      await sharing.share({ uri, fileName, mime: PDF_MIME });
+    }
   },
 };

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Row } from '@jobwren/domain/records/collections';
-import { Chips, Page, RoundButton, Stack, WithRecord } from '../../components/common';
+import { Banner, Chips, Page, RoundButton, Stack, WithRecord } from '../../components/common';
+import { FileGallery } from '../../components/files/FileGallery';
 import { TasksSection } from '../../components/jobs/TasksSection';
 import { useLines } from '../../hooks/documents';
 import { useRecords } from '../../hooks/local';
@@ -57,6 +58,12 @@ function QuoteEditor({ quote }: { quote: Row<'quotes'> }) {
         <ScrollView key={tab} keyboardShouldPersistTaps="handled">
           <Stack style={[styles.column, styles.content]}>
             {tab === 'tasks' && <TasksSection parent={parent} editable={editable} />}
+            {tab === 'files' && (
+              <>
+                <Banner text={t('quotes.filesHint')} />
+                <FileGallery parent={parent} readOnly={!editable} />
+              </>
+            )}
             {tab === 'details' && <QuoteDetails quote={quote} editable={editable} />}
           </Stack>
         </ScrollView>
