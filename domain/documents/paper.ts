@@ -108,7 +108,7 @@ function renderHeader({ parties: { from }, title, logo, badge }: Paper, number: 
       ${logo && html`<img class="logo" alt="" src="${logo}" />`} ${renderText(from.name, 'name')}
       ${renderText(details.join('\n'), 'muted')}
     </div>
-    <div class="figure">
+    <div class="title">
       <h1>${title}</h1>
       <div class="name">${number}</div>
       ${badge && html`<div class="badge">${badge}</div>`}

@@ -20,6 +20,7 @@ export const paperStyles = new Markup(`<style>
 
   header, .parties { display: flex; justify-content: space-between; gap: 10mm; }
   header { padding-bottom: 6mm; margin-bottom: 7mm; border-bottom: 0.6mm solid #14284b; }
+  .title { text-align: right; white-space: nowrap; }
   .logo { display: block; max-width: 64mm; max-height: 20mm; margin-bottom: 4mm; }
   .badge { display: inline-block; margin-top: 2mm; padding: 0.5mm 3.5mm; border: 0.4mm solid #14284b; border-radius: 5mm; font-weight: 700; color: #14284b; }
   .parties { margin-bottom: 2mm; }

@@ -53,7 +53,6 @@ export const quoteWrites = recordOperations('quotes', {
     checkUnconverted(quote);
     await ctx.records.removeAll('lineItems', { parentId: quote.id });
     await ctx.records.removeAll('tasks', { quoteId: quote.id });
-    await ctx.records.removeAll('files', { quoteId: quote.id });
     await ctx.records.removeAll('history', { parentId: quote.id });
     await ctx.records.removeAll('mails', { parentId: quote.id });
     await ctx.records.removeAll('notices', { parentId: quote.id });

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
 import { printable, type CaptionedImage } from '@jobwren/domain/documents/paper';
 import { appendPdf, isPdf, loadPdf } from '@jobwren/domain/documents/pdf';
-import { isPhoto } from '@jobwren/domain/files/fileTypes';
+import { isPhoto, splitFileName } from '@jobwren/domain/files/fileTypes';
 import type { QuoteDocument } from '@jobwren/domain/quotes/document';
 import { readPhoto, readStoredFile } from '../files/storage';
 import type { Services } from '../services';
@@ -19,7 +19,8 @@ export async function renderQuotePdf(
   const images: CaptionedImage[] = [];
   for (const photo of photos) {
     const jpeg = await readPhoto(settings, photo);
-    images.push({ caption: photo.name, mime: 'image/jpeg', base64: jpeg.toString('base64') });
+    const caption = splitFileName(photo).baseName;
+    images.push({ caption, mime: 'image/jpeg', base64: jpeg.toString('base64') });
   }
   const { fileName, html } = printable({ ...paper, images });
   const pdf = await printer.print(html);

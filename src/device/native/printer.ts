@@ -1,13 +1,11 @@
 import { CachesDirectoryPath, readFile, writeFile } from '@dr.pogodin/react-native-fs';
-import { errorCodes, isErrorWithCode, viewDocument } from '@react-native-documents/viewer';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 import { v4 as uuid } from 'uuid';
-import { drawPageNumbers, loadPdf, PDF_MIME } from '@jobwren/domain/documents/pdf';
+import { drawPageNumbers, loadPdf } from '@jobwren/domain/documents/pdf';
 import { PAGE, PAGE_RULE } from '@jobwren/domain/documents/styles';
 import type { Printer } from '../device';
 import { toFilePath } from './filePath';
-import { sharing } from './sharing';
 
 // iOS takes its margins from the `margins` option. Android ignores that option and reads @page.
 const pageStyles = Platform.OS === 'android' ? `<style>${PAGE_RULE}</style>` : '';
@@ -27,17 +25,5 @@ export const printer: Printer = {
     const path = `${CachesDirectoryPath}/${uuid()}.pdf`;
     await writeFile(path, base64, 'base64');
     return `file://${path}`;
-  },
-
-  async previewPdf({ uri, fileName }) {
-    try {
-      await viewDocument({ uri, mimeType: PDF_MIME, headerTitle: fileName });
-    } catch (error) {
-      if (!isErrorWithCode(error) || error.code !== errorCodes.UNABLE_TO_OPEN_FILE_TYPE) {
-        throw error;
-      }
-      // An Android phone may have no PDF viewer installed.
-      await sharing.share({ uri, fileName, mime: PDF_MIME });
-    }
   },
 };

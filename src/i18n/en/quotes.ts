@@ -88,7 +88,6 @@ export const quotes = {
   decline: 'Mark declined',
   convert: 'Convert to job',
   openJob: 'Open job',
-  orderMaterials: 'Order materials',
   export: 'Export for accounting',
   logo: {
     title: 'Logo',

@@ -1,32 +1,15 @@
-import { compact } from 'es-toolkit';
-import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Send from 'lucide-react-native/icons/send';
-import Target from 'lucide-react-native/icons/target';
-import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
-import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
-import { declineQuote, quoteWrites } from '@jobwren/domain/quotes/quotes';
+import { quoteWrites } from '@jobwren/domain/quotes/quotes';
 import type { Row } from '@jobwren/domain/records/collections';
-import {
-  DeleteButton,
-  Facts,
-  Glyph,
-  ItemRow,
-  Section,
-  Stack,
-  Surface,
-  Txt,
-} from '../../components/common';
+import { DeleteButton, Facts, Stack, Surface, Txt } from '../../components/common';
 import { HistoryTimeline } from '../../components/history/HistoryTimeline';
 import { useQuoteStatus } from '../../components/quotes/QuoteRow';
 import { useFormats } from '../../hooks/business';
-import { usePerform, useRecord } from '../../hooks/local';
+import { useRecord } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
-import { useOpenRecord } from '../../hooks/openRecord';
 import { colors } from '../../theme';
-
-type Quote = Row<'quotes'>;
+import { QuoteActions } from './QuoteActions';
 
 function LabelledText({ label, text }: { label: string; text: string }) {
   const { t } = useTranslation();
@@ -38,56 +21,7 @@ function LabelledText({ label, text }: { label: string; text: string }) {
   );
 }
 
-function QuoteActions({ quote }: { quote: Quote }) {
-  const { t } = useTranslation();
-  const [go, perform, openRecord] = [useGo(), usePerform(), useOpenRecord()];
-  const [client, lead] = [useRecord('clients', quote.clientId), useRecord('leads', quote.leadId)];
-  const { id, status } = quote;
-  const actions = [
-    client && {
-      icon: User,
-      title: client.name,
-      hint: t('quotes.client'),
-      onPress: () => openRecord('clients', client.id),
-    },
-    lead && {
-      icon: Target,
-      title: lead.title,
-      hint: t('quotes.lead'),
-      onPress: () => openRecord('leads', lead.id),
-    },
-    {
-      icon: Send,
-      title: t('quotes.sendOrShare'),
-      onPress: () => go.navigate('SendQuote', { id }),
-    },
-    {
-      icon: Copy,
-      title: t('quotes.duplicate'),
-      onPress: () => go.navigate('QuoteForm', { copyOfId: id }),
-    },
-    (status === 'draft' || status === 'accepted') && {
-      icon: ThumbsDown,
-      title: t('quotes.decline'),
-      onPress: () => perform(declineQuote, { id }),
-    },
-  ];
-  return (
-    <Section>
-      {compact(actions).map(({ icon, title, hint, onPress }) => (
-        <ItemRow
-          key={hint ?? title}
-          leading={<Glyph icon={icon} />}
-          title={title}
-          meta={[hint]}
-          onPress={onPress}
-        />
-      ))}
-    </Section>
-  );
-}
-
-export function QuoteDetails({ quote, editable }: { quote: Quote; editable: boolean }) {
+export function QuoteDetails({ quote, editable }: { quote: Row<'quotes'>; editable: boolean }) {
   const { t } = useTranslation();
   const [go, { date }] = [useGo(), useFormats()];
   const site = useRecord('sites', quote.siteId);

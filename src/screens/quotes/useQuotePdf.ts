@@ -2,7 +2,7 @@ import { difference } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { printable } from '@jobwren/domain/documents/paper';
 import { appendPdf, isPdf, loadPdf, PDF_MIME } from '@jobwren/domain/documents/pdf';
-import { isPhoto } from '@jobwren/domain/files/fileTypes';
+import { isPhoto, splitFileName } from '@jobwren/domain/files/fileTypes';
 import { loadQuoteDocument } from '@jobwren/domain/quotes/document';
 import type { Row } from '@jobwren/domain/records/collections';
 import { Unreachable } from '../../api/api';
@@ -53,7 +53,7 @@ export function useQuotePdf(quoteId: string) {
     const photos = attachments.filter(({ file }) => isPhoto(file));
     const pdfs = difference(attachments, photos);
     const images = photos.map(({ file, base64 }) => ({
-      caption: file.name,
+      caption: splitFileName(file).baseName,
       mime: file.mime,
       base64,
     }));
@@ -75,11 +75,11 @@ export function useQuotePdf(quoteId: string) {
     if (omittedNames.length > 0) {
       flash(t('quotes.filesOmitted', { names: omittedNames.join(', ') }), 'warning');
     }
-    return { fileName, uri };
+    return { fileName, uri, mime: PDF_MIME };
   }
 
   return {
-    previewPdf: async () => printer.previewPdf(await printQuote()),
-    sharePdf: async () => sharing.share({ ...(await printQuote()), mime: PDF_MIME }),
+    previewPdf: async () => sharing.open(await printQuote()),
+    sharePdf: async () => sharing.share(await printQuote()),
   };
 }

@@ -1,0 +1,72 @@
+import { compact } from 'es-toolkit';
+import Copy from 'lucide-react-native/icons/copy';
+import Send from 'lucide-react-native/icons/send';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import Target from 'lucide-react-native/icons/target';
+import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { declineQuote } from '@jobwren/domain/quotes/quotes';
+import type { Row } from '@jobwren/domain/records/collections';
+import { Glyph, ItemRow, Section } from '../../components/common';
+import { useLines } from '../../hooks/documents';
+import { usePerform, useRecord } from '../../hooks/local';
+import { useGo } from '../../hooks/navigation';
+import { useOpenRecord } from '../../hooks/openRecord';
+
+/** Links to the quote's client and lead, and the actions that the footer has no room for. */
+export function QuoteActions({ quote }: { quote: Row<'quotes'> }) {
+  const { t } = useTranslation();
+  const [go, perform, openRecord] = [useGo(), usePerform(), useOpenRecord()];
+  const [client, lead] = [useRecord('clients', quote.clientId), useRecord('leads', quote.leadId)];
+  const { id, status } = quote;
+  const hasMaterials = useLines(id).some(line => line.kind === 'material');
+  const canOrder = hasMaterials && (status === 'accepted' || status === 'converted');
+  const actions = [
+    client && {
+      icon: User,
+      title: client.name,
+      hint: t('quotes.client'),
+      onPress: () => openRecord('clients', client.id),
+    },
+    lead && {
+      icon: Target,
+      title: lead.title,
+      hint: t('quotes.lead'),
+      onPress: () => openRecord('leads', lead.id),
+    },
+    {
+      icon: Send,
+      title: t('quotes.sendOrShare'),
+      onPress: () => go.navigate('SendQuote', { id }),
+    },
+    canOrder && {
+      icon: ShoppingCart,
+      title: t('purchasing.orderMaterials'),
+      onPress: () => go.navigate('NewPurchaseOrder', { quoteId: id }),
+    },
+    {
+      icon: Copy,
+      title: t('quotes.duplicate'),
+      onPress: () => go.navigate('QuoteForm', { copyOfId: id }),
+    },
+    (status === 'draft' || status === 'accepted') && {
+      icon: ThumbsDown,
+      title: t('quotes.decline'),
+      onPress: () => perform(declineQuote, { id }),
+    },
+  ];
+  return (
+    <Section>
+      {compact(actions).map(({ icon, title, hint, onPress }) => (
+        <ItemRow
+          key={hint ?? title}
+          leading={<Glyph icon={icon} />}
+          title={title}
+          meta={[hint]}
+          onPress={onPress}
+        />
+      ))}
+    </Section>
+  );
+}
