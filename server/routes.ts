@@ -6,8 +6,8 @@ import { openApiRoute } from './http/openApi';
 import { publicRoute, type Route } from './http/route';
 import { createImportRoutes } from './imports/routes';
 import { createInvoicePdfRoutes } from './invoices/routes';
-import { pdfRoutes } from './pdf/routes';
 import { createPurchasingRoutes } from './purchasing/routes';
+import { createQuoteRoutes } from './quotes/routes';
 import { recordRoutes } from './records/routes';
 import { createSalesRoutes } from './sales/routes';
 import type { Services } from './services';
@@ -32,8 +32,8 @@ export function allRoutes(services: Services): Route[] {
     ...syncRoutes(services.ledger),
     ...createPurchasingRoutes(services),
     ...createImportRoutes(services),
-    ...pdfRoutes(services),
     ...createFileRoutes(services),
+    ...createQuoteRoutes(services),
     ...buildTimesheetRoutes(services),
     ...createInvoicePdfRoutes(services),
     ...createAccountingRoutes(services),

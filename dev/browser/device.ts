@@ -35,6 +35,10 @@ export const browserDevice: Device = {
       }
       return URL.createObjectURL(await printed.blob());
     },
+    async savePdf(base64) {
+      const decoded = await fetch(`data:application/pdf;base64,${base64}`);
+      return URL.createObjectURL(await decoded.blob());
+    },
   },
   sharing: {
     async share(file) {

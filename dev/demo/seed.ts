@@ -1,6 +1,7 @@
 import { seedFiles } from './files';
 import { demoStaff, foundFirm, type DemoServer } from './firm';
 import { seedJobs } from './jobs';
+import { seedQuotes } from './quotes';
 import { seedWonWork } from './wonWork';
 
 /** Fills in the demo business once, through the API, as its staff would have. */
@@ -9,6 +10,7 @@ export async function seedDemo(server: DemoServer): Promise<void> {
     return;
   }
   const firm = await foundFirm(server);
+  await seedQuotes(firm);
   await seedWonWork(firm);
   await seedFiles(firm);
   await seedJobs(firm);

@@ -30,6 +30,8 @@ export interface Connectivity {
 export interface Printer {
   /** Makes a PDF of a page, and gives its URI. */
   toPdf(html: string): Promise<string>;
+  /** Writes a PDF to a temporary file, and resolves to its URI. */
+  savePdf(base64: string): Promise<string>;
 }
 
 export type Shareable = { fileName: string; mime: string } & ({ uri: string } | { text: string });

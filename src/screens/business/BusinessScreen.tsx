@@ -5,6 +5,7 @@ import { updateBusiness } from '@jobwren/domain/business/operations';
 import { currencies, regions } from '@jobwren/domain/business/regions';
 import { RegionFields } from '../../components/business/RegionFields';
 import { Inline, Surface } from '../../components/common';
+import { LogoCard } from '../../components/documents/LogoCard';
 import { ChipsField, ChoiceField, FormPage, TextField } from '../../components/form';
 import { useBusiness } from '../../hooks/business';
 import { flash } from '../../hooks/feedback';
@@ -38,6 +39,7 @@ export function BusinessScreen({ navigation }: ScreenProps<'Business'>) {
         <TextField {...form.field('email')} label={t('common.email')} kind="email" />
         <TextField {...form.field('taxNumber')} label={t('business.taxNumber')} kind="code" />
       </Surface>
+      <LogoCard />
       <Surface title={t('business.money')}>
         <RegionFields field={form.field} />
         <ChoiceField
