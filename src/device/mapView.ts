@@ -26,8 +26,8 @@ export interface MapViewProps {
   circle?: MapCircle;
   /** Whether the user can pan and zoom. */
   interactive: boolean;
-  /** Called when the camera comes to rest. */
-  onCameraChange(camera: Camera): void;
+  /** Called when the camera comes to rest. `isGesture` is true if the user moved it. */
+  onCameraChange(camera: Camera, isGesture: boolean): void;
   /** Called for a tap that hits no marker. */
   onPress?(coordinates: Coordinates): void;
 }

@@ -18,12 +18,6 @@ export interface Size {
   height: number;
 }
 
-/** The height that overlays cover at the top and bottom of a map, in points. */
-export interface MapInsets {
-  top: number;
-  bottom: number;
-}
-
 export const TILE_SIZE = 256;
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 20;
@@ -32,7 +26,7 @@ export const WORLD_CAMERA: Camera = { center: { lat: 0, lng: 0 }, zoom: 2 };
 
 const MAX_LATITUDE = 85;
 /** Keeps a whole marker in view around the outermost coordinates. */
-const FIT_PADDING = 56;
+const FIT_PADDING = 72;
 
 export const getWorldSize = (zoom: number) => TILE_SIZE * 2 ** zoom;
 
@@ -70,11 +64,10 @@ function getRange(values: number[]) {
   return { middle: (min + max) / 2, length: max - min };
 }
 
-/** Returns the closest camera, up to `maxZoom`, that shows all `points` clear of `insets`. */
+/** Returns the closest camera, up to `maxZoom`, that shows all `points`. */
 export function fitCamera(
   points: Coordinates[],
   size: Size,
-  insets: MapInsets = { top: 0, bottom: 0 },
   maxZoom = STREET_ZOOM,
 ): Camera {
   const [first] = points;
@@ -85,13 +78,11 @@ export function fitCamera(
   const offsets = points.map(point => getScreenOffset(reference, point));
   const xRange = getRange(offsets.map(offset => offset.x));
   const yRange = getRange(offsets.map(offset => offset.y));
-  const width = Math.max(size.width - 2 * FIT_PADDING, FIT_PADDING);
-  const height = Math.max(size.height - insets.top - insets.bottom - 2 * FIT_PADDING, FIT_PADDING);
+  const width = Math.max(size.width - 2 * FIT_PADDING, size.width / 2);
+  const height = Math.max(size.height - 2 * FIT_PADDING, size.height / 2);
   const scale = Math.min(width / xRange.length, height / yRange.length);
   const zoom = clamp(Math.log2(scale), MIN_ZOOM, maxZoom);
-  const middle = getCoordinatesAt(reference, { x: xRange.middle, y: yRange.middle });
-  const insetOffset = { x: 0, y: (insets.bottom - insets.top) / 2 };
-  return { center: getCoordinatesAt({ center: middle, zoom }, insetOffset), zoom };
+  return { center: getCoordinatesAt(reference, { x: xRange.middle, y: yRange.middle }), zoom };
 }
 
 /** The area in view, as [west, south, east, north]. Longitudes are not wrapped at ±180. */

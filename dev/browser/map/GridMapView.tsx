@@ -57,11 +57,11 @@ export function GridMapView({
   const [camera, setCamera] = useState(targetCamera);
   const gestures = useMapGestures(setCamera);
   const metresPerPixel = getMetresPerPixel(camera);
-  const reportCamera = useEffectEvent(onCameraChange);
+  const reportCamera = useEffectEvent(() => onCameraChange(camera, camera !== targetCamera));
 
   useEffect(() => setCamera(targetCamera), [targetCamera]);
   useEffect(() => {
-    const timeout = setTimeout(() => reportCamera(camera), CAMERA_IDLE_MS);
+    const timeout = setTimeout(() => reportCamera(), CAMERA_IDLE_MS);
     return () => clearTimeout(timeout);
   }, [camera]);
 

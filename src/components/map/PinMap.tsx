@@ -5,7 +5,7 @@ import type { Coordinates } from '@jobwren/domain/location/coordinates';
 import type { MapMarker, MapViewProps } from '../../device/mapView';
 import { useDevice } from '../../hooks/contexts';
 import { colors, space } from '../../theme';
-import type { MapInsets, Size } from '../../utils/mapCamera';
+import { fitCamera, STREET_ZOOM, type Size } from '../../utils/mapCamera';
 import { Banner, Sheet } from '../common';
 import { indexPins, MAX_EXPANSION_ZOOM, type Cluster } from './clusters';
 import { buildClusterMarker, buildOwnPositionMarker, buildPinMarker, type MapPin } from './markers';
@@ -13,7 +13,10 @@ import { PinList } from './PinList';
 import { useMapCamera } from './useMapCamera';
 
 export interface PinMapHandle {
-  fitTo(points: Coordinates[]): void;
+  fitAll(): void;
+  panTo(center: Coordinates): void;
+  /** Pans to `center`, and zooms in to street level if the map is further out. */
+  zoomTo(center: Coordinates): void;
 }
 
 interface PinMapProps<Pin> extends Pick<MapViewProps, 'circle'> {
@@ -24,9 +27,8 @@ interface PinMapProps<Pin> extends Pick<MapViewProps, 'circle'> {
   ownPosition?: Coordinates | null;
   /** What the view fits. Defaults to `pins`. */
   fitPoints?: Coordinates[];
-  /** The view is fitted again whenever this changes. */
+  /** After the user has moved the map, it is fitted again only when this changes. */
   fitKey?: string;
-  insets?: MapInsets;
   interactive?: boolean;
   onPinPress?(pin: Pin): unknown;
   onMapPress?(coordinates: Coordinates): void;
@@ -42,29 +44,28 @@ function ClusteredMap<Pin extends MapPin>({
   circle,
   fitPoints = pins,
   fitKey,
-  insets,
   interactive = true,
   onPinPress,
   onMapPress,
 }: PinMapProps<Pin> & { MapView: ComponentType<MapViewProps>; size: Size }) {
   const { t } = useTranslation();
-  const { targetCamera, camera, setCamera, fitTo } = useMapCamera({
-    size,
-    insets,
-    fitPoints,
-    fitKey,
-  });
+  const { targetCamera, camera, fitAll, moveCamera, handleCameraChange } = useMapCamera(size, fitPoints, fitKey);
   const [listedPins, setListedPins] = useState<Pin[]>();
   const getClusters = useMemo(() => indexPins(pins), [pins]);
   const clusters = useMemo(() => getClusters(camera, size), [getClusters, camera, size]);
-  useImperativeHandle(ref, () => ({ fitTo }));
+  useImperativeHandle(ref, () => ({
+    fitAll,
+    panTo: center => moveCamera({ center, zoom: camera.zoom }),
+    zoomTo: center => moveCamera({ center, zoom: Math.max(camera.zoom, STREET_ZOOM) }),
+  }));
 
   function expandCluster(cluster: Cluster<Pin>) {
     if (cluster.expansionZoom === null) {
       const members = new Set(cluster.pins);
       setListedPins(pins.filter(pin => members.has(pin)));
     } else {
-      fitTo(cluster.pins, { min: cluster.expansionZoom, max: MAX_EXPANSION_ZOOM });
+      const { center, zoom } = fitCamera(cluster.pins, size, MAX_EXPANSION_ZOOM);
+      moveCamera({ center, zoom: Math.max(zoom, cluster.expansionZoom) });
     }
   }
 
@@ -84,7 +85,7 @@ function ClusteredMap<Pin extends MapPin>({
         markers={ownPosition ? [buildOwnPositionMarker(ownPosition), ...markers] : markers}
         circle={circle}
         interactive={interactive}
-        onCameraChange={setCamera}
+        onCameraChange={handleCameraChange}
         onPress={onMapPress}
       />
       {listedPins && (
@@ -125,7 +126,6 @@ export function PinMap<Pin extends MapPin>(props: PinMapProps<Pin>) {
       <PinList
         pins={props.pins}
         onPinPress={props.onPinPress}
-        contentStyle={{ paddingBottom: props.insets?.bottom }}
       />
     </View>
   );

@@ -1,35 +1,30 @@
-import { useState } from 'react';
+import { isEqual } from 'es-toolkit';
+import { useMemo, useState } from 'react';
 import type { Coordinates } from '@jobwren/domain/location/coordinates';
-import { fitCamera, type MapInsets, type Size } from '../../utils/mapCamera';
+import { fitCamera, type Camera, type Size } from '../../utils/mapCamera';
 
-interface CameraOptions {
-  size: Size;
-  insets?: MapInsets;
-  /** Fitted at first, when the first of them arrive, and whenever `fitKey` changes. */
-  fitPoints: Coordinates[];
-  fitKey?: string;
-}
+/**
+ * Tracks where the map was last sent (`targetCamera`) and where it now is (`camera`). It keeps
+ * `fitPoints` in view until the map is moved elsewhere, and again once `fitKey` changes.
+ */
+export function useMapCamera(size: Size, fitPoints: Coordinates[], fitKey?: string) {
+  const fittedCamera = useMemo(() => fitCamera(fitPoints, size), [fitPoints, size]);
+  const fittedState = { targetCamera: fittedCamera, camera: fittedCamera, isFitting: true, fitKey };
+  const [state, setState] = useState(fittedState);
 
-/** Tracks where the map was last sent (`targetCamera`) and where it now is (`camera`). */
-export function useMapCamera({ size, insets, fitPoints, fitKey }: CameraOptions) {
-  const [targetCamera, setTargetCamera] = useState(() => fitCamera(fitPoints, size, insets));
-  const [camera, setCamera] = useState(targetCamera);
-
-  function fitTo(points: Coordinates[], zoomRange?: { min: number; max: number }) {
-    const fitted = fitCamera(points, size, insets, zoomRange?.max);
-    const next = { ...fitted, zoom: Math.max(fitted.zoom, zoomRange?.min ?? 0) };
-    setTargetCamera(next);
-    setCamera(next);
+  const isFitOutdated = state.isFitting && !isEqual(state.targetCamera, fittedCamera);
+  if (fitPoints.length > 0 && (isFitOutdated || fitKey !== state.fitKey)) {
+    setState(fittedState);
   }
 
-  const currentFitKey = `${fitKey}/${fitPoints.length > 0}`;
-  const [appliedFitKey, setAppliedFitKey] = useState(currentFitKey);
-  if (currentFitKey !== appliedFitKey) {
-    setAppliedFitKey(currentFitKey);
-    if (fitPoints.length > 0) {
-      fitTo(fitPoints);
-    }
-  }
-
-  return { targetCamera, camera, setCamera, fitTo };
+  return {
+    targetCamera: state.targetCamera,
+    camera: state.camera,
+    // A new object, because the map ignores a target that it has already received.
+    fitAll: () => setState({ ...fittedState, targetCamera: { ...fittedCamera } }),
+    moveCamera: (camera: Camera) =>
+      setState({ targetCamera: camera, camera, isFitting: false, fitKey }),
+    handleCameraChange: (camera: Camera, isGesture: boolean) =>
+      setState(previous => ({ ...previous, camera, isFitting: previous.isFitting && !isGesture })),
+  };
 }

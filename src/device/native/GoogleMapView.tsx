@@ -63,11 +63,11 @@ function GoogleMapView({
     }
   }, [isReady, targetCamera]);
 
-  async function reportCamera() {
+  async function reportCamera(isGesture = false) {
     // `getCamera` rejects if the map unmounts while the call is in progress.
     const camera = await map.current?.getCamera().catch(() => undefined);
     if (camera?.zoom !== undefined) {
-      onCameraChange({ center: toCoordinates(camera.center), zoom: camera.zoom });
+      onCameraChange({ center: toCoordinates(camera.center), zoom: camera.zoom }, isGesture);
     }
   }
 
@@ -91,7 +91,7 @@ function GoogleMapView({
       moveOnMarkerPress={false}
       showsIndoors={false}
       onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={reportCamera}
+      onRegionChangeComplete={(_region, details) => reportCamera(details.isGesture)}
       onPress={handlePress}
       // A tap on one of Google's own labels does not reach `onPress`.
       onPoiClick={({ nativeEvent }) => onPress?.(toCoordinates(nativeEvent.coordinate))}
