@@ -46,7 +46,7 @@ export function PinPickerSheet({
   const pins = useMemo(() => (picked ? [{ ...picked, id: 'picked', title }] : []), [picked, title]);
   const { locateDevice, hasFailed } = useLocateAction(position => {
     setPicked(position);
-    map.current?.fitTo([position]);
+    map.current?.zoomTo(position);
   });
   const initialCenter = value ?? near;
   const referenceCircle = near

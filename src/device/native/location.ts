@@ -1,3 +1,4 @@
+import { withTimeout } from 'es-toolkit';
 import { AppState, Linking, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import {
@@ -19,6 +20,7 @@ import {
 import { restartPositionWatch, subscribeToPositions } from './positionWatch';
 
 const isAndroid = Platform.OS === 'android';
+const SERVICE_START_TIMEOUT_MS = 10_000;
 
 // Android 12 requires both in one request. A foreground service that starts while the app is in
 // use does not need ACCESS_BACKGROUND_LOCATION.
@@ -45,6 +47,17 @@ function watchForeground(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
+async function waitForForeground(): Promise<void> {
+  if (AppState.currentState === 'background') {
+    await new Promise<void>(resolve => {
+      const unsubscribe = watchForeground(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+}
+
 function getCurrentFix(): Promise<LocationFix | null> {
   return new Promise(resolve => {
     const timeout = setTimeout(() => finishRequest(null), LOCATION_TIMEOUT_MS);
@@ -63,16 +76,25 @@ function getCurrentFix(): Promise<LocationFix | null> {
   });
 }
 
-/** Keeps the process, its timers and its location access alive while the screen is off. */
-async function startForegroundService({ title, text }: TrackingOptions['notification']) {
-  // The library stops the service when its task resolves, so this task never does.
-  await BackgroundService.start(() => new Promise(() => {}), {
-    taskName: 'LocationSharing',
-    taskTitle: title,
-    taskDesc: text,
-    taskIcon: { name: 'ic_location_sharing', type: 'drawable' },
-    color: colors.brand,
-    foregroundServiceType: ['location'],
+/**
+ * Keeps the process, its timers and its location access alive while the screen is off. Resolves
+ * once the service is running, because Android crashes an app that stops it before then.
+ */
+function startForegroundService({ title, text }: TrackingOptions['notification']) {
+  return new Promise<void>((resolve, reject) => {
+    function runTask() {
+      resolve();
+      // The library stops the service when its task resolves, so this promise never does.
+      return new Promise<void>(() => {});
+    }
+    BackgroundService.start(runTask, {
+      taskName: 'LocationSharing',
+      taskTitle: title,
+      taskDesc: text,
+      taskIcon: { name: 'ic_location_sharing', type: 'drawable' },
+      color: colors.brand,
+      foregroundServiceType: ['location'],
+    }).catch(reject);
   });
 }
 
@@ -97,7 +119,11 @@ export const location: DeviceLocation = {
     if (isAndroid) {
       // Android 13 hides the notification without this permission. The service runs either way.
       await requestNotifications();
-      await startForegroundService(notification);
+    }
+    // Neither platform lets tracking begin in the background.
+    await waitForForeground();
+    if (isAndroid) {
+      await withTimeout(() => startForegroundService(notification), SERVICE_START_TIMEOUT_MS);
     }
     trackingSubscriptions = [
       subscribeToPositions({ mode: 'tracking', onFix, onUnavailable }),
