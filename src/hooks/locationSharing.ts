@@ -3,7 +3,8 @@ import type { LocationTracker, TrackerState } from '../services/locationTracker'
 import { useProvided } from './contexts';
 import { useRemembered } from './remembered';
 
-export type SharingStatus = 'idle' | 'denied' | 'disabled' | 'unavailable' | 'searching' | 'sharing';
+export type SharingStatus =
+  'idle' | 'denied' | 'disabled' | 'unavailable' | 'searching' | 'sharing';
 
 export const LocationTrackerContext = createContext<LocationTracker | null>(null);
 

@@ -65,11 +65,7 @@ function getRange(values: number[]) {
 }
 
 /** Returns the closest camera, up to `maxZoom`, that shows all `points`. */
-export function fitCamera(
-  points: Coordinates[],
-  size: Size,
-  maxZoom = STREET_ZOOM,
-): Camera {
+export function fitCamera(points: Coordinates[], size: Size, maxZoom = STREET_ZOOM): Camera {
   const [first] = points;
   if (!first) {
     return WORLD_CAMERA;

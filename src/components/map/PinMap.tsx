@@ -49,7 +49,11 @@ function ClusteredMap<Pin extends MapPin>({
   onMapPress,
 }: PinMapProps<Pin> & { MapView: ComponentType<MapViewProps>; size: Size }) {
   const { t } = useTranslation();
-  const { targetCamera, camera, fitAll, moveCamera, handleCameraChange } = useMapCamera(size, fitPoints, fitKey);
+  const { targetCamera, camera, fitAll, moveCamera, handleCameraChange } = useMapCamera(
+    size,
+    fitPoints,
+    fitKey,
+  );
   const [listedPins, setListedPins] = useState<Pin[]>();
   const getClusters = useMemo(() => indexPins(pins), [pins]);
   const clusters = useMemo(() => getClusters(camera, size), [getClusters, camera, size]);
@@ -123,10 +127,7 @@ export function PinMap<Pin extends MapPin>(props: PinMapProps<Pin>) {
   ) : (
     <View style={styles.fallback}>
       <Banner tone="neutral" text={t('map.noKeyList')} />
-      <PinList
-        pins={props.pins}
-        onPinPress={props.onPinPress}
-      />
+      <PinList pins={props.pins} onPinPress={props.onPinPress} />
     </View>
   );
 }

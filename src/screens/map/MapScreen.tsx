@@ -60,7 +60,12 @@ export function MapScreen() {
       subtitle={t('map.pinCount', { count: pins.length })}
       layout="fill"
       actions={
-        <RoundButton onBand icon={Search} label={t('map.search')} onPress={() => setIsSearching(true)} />
+        <RoundButton
+          onBand
+          icon={Search}
+          label={t('map.search')}
+          onPress={() => setIsSearching(true)}
+        />
       }
     >
       <LayerChips />
@@ -80,7 +85,11 @@ export function MapScreen() {
           {MapView && (
             <Stack gap="sm" style={styles.buttons}>
               <MapButton label={t('map.showMe')} icon={LocateFixed} onPress={locateDevice} />
-              <MapButton label={t('map.showAll')} icon={Maximize} onPress={() => map.current?.fitAll()} />
+              <MapButton
+                label={t('map.showAll')}
+                icon={Maximize}
+                onPress={() => map.current?.fitAll()}
+              />
             </Stack>
           )}
           <Stack gap="sm" style={styles.banners}>

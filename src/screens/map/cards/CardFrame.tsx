@@ -22,7 +22,11 @@ export function CardFrame({ actions, children, onClose, ...header }: CardFramePr
   const { t } = useTranslation();
   const isWide = useIsWide();
   return (
-    <View role="region" aria-label={header.title} style={[styles.card, isWide ? styles.beside : styles.below]}>
+    <View
+      role="region"
+      aria-label={header.title}
+      style={[styles.card, isWide ? styles.beside : styles.below]}
+    >
       <ItemRow
         {...header}
         trailing={<RoundButton label={t('common.close')} icon={X} onPress={onClose} />}

@@ -29,7 +29,11 @@ export function FileCard({ id, onClose }: CardProps) {
       title={file.name || t('map.photo')}
       meta={[job?.title, lead?.title]}
       actions={
-        <ActionButton grow label={t(isPhoto(file) ? 'map.openPhoto' : 'map.openFile')} onPress={() => go.navigate('File', { id })} />
+        <ActionButton
+          grow
+          label={t(isPhoto(file) ? 'map.openPhoto' : 'map.openFile')}
+          onPress={() => go.navigate('File', { id })}
+        />
       }
       onClose={onClose}
     >

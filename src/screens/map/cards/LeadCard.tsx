@@ -20,7 +20,9 @@ export function LeadCard({ id, onClose }: CardProps) {
       leading={<Glyph {...LAYERS.leads} />}
       title={lead.title}
       meta={[lead.contactName, lead.address]}
-      actions={<ActionButton grow label={t('map.openLead')} onPress={() => go.navigate('Lead', { id })} />}
+      actions={
+        <ActionButton grow label={t('map.openLead')} onPress={() => go.navigate('Lead', { id })} />
+      }
       onClose={onClose}
     >
       <Inline>

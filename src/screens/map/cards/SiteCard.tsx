@@ -30,7 +30,9 @@ export function SiteCard({ id, onClose }: CardProps) {
       leading={<Glyph {...LAYERS.sites} />}
       title={job.title}
       meta={[numberOf(job), client?.name]}
-      actions={<ActionButton grow label={t('map.openJob')} onPress={() => go.navigate('Job', { id })} />}
+      actions={
+        <ActionButton grow label={t('map.openJob')} onPress={() => go.navigate('Job', { id })} />
+      }
       onClose={onClose}
     >
       <Inline style={styles.summary}>

@@ -64,7 +64,12 @@ export function TaskAssignButton({ task, primary }: { task: Row<'tasks'>; primar
   }
   return (
     <>
-      <ActionButton {...appearance} icon={UserPlus} label={t('map.assign')} onPress={() => setIsAssigning(true)} />
+      <ActionButton
+        {...appearance}
+        icon={UserPlus}
+        label={t('map.assign')}
+        onPress={() => setIsAssigning(true)}
+      />
       {isAssigning && <NearestAssigneeSheet task={task} onClose={() => setIsAssigning(false)} />}
     </>
   );

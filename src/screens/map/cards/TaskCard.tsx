@@ -24,7 +24,12 @@ export function TaskCard({ id, onClose }: CardProps) {
       meta={[job?.number, job?.title]}
       actions={
         <>
-          <ActionButton grow look="tinted" label={t('map.openTask')} onPress={() => go.navigate('Task', { id })} />
+          <ActionButton
+            grow
+            look="tinted"
+            label={t('map.openTask')}
+            onPress={() => go.navigate('Task', { id })}
+          />
           <TaskAssignButton primary task={task} />
         </>
       }

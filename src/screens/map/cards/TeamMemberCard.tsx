@@ -34,7 +34,13 @@ export function TeamMemberCard({ id, onClose }: CardProps) {
         position ? t('map.lastSeen', { age: formatAge(position.at, now) }) : t('map.notOnMap'),
       ]}
       actions={
-        job && <ActionButton grow label={t('map.openJob')} onPress={() => go.navigate('Job', { id: job.id })} />
+        job && (
+          <ActionButton
+            grow
+            label={t('map.openJob')}
+            onPress={() => go.navigate('Job', { id: job.id })}
+          />
+        )
       }
       onClose={onClose}
     >
@@ -44,7 +50,10 @@ export function TeamMemberCard({ id, onClose }: CardProps) {
           { label: t('map.workingOn'), value: dotted(task?.name, job?.title) },
           {
             label: t('map.distanceFromYou'),
-            value: position && ownPosition && formatDistance(getDistanceMetres(ownPosition, position), formats),
+            value:
+              position &&
+              ownPosition &&
+              formatDistance(getDistanceMetres(ownPosition, position), formats),
           },
         ]}
       />

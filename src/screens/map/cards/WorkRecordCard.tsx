@@ -23,7 +23,13 @@ export function WorkRecordCard({ id, onClose }: CardProps) {
       title={t('map.workRecord')}
       meta={[task?.name, job?.title]}
       actions={
-        task && <ActionButton grow label={t('map.openTask')} onPress={() => go.navigate('Task', { id: task.id })} />
+        task && (
+          <ActionButton
+            grow
+            label={t('map.openTask')}
+            onPress={() => go.navigate('Task', { id: task.id })}
+          />
+        )
       }
       onClose={onClose}
     >
