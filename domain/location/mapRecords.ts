@@ -27,15 +27,12 @@ function locateRecords<T extends OptionalCoordinates>(
   });
 }
 
-const findJobCoordinates = (records: LocalRecords, job: Row<'jobs'> | undefined) =>
-  findCoordinates(job, records.get('sites', job?.siteId), records.get('clients', job?.clientId));
-
 /** A task's own work position, or else its job's location. */
 export const findTaskCoordinates = (records: LocalRecords, task: Row<'tasks'>) =>
-  findCoordinates(task) ?? findJobCoordinates(records, records.get('jobs', task.jobId));
+  findCoordinates(task, records.get('jobs', task.jobId));
 
 export const locateJobs = (records: LocalRecords) =>
-  locateRecords(records.list('jobs').filter(isUnfinished), job => findJobCoordinates(records, job));
+  locateRecords(records.list('jobs').filter(isUnfinished));
 
 /** With `omitAtSites`, leaves out each task that its job's pin already stands for. */
 export function locateTasks(records: LocalRecords, { omitAtSites }: { omitAtSites: boolean }) {

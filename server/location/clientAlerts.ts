@@ -12,21 +12,20 @@ import type { Services } from '../services';
 interface AlertCandidate extends Pick<Row<'tasks'>, 'id' | 'name' | 'start' | 'end'> {
   jobId: string;
   clientEmail: string;
-  /** The pins of the job, its site, its client and the task, in order of precedence. */
-  pins: OptionalCoordinates[];
+  jobPin: OptionalCoordinates;
+  taskPin: OptionalCoordinates;
   radiusMetres: number;
   timeZone: string;
   lastAlertDay: string | null;
 }
-
-const selectPin = (table: string) => `json_build_object('lat', ${table}.lat, 'lng', ${table}.lng)`;
 
 /** The actor's unfinished tasks on jobs that are under way and whose client has an email address. */
 async function listAlertCandidates(db: Knex, actor: Actor): Promise<AlertCandidate[]> {
   const { rows } = await db.raw(
     `select task.id, task.name, task.start, task."end", job.id as "jobId",
        client.email as "clientEmail", business.time_zone as "timeZone",
-       json_build_array(${['job', 'site', 'client', 'task'].map(selectPin).join(', ')}) as pins,
+       json_build_object('lat', job.lat, 'lng', job.lng) as "jobPin",
+       json_build_object('lat', task.lat, 'lng', task.lng) as "taskPin",
        coalesce(job.alert_radius, business.client_alert_radius) as "radiusMetres",
        (select max(day) from client_alerts
         where business_id = :businessId and task_id = task.id) as "lastAlertDay"
@@ -34,7 +33,6 @@ async function listAlertCandidates(db: Knex, actor: Actor): Promise<AlertCandida
      join business on business.business_id = :businessId
      join jobs job on job.business_id = :businessId and job.id = task.job_id
      join clients client on client.business_id = :businessId and client.id = job.client_id
-     left join sites site on site.business_id = :businessId and site.id = job.site_id
      where task.business_id = :businessId and task.assignee_ids @> :userIds
        and task.status <> 'done' and job.status in ('scheduled', 'active') and client.email <> ''
      order by task.position`,
@@ -70,7 +68,7 @@ export async function queueClientAlerts(
     .map(task => ({ ...task, day: dayOf(position.at, task.timeZone) }))
     .filter(task => task.lastAlertDay !== task.day && isWorkableOn(task, task.day, task.timeZone))
     .filter(task => {
-      const center = findCoordinates(...task.pins);
+      const center = findCoordinates(task.jobPin, task.taskPin);
       return center && isWithinRadius(position, center, task.radiusMetres);
     });
   // Nearly every position ends here, without taking the business's write lock.

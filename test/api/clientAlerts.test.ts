@@ -82,7 +82,11 @@ test.each([
   ['the task is done', () => admin.post(`/tasks/${task.id}/status`, { status: 'done' })],
   ['the task is assigned to someone else', () => updateTask({ assigneeIds: [admin.id] })],
   ['the task is booked for a later day', () => updateTask({ start: getInstant(2 * DAY_MINUTES) })],
-  ['the task was booked for an earlier day', () => updateTask({ start: getInstant(-3 * DAY_MINUTES), end: getInstant(-2 * DAY_MINUTES) })],
+  [
+    'the task was booked for an earlier day',
+    () => updateTask({ start: getInstant(-3 * DAY_MINUTES), end: getInstant(-2 * DAY_MINUTES) }),
+  ],
+  ['the job is on hold', () => admin.post(`/jobs/${job.id}/hold`)],
   ['the job has no pin', () => admin.patch(`/jobs/${job.id}`, { lat: null, lng: null })],
 ])('no alert is sent when %s', async (_name, arrange) => {
   await arrange();
@@ -105,11 +109,15 @@ const listHistoryTexts = async () =>
 
 test('a sent alert is recorded in the history of the job', async () => {
   await moveWorker(0);
-  await expect.poll(listHistoryTexts).toContain(`Emailed ${client.email} that Wes Worker was nearly there`);
+  await expect
+    .poll(listHistoryTexts)
+    .toContain(`Emailed ${client.email} that Wes Worker was nearly there`);
 });
 
 test('an alert that the mail server rejects is recorded as failed', async () => {
   server.mailbox.refused.add(client.email);
   await moveWorker(0);
-  await expect.poll(listHistoryTexts).toContain(`Could not email ${client.email} that Wes Worker was nearly there`);
+  await expect
+    .poll(listHistoryTexts)
+    .toContain(`Could not email ${client.email} that Wes Worker was nearly there`);
 });

@@ -58,8 +58,15 @@ test.each([
   expect(await admin.list('/positions')).toEqual([]);
 });
 
+test('switching task keeps the position', async () => {
+  await worker.post('/positions', SITE);
+  await worker.post(`/time-entries/${entry.id}/switch`);
+  expect(await admin.list('/positions')).toHaveLength(1);
+});
+
 test('positions that race a clock-out leave nothing stored', async () => {
-  const postPositions = () => Array.from({ length: 4 }, () => worker.send('POST', '/positions', SITE));
+  const postPositions = () =>
+    Array.from({ length: 4 }, () => worker.send('POST', '/positions', SITE));
   await Promise.all([...postPositions(), clockOut(), ...postPositions()]);
   expect(await admin.list('/positions')).toEqual([]);
 });

@@ -41,7 +41,11 @@ async function loadLocation(platform) {
       },
     },
   };
-  options = { notification: { title: 'Title', text: 'Text' }, onFix: vi.fn(), onUnavailable: vi.fn() };
+  options = {
+    notification: { title: 'Title', text: 'Text' },
+    onFix: vi.fn(),
+    onUnavailable: vi.fn(),
+  };
   vi.resetModules();
   vi.doMock('react-native', () => reactNative);
   vi.doMock('react-native-permissions', () => permissions);
@@ -171,7 +175,9 @@ describe('only on android', () => {
   test('with permission, settings open at the location switch', async () => {
     permissions.checkMultiple.mockResolvedValue({ fine: 'granted' });
     await location.openSettings();
-    expect(reactNative.Linking.sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
+    expect(reactNative.Linking.sendIntent).toHaveBeenCalledWith(
+      'android.settings.LOCATION_SOURCE_SETTINGS',
+    );
   });
 
   test('a location foreground service runs, even with notifications refused', async () => {

@@ -1,12 +1,20 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { indexPins } from '../../src/components/map/clusters';
-import { fitCamera, getCoordinatesAt, getScreenOffset, STREET_ZOOM } from '../../src/utils/mapCamera';
+import {
+  fitCamera,
+  getCoordinatesAt,
+  getScreenOffset,
+  STREET_ZOOM,
+} from '../../src/utils/mapCamera';
 import { getPointNorthOfSite, SITE } from '../support/location';
 
 const SIZE = { width: 390, height: 600 };
 const arbitraryBetween = (min, max) => fc.double({ min, max, noNaN: true });
-const arbitraryPoint = fc.record({ lat: arbitraryBetween(-55, 55), lng: arbitraryBetween(60, 179) });
+const arbitraryPoint = fc.record({
+  lat: arbitraryBetween(-55, 55),
+  lng: arbitraryBetween(60, 179),
+});
 const arbitraryPoints = fc.array(arbitraryPoint, { minLength: 1, maxLength: 40 });
 
 test('a screen offset converts back to its coordinates', () => {
@@ -37,14 +45,22 @@ test('a single point is fitted at street level', () => {
 });
 
 test('points either side of the antimeridian are fitted across it', () => {
-  const camera = fitCamera([{ lat: -16.8, lng: 179.9 }, { lat: -16.8, lng: -179.7 }], SIZE);
+  const camera = fitCamera(
+    [
+      { lat: -16.8, lng: 179.9 },
+      { lat: -16.8, lng: -179.7 },
+    ],
+    SIZE,
+  );
   expect(camera.center.lng).toBeCloseTo(-179.9);
 });
 
 test('the clusters of a fitted view hold every pin exactly once', () => {
   fc.assert(
     fc.property(arbitraryPoints, pins => {
-      const clustered = indexPins(pins)(fitCamera(pins, SIZE), SIZE).flatMap(cluster => cluster.pins);
+      const clustered = indexPins(pins)(fitCamera(pins, SIZE), SIZE).flatMap(
+        cluster => cluster.pins,
+      );
       expect(clustered).toHaveLength(pins.length);
       expect(new Set(clustered).size).toBe(pins.length);
     }),

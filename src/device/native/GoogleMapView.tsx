@@ -90,13 +90,14 @@ function GoogleMapView({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsIndoors={false}
+      userInterfaceStyle="light"
       onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={(_region, details) => reportCamera(details.isGesture)}
       onPress={handlePress}
       // A tap on one of Google's own labels does not reach `onPress`.
       onPoiClick={({ nativeEvent }) => onPress?.(toCoordinates(nativeEvent.coordinate))}
     >
-      {isReady && circle && (
+      {circle && (
         <Circle
           center={toLatLng(circle.center)}
           radius={circle.radiusMetres}
@@ -104,7 +105,9 @@ function GoogleMapView({
           fillColor={mapColors.circleFill}
         />
       )}
-      {isReady && markers.map(marker => <BitmapMarker key={marker.key} marker={marker} />)}
+      {markers.map(marker => (
+        <BitmapMarker key={marker.key} marker={marker} />
+      ))}
     </NativeMap>
   );
 }

@@ -1,4 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import { isPhoto } from '@jobwren/domain/files/fileTypes';
 import type { Coordinates } from '@jobwren/domain/location/coordinates';
 import {
   locateFiles,
@@ -28,8 +29,6 @@ function buildPin(
 ): LayerPin {
   return { layer, lat, lng, icon: LAYERS[layer].icon, tone: LAYERS[layer].tone, ...content };
 }
-
-export const isPhoto = (file: Row<'files'>) => file.mime.startsWith('image/');
 
 const buildSitePins = (records: Records) =>
   locateJobs(records).map(({ record: job, coordinates }) => {

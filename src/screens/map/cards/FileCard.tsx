@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isPhoto } from '@jobwren/domain/files/fileTypes';
 import { findCoordinates } from '@jobwren/domain/location/coordinates';
 import { ActionButton, Facts } from '../../../components/common';
 import { FileThumbnail } from '../../../components/files/FileThumbnail';
@@ -6,7 +7,6 @@ import { formatCoordinates } from '../../../components/map/format';
 import { useFormats, useNames } from '../../../hooks/business';
 import { useRecord } from '../../../hooks/local';
 import { useGo } from '../../../hooks/navigation';
-import { isPhoto } from '../pins';
 import { CardFrame, type CardProps } from './CardFrame';
 
 const THUMBNAIL_SIZE = 80;
