@@ -6,6 +6,9 @@ import { openApiRoute } from './http/openApi';
 import { publicRoute, type Route } from './http/route';
 import { createImportRoutes } from './imports/routes';
 import { createInvoicePdfRoutes } from './invoices/routes';
+import { createLocationRoutes } from './location/routes';
+import { addStaffPositions } from './location/staffPositions';
+import { pdfRoutes } from './pdf/routes';
 import { createPurchasingRoutes } from './purchasing/routes';
 import { createQuoteRoutes } from './quotes/routes';
 import { recordRoutes } from './records/routes';
@@ -37,7 +40,8 @@ export function allRoutes(services: Services): Route[] {
     ...buildTimesheetRoutes(services),
     ...createInvoicePdfRoutes(services),
     ...createAccountingRoutes(services),
-    ...recordRoutes(services.ledger),
+    ...createLocationRoutes(services),
+    ...addStaffPositions(services.db, recordRoutes(services.ledger)),
   ];
   return [...routes, openApiRoute(routes)];
 }

@@ -1,4 +1,5 @@
 import { seedFiles } from './files';
+import { seedFieldWork } from './fieldWork';
 import { demoStaff, foundFirm, type DemoServer } from './firm';
 import { seedJobs } from './jobs';
 import { seedQuotes } from './quotes';
@@ -14,4 +15,5 @@ export async function seedDemo(server: DemoServer): Promise<void> {
   await seedWonWork(firm);
   await seedFiles(firm);
   await seedJobs(firm);
+  await seedFieldWork(firm);
 }

@@ -49,6 +49,7 @@ export const mails = collection({
       // Each kind has a letter on the server.
       'invite',
       'reset',
+      'clientAlert',
       'quote',
       'purchaseOrder',
       'reminder',

@@ -3,6 +3,7 @@ import { fileOperations } from '../files/operations';
 import { invoiceOperations } from '../invoices/operations';
 import { jobOperations } from '../jobs/operations';
 import { lineOperations } from '../lines/operations';
+import { locationOperations } from '../location/operations';
 import { purchasingOperations } from '../purchasing/operations';
 import { quoteOperations } from '../quotes/operations';
 import { salesOperations } from '../sales/operations';
@@ -21,6 +22,7 @@ export const operations: Operation[] = [
   ...jobOperations,
   ...scheduleOperations,
   ...timeOperations,
+  ...locationOperations,
   ...timesheetOperations,
   ...invoiceOperations,
   ...fileOperations,

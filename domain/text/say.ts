@@ -5,6 +5,7 @@ import { files } from './files';
 import { imports } from './imports';
 import { invoices } from './invoices';
 import { jobs } from './jobs';
+import { location } from './location';
 import { purchasing } from './purchasing';
 import { quotes } from './quotes';
 import { sales } from './sales';
@@ -18,6 +19,7 @@ const english = {
   imports,
   invoices,
   jobs,
+  location,
   purchasing,
   quotes,
   sales,

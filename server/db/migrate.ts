@@ -9,6 +9,7 @@ import * as quotes from '../migrations/007_quotes';
 import * as jobs from '../migrations/008_jobs';
 import * as schedule from '../migrations/009_schedule';
 import * as files from '../migrations/010_files';
+import * as location from '../migrations/011_location';
 import * as invoices from '../migrations/012_invoices';
 
 // Listed here, and not read from a folder, because the server is built into one file.
@@ -23,6 +24,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '008_jobs': jobs,
   '009_schedule': schedule,
   '010_files': files,
+  '011_location': location,
   '012_invoices': invoices,
 };
 

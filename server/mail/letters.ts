@@ -3,6 +3,7 @@ import { inviteLetter, resetLetter } from '../auth/letters';
 import { invoiceLetter } from '../invoices/letter';
 import { statusUpdateEmail } from '../jobs/statusUpdateEmail';
 import { purchaseOrderEmail } from '../purchasing/orderEmail';
+import { clientAlertEmail } from '../location/alertEmail';
 import { quoteEmail } from '../quotes/email';
 import { reminderEmail } from '../sales/reminderEmail';
 import type { Letter } from './letter';
@@ -10,6 +11,7 @@ import type { Letter } from './letter';
 export const letters: Record<Row<'mails'>['kind'], Letter> = {
   invite: inviteLetter,
   reset: resetLetter,
+  clientAlert: clientAlertEmail,
   quote: quoteEmail,
   purchaseOrder: purchaseOrderEmail,
   reminder: reminderEmail,

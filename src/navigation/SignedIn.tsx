@@ -1,6 +1,10 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ConfirmProvider } from '../components/common/Confirm';
+import {
+  LocationConsentPrompt,
+  LocationSharingProvider,
+} from '../components/map/LocationSharingProvider';
 import { useMe } from '../hooks/business';
 import { AccentContext, useAppStore, useDevice, WorkspaceContext } from '../hooks/contexts';
 import { flash, flashNotStored } from '../hooks/feedback';
@@ -25,6 +29,7 @@ function ScreensOfRole() {
       <ConfirmProvider>
         <ScreenStack key={role} screens={signedInScreens}>
           <PushListener />
+          <LocationConsentPrompt />
         </ScreenStack>
       </ConfirmProvider>
     </AccentContext>
@@ -68,7 +73,9 @@ export function SignedIn({ workspace }: { workspace: Workspace }) {
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={client}>
-        <ScreensOfRole />
+        <LocationSharingProvider>
+          <ScreensOfRole />
+        </LocationSharingProvider>
       </QueryClientProvider>
     </WorkspaceContext>
   );

@@ -29,6 +29,9 @@ class App {
         this.complaints.push(message.text());
       }
     });
+    // The first clock-in opens this prompt. Tests of the prompt itself remove the handler.
+    this.locationPrompt = this.page.getByText('Share your location while you work?');
+    await this.page.addLocatorHandler(this.locationPrompt, () => this.tap('Not now'));
     await this.page.goto(this.url);
   }
 

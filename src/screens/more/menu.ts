@@ -1,6 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Database from 'lucide-react-native/icons/database';
+import Navigation from 'lucide-react-native/icons/navigation';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
@@ -52,6 +53,13 @@ export const menu: MenuItem[] = [
     hint: 'business.data.hint',
     icon: Database,
     roles: adminOnly,
+  },
+  {
+    screen: 'LocationSharing',
+    title: 'map.consent.title',
+    hint: 'map.consent.menuHint',
+    icon: Navigation,
+    roles: everyone,
   },
   { screen: 'Sync', title: 'more.sync', hint: 'more.syncHint', icon: RefreshCw, roles: everyone },
 ];

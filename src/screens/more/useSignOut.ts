@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/common';
 import { useAppDispatch, useBackend, useDevice, useWorkspace } from '../../hooks/contexts';
+import { useLocationTracker } from '../../hooks/locationSharing';
 import { eraseSyncedData } from '../../services/eraseData';
 import { session } from '../../store/session';
 
@@ -11,6 +12,7 @@ export function useSignOut() {
   const { auth } = useBackend();
   const { sharing } = useDevice();
   const workspace = useWorkspace();
+  const locationTracker = useLocationTracker();
   return async () => {
     const count = workspace.syncer.state.unsent + workspace.syncer.state.refused;
     const text = count > 0 ? t('more.signOutUnsent', { count }) : t('more.signOutText');
@@ -22,6 +24,8 @@ export function useSignOut() {
         destructive: count > 0,
       })
     ) {
+      // First, because removing the position from the team map needs the session.
+      locationTracker.setConsent(false);
       await Promise.all([eraseSyncedData(workspace, sharing), auth.signOut()]).finally(() =>
         dispatch(session.actions.signedOut()),
       );
