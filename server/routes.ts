@@ -8,7 +8,6 @@ import { createImportRoutes } from './imports/routes';
 import { createInvoicePdfRoutes } from './invoices/routes';
 import { createLocationRoutes } from './location/routes';
 import { addStaffPositions } from './location/staffPositions';
-import { pdfRoutes } from './pdf/routes';
 import { createPurchasingRoutes } from './purchasing/routes';
 import { createQuoteRoutes } from './quotes/routes';
 import { recordRoutes } from './records/routes';
