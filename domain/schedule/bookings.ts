@@ -103,6 +103,9 @@ export function getMovedSpan(task: Task, start: string, hours: WorkingHours): Ti
   if (!span) {
     return estimateSpan(task, start, hours);
   }
+  if (start === span.start) {
+    return span;
+  }
   const minutes = getWorkMinutes(span, hours);
   const isContinuous = minutes === minutesBetween(span.start, span.end);
   if (isContinuous) {

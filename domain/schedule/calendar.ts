@@ -1,7 +1,7 @@
-import { groupBy, sortBy, uniq } from 'es-toolkit';
+import { compact, groupBy, sortBy, uniq } from 'es-toolkit';
 import type { Row } from '../records/collections';
 import type { DateRange } from '../time/dateRange';
-import { addDays, instantAt } from '../time/zone';
+import { addDays, dayOf, instantAt } from '../time/zone';
 import { getBookedSpan, splitIntoSegments, type Segment } from './bookings';
 import type { WorkingHours } from './workingHours';
 
@@ -53,14 +53,31 @@ export function buildCalendarItems(
   return sortBy(markedItems, ['start', 'end', item => item.task.id]);
 }
 
-/** Hands one assignee's share of a task to another user. Null stands for nobody. */
+/** The other `tasks` with which `task` would be double booked. */
+export function findConflicts(task: Task, tasks: Task[], hours: WorkingHours): Task[] {
+  const span = getBookedSpan(task, hours);
+  if (!span) {
+    return [];
+  }
+  const candidates = tasks.filter(
+    other => other.id !== task.id && other.assigneeIds.some(id => task.assigneeIds.includes(id)),
+  );
+  const range = { from: dayOf(span.start, hours.timeZone), to: dayOf(span.end, hours.timeZone) };
+  const items = buildCalendarItems([task, ...candidates], range, hours);
+  return uniq(items.filter(item => item.task === task).flatMap(item => item.conflicts));
+}
+
+/**
+ * The assignees after a drag from the column of `fromUserId` to that of `toUserId` (null for the
+ * unassigned column). With no `fromUserId`, the task goes to `toUserId` unless it is already theirs.
+ */
 export function replaceAssignee(
   assigneeIds: string[],
   fromUserId: string | null,
   toUserId: string | null,
 ): string[] {
-  const replaced = fromUserId
-    ? assigneeIds.map(id => (id === fromUserId ? toUserId : id))
-    : [...assigneeIds, toUserId];
-  return uniq(replaced.filter(id => id !== null));
+  if (fromUserId) {
+    return uniq(compact(assigneeIds.map(id => (id === fromUserId ? toUserId : id))));
+  }
+  return toUserId && assigneeIds.includes(toUserId) ? assigneeIds : compact([toUserId]);
 }
