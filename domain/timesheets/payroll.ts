@@ -3,6 +3,7 @@ import { formatCsv, type CsvCell } from '../core/csv';
 import { exact } from '../money/decimal';
 import type { Row } from '../records/collections';
 import { say } from '../text/say';
+import type { DateRange } from '../time/dateRange';
 import { minutesBetween } from '../time/rounding';
 import { wallTimeOf } from '../time/zone';
 import { isCounted, type TimesheetDay } from './days';
@@ -23,6 +24,8 @@ const columnsByLayout = {
   ],
   totals: ['dayCount', 'rawMinutes', 'roundedMinutes', 'hours', 'unapprovedHours'],
 } as const;
+
+export const getPayrollFileName = ({ from, to }: DateRange) => `payroll-${from}-to-${to}.csv`;
 
 const formatHours = (minutes: number) => exact(minutes).div(60).toFixed(2);
 

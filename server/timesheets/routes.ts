@@ -9,7 +9,7 @@ import { say } from '@jobwren/domain/text/say';
 import { dateRangeInput, type DateRange } from '@jobwren/domain/time/dateRange';
 import { countDaysBetween } from '@jobwren/domain/time/zone';
 import { buildTimesheetDays } from '@jobwren/domain/timesheets/days';
-import { buildPayrollCsv, payrollLayouts } from '@jobwren/domain/timesheets/payroll';
+import { buildPayrollCsv, getPayrollFileName, payrollLayouts } from '@jobwren/domain/timesheets/payroll';
 import { selectRows } from '../db/tables';
 import { route } from '../http/route';
 import { findVisible } from '../records/routes';
@@ -75,7 +75,7 @@ export function buildTimesheetRoutes({ db, ledger }: Services) {
           day => include === 'all' || day.status === 'approved',
         );
         const csv = buildPayrollCsv(days, { users: await records.list('users'), timeZone, layout });
-        response.attachment(`payroll-${range.from}-to-${range.to}.csv`).send(addByteOrderMark(csv));
+        response.attachment(getPayrollFileName(range)).send(addByteOrderMark(csv));
       },
     }),
   ];
