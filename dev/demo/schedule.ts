@@ -12,7 +12,12 @@ function getInstant({ business }: Person, offset: number, wallTime: string): str
 }
 
 async function seedBookings({ office, admin, sparky, apprentice }: Firm): Promise<void> {
-  const buildSpan = (startOffset: number, startTime: string, endOffset: number, endTime: string) => ({
+  const buildSpan = (
+    startOffset: number,
+    startTime: string,
+    endOffset: number,
+    endTime: string,
+  ) => ({
     start: getInstant(office, startOffset, startTime),
     end: getInstant(office, endOffset, endTime),
   });

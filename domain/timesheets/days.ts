@@ -70,4 +70,5 @@ export function buildTimesheetDays(entries: Entry[]): TimesheetDay[] {
   });
 }
 
-export const listPendingDays = (days: TimesheetDay[]) => days.filter(day => day.status === 'pending');
+export const listPendingDays = (days: TimesheetDay[]) =>
+  days.filter(day => day.status === 'pending');

@@ -33,11 +33,13 @@ export function convertToClockTimes(
     return { clockIn: original.clockIn, clockOut: original.clockOut };
   }
   function resolveInstant(wallDay: string, wallTime: string, instant: string | null): string {
-    const isUnchanged = instant && dayOf(instant, zone) === wallDay && wallTimeOf(instant, zone) === wallTime;
+    const isUnchanged =
+      instant && dayOf(instant, zone) === wallDay && wallTimeOf(instant, zone) === wallTime;
     return isUnchanged ? instant : instantAt(wallDay, wallTime, zone);
   }
   return {
     clockIn: resolveInstant(day, start, original.clockIn),
-    clockOut: finish && resolveInstant(addDays(day, finish < start ? 1 : 0), finish, original.clockOut),
+    clockOut:
+      finish && resolveInstant(addDays(day, finish < start ? 1 : 0), finish, original.clockOut),
   };
 }

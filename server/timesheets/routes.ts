@@ -9,7 +9,11 @@ import { say } from '@jobwren/domain/text/say';
 import { dateRangeInput, type DateRange } from '@jobwren/domain/time/dateRange';
 import { countDaysBetween } from '@jobwren/domain/time/zone';
 import { buildTimesheetDays } from '@jobwren/domain/timesheets/days';
-import { buildPayrollCsv, getPayrollFileName, payrollLayouts } from '@jobwren/domain/timesheets/payroll';
+import {
+  buildPayrollCsv,
+  getPayrollFileName,
+  payrollLayouts,
+} from '@jobwren/domain/timesheets/payroll';
 import { selectRows } from '../db/tables';
 import { route } from '../http/route';
 import { findVisible } from '../records/routes';

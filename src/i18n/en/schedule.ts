@@ -49,7 +49,8 @@ export const schedule = {
   outOfOrder: 'This starts before “{{name}}” ends, although it waits for it.',
   addTask: 'Add task',
   noTasks: 'No tasks to chart yet',
-  noTasksHint: 'The chart draws itself from each task’s dates, estimate and the tasks it waits for.',
+  noTasksHint:
+    'The chart draws itself from each task’s dates, estimate and the tasks it waits for.',
   workingHours: 'Working hours',
   workingHoursHint: 'The days and hours that work is planned in',
   workingHoursHelp:

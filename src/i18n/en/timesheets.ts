@@ -68,7 +68,8 @@ export const timesheets = {
   daysWorked: 'Days worked',
   approvedOnly: 'Approved days only',
   unapprovedIncluded_one: '1 day is not approved. The file includes it, marked as such.',
-  unapprovedIncluded_other: '{{count}} days are not approved. The file includes them, marked as such.',
+  unapprovedIncluded_other:
+    '{{count}} days are not approved. The file includes them, marked as such.',
   unapprovedExcluded_one: '1 day is not approved, and is left out of the file.',
   unapprovedExcluded_other: '{{count}} days are not approved, and are left out of the file.',
   waitingForSync: 'You can export once the changes on this phone have been sent.',

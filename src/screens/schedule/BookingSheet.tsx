@@ -41,8 +41,14 @@ export function BookingSheet({ task, span, warning, showsGanttLink, onClose }: B
           {!!warning && <Banner tone="danger" text={warning} />}
           <Facts
             facts={[
-              { label: t(task.start ? 'schedule.booked' : 'schedule.suggested'), value: formats.span(start, end) },
-              { label: t('schedule.people'), value: getNames(...task.assigneeIds) || t('schedule.unassigned') },
+              {
+                label: t(task.start ? 'schedule.booked' : 'schedule.suggested'),
+                value: formats.span(start, end),
+              },
+              {
+                label: t('schedule.people'),
+                value: getNames(...task.assigneeIds) || t('schedule.unassigned'),
+              },
               { label: t('schedule.job'), value: job?.title },
               { label: t('schedule.client'), value: client?.name },
               { label: t('schedule.status'), value: job && taskPill(task).label },
@@ -68,7 +74,9 @@ export function BookingSheet({ task, span, warning, showsGanttLink, onClose }: B
             <ActionButton
               icon={CalendarClock}
               label={t(task.start ? 'schedule.move' : 'schedule.book')}
-              onPress={closeAndRun(() => navigation.push('Reschedule', { id: task.id, start, end }))}
+              onPress={closeAndRun(() =>
+                navigation.push('Reschedule', { id: task.id, start, end }),
+              )}
             />
           )}
         </Stack>

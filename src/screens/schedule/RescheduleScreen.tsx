@@ -35,7 +35,11 @@ function RescheduleForm({ task, start, end }: { task: Row<'tasks'>; start: strin
   const conflictNames = uniq(findConflicts(editedTask, tasks, business).map(({ name }) => name));
 
   return (
-    <FormPage form={form} title={t(task.start ? 'schedule.move' : 'schedule.book')} subtitle={task.name}>
+    <FormPage
+      form={form}
+      title={t(task.start ? 'schedule.move' : 'schedule.book')}
+      subtitle={task.name}
+    >
       <Surface>
         <DateField
           {...form.field('start')}
@@ -47,7 +51,11 @@ function RescheduleForm({ task, start, end }: { task: Row<'tasks'>; start: strin
           {...form.field('end')}
           label={t('schedule.end')}
           withTime={business.workdayEnd}
-          hint={tasks.some(other => other.dependsOn.includes(task.id)) ? t('schedule.pushHint') : undefined}
+          hint={
+            tasks.some(other => other.dependsOn.includes(task.id))
+              ? t('schedule.pushHint')
+              : undefined
+          }
         />
         <ChoiceField
           {...form.field('assigneeIds')}
@@ -58,7 +66,10 @@ function RescheduleForm({ task, start, end }: { task: Row<'tasks'>; start: strin
         />
       </Surface>
       {conflictNames.length > 0 && (
-        <Banner tone="warning" text={t('schedule.doubleBookedWith', { names: conflictNames.join(', ') })} />
+        <Banner
+          tone="warning"
+          text={t('schedule.doubleBookedWith', { names: conflictNames.join(', ') })}
+        />
       )}
     </FormPage>
   );

@@ -23,7 +23,10 @@ export function ApproveWeekButton({ days }: { days: TimesheetDay[] }) {
     });
     const isConfirmed = await confirm({
       title: t('timesheets.approveTitle', { count: pendingDays.length }),
-      text: skippedCount > 0 ? `${summary} ${t('timesheets.skipped', { count: skippedCount })}` : summary,
+      text:
+        skippedCount > 0
+          ? `${summary} ${t('timesheets.skipped', { count: skippedCount })}`
+          : summary,
       yes: t('timesheets.approve'),
     });
     if (isConfirmed) {
@@ -31,5 +34,7 @@ export function ApproveWeekButton({ days }: { days: TimesheetDay[] }) {
     }
   }
 
-  return <ActionButton icon={CheckCheck} label={t('timesheets.approveWeek')} onPress={confirmApproval} />;
+  return (
+    <ActionButton icon={CheckCheck} label={t('timesheets.approveWeek')} onPress={confirmApproval} />
+  );
 }

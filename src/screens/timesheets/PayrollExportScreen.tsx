@@ -5,9 +5,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addByteOrderMark } from '@jobwren/domain/core/csv';
 import { getWeekRange } from '@jobwren/domain/time/dateRange';
-import { getPayrollFileName, payrollLayouts, type PayrollLayout } from '@jobwren/domain/timesheets/payroll';
+import {
+  getPayrollFileName,
+  payrollLayouts,
+  type PayrollLayout,
+} from '@jobwren/domain/timesheets/payroll';
 import { fetchPayrollCsv, fetchTimesheets } from '../../api/timesheets';
-import { ActionButton, Banner, Facts, Page, Section, Surface, TickRow, Waiting } from '../../components/common';
+import {
+  ActionButton,
+  Banner,
+  Facts,
+  Page,
+  Section,
+  Surface,
+  TickRow,
+  Waiting,
+} from '../../components/common';
 import { DateRangeFilter } from '../../components/form';
 import { useDevice, useWorkspace } from '../../hooks/contexts';
 import { explain } from '../../hooks/feedback';
@@ -38,7 +51,11 @@ export function PayrollExportScreen({ route }: ScreenProps<'PayrollExport'>) {
   async function sharePayroll() {
     const include = isApprovedOnly ? 'approved' : 'all';
     const csv = await fetchPayrollCsv(api, { ...range, layout, include });
-    await sharing.share({ fileName: getPayrollFileName(range), mime: 'text/csv', text: addByteOrderMark(csv) });
+    await sharing.share({
+      fileName: getPayrollFileName(range),
+      mime: 'text/csv',
+      text: addByteOrderMark(csv),
+    });
   }
 
   return (
@@ -55,12 +72,19 @@ export function PayrollExportScreen({ route }: ScreenProps<'PayrollExport'>) {
       }
     >
       <Surface>
-        <DateRangeFilter value={range} onChange={setRange} presets={['thisWeek', 'lastWeek', 'lastMonth']} />
+        <DateRangeFilter
+          value={range}
+          onChange={setRange}
+          presets={['thisWeek', 'lastWeek', 'lastMonth']}
+        />
         {summary.isFetching && <Waiting />}
         {summary.data && (
           <Facts
             facts={[
-              { label: t('timesheets.people'), value: String(uniq(days.map(day => day.userId)).length) },
+              {
+                label: t('timesheets.people'),
+                value: String(uniq(days.map(day => day.userId)).length),
+              },
               { label: t('timesheets.daysWorked'), value: String(days.length) },
               {
                 label: t('timesheets.roundedTotal'),
@@ -81,14 +105,21 @@ export function PayrollExportScreen({ route }: ScreenProps<'PayrollExport'>) {
         {unapprovedCount > 0 && (
           <Banner
             tone="warning"
-            text={t(isApprovedOnly ? 'timesheets.unapprovedExcluded' : 'timesheets.unapprovedIncluded', {
-              count: unapprovedCount,
-            })}
+            text={t(
+              isApprovedOnly ? 'timesheets.unapprovedExcluded' : 'timesheets.unapprovedIncluded',
+              {
+                count: unapprovedCount,
+              },
+            )}
           />
         )}
       </Surface>
       <Section>
-        <TickRow title={t('timesheets.approvedOnly')} ticked={isApprovedOnly} onChange={setIsApprovedOnly} />
+        <TickRow
+          title={t('timesheets.approvedOnly')}
+          ticked={isApprovedOnly}
+          onChange={setIsApprovedOnly}
+        />
       </Section>
       <Section>
         {payrollLayouts.map(option => (

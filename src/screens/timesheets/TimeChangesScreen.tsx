@@ -21,9 +21,17 @@ export function TimeChangesScreen({ route }: ScreenProps<'TimeChanges'>) {
         items={orderBy([...localNotes, ...archive.rows], ['at'], ['desc'])}
         keyOf={note => note.id}
         renderRow={note => (
-          <ItemRow card title={note.text} meta={[getNames(note.userId), formats.dayAndTime(note.at)]} />
+          <ItemRow
+            card
+            title={note.text}
+            meta={[getNames(note.userId), formats.dayAndTime(note.at)]}
+          />
         )}
-        empty={{ icon: History, title: t('timesheets.noChanges'), hint: t('timesheets.noChangesHint') }}
+        empty={{
+          icon: History,
+          title: t('timesheets.noChanges'),
+          hint: t('timesheets.noChangesHint'),
+        }}
         footer={<ArchiveFooter archive={archive} />}
       />
     </Page>

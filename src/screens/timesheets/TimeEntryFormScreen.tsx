@@ -10,7 +10,15 @@ import { areOverlapping } from '@jobwren/domain/time/flags';
 import { minutesBetween, roundMinutes } from '@jobwren/domain/time/rounding';
 import { dayOf } from '@jobwren/domain/time/zone';
 import { convertToClockTimes, convertToShiftTimes } from '@jobwren/domain/timesheets/shiftTimes';
-import { Banner, DeleteButton, dotted, Facts, Inline, Surface, WithRecord } from '../../components/common';
+import {
+  Banner,
+  DeleteButton,
+  dotted,
+  Facts,
+  Inline,
+  Surface,
+  WithRecord,
+} from '../../components/common';
 import { ChoiceField, DateField, FormPage } from '../../components/form';
 import { TimeField } from '../../components/schedule/TimeField';
 import { useBusiness, useFormats, useNames } from '../../hooks/business';
@@ -18,6 +26,7 @@ import { useEntryForm } from '../../hooks/forms';
 import { useLocal, usePerform, useRecords } from '../../hooks/local';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
 import { useNow } from '../../hooks/time';
+import { formatDuration } from './labels';
 
 interface TimeEntryFormProps {
   userId: string;
@@ -32,7 +41,13 @@ function useTimeEntryForm({ userId, day, entry }: TimeEntryFormProps) {
   const workday = getWorkday(day, business);
   // Edits are compared with the entry as it was opened, so a clock-out that syncs meanwhile is kept.
   const [original] = useState(
-    entry ?? { clockIn: workday.start, clockOut: workday.end, jobId: null, taskId: null, version: undefined },
+    entry ?? {
+      clockIn: workday.start,
+      clockOut: workday.end,
+      jobId: null,
+      taskId: null,
+      version: undefined,
+    },
   );
   const form = useEntryForm({
     initial: {
@@ -52,7 +67,11 @@ function useTimeEntryForm({ userId, day, entry }: TimeEntryFormProps) {
       navigation.goBack();
     },
   });
-  const shift = { day: form.watch('day'), start: form.watch('start'), finish: form.watch('finish') };
+  const shift = {
+    day: form.watch('day'),
+    start: form.watch('start'),
+    finish: form.watch('finish'),
+  };
   return { form, times: convertToClockTimes(shift, business.timeZone, original) };
 }
 
@@ -83,25 +102,36 @@ function TimeEntryForm(props: TimeEntryFormProps) {
   const jobOptions = useJobOptions(jobId);
   const tasks = inOrder(useRecords('tasks', { jobId }));
   const overlapped = useRecords('timeEntries', { userId }).find(
-    other => other.id !== entry?.id && other.flag !== 'overlap' && areOverlapping(times, other, now),
+    other =>
+      other.id !== entry?.id && other.flag !== 'overlap' && areOverlapping(times, other, now),
   );
   const rawMinutes = minutesBetween(clockIn, clockOut ?? clockIn);
   const roundedMinutes = roundMinutes(rawMinutes, (entry ?? business).timeInterval);
 
   return (
-    <FormPage form={form} title={t(entry ? 'timesheets.editTime' : 'timesheets.addShift')} subtitle={getNames(userId)}>
+    <FormPage
+      form={form}
+      title={t(entry ? 'timesheets.editTime' : 'timesheets.addShift')}
+      subtitle={getNames(userId)}
+    >
       <Surface>
         <DateField {...form.field('day')} label={t('timesheets.day')} />
         <Inline gap="md" top>
           <TimeField grow {...form.field('start')} label={t('timesheets.start')} />
-          <TimeField grow {...form.field('finish')} label={t('timesheets.finish')} suggestedTime={business.workdayEnd} />
+          <TimeField
+            grow
+            {...form.field('finish')}
+            label={t('timesheets.finish')}
+            suggestedTime={business.workdayEnd}
+          />
         </Inline>
         {!!clockOut && (
           <Facts
             facts={[
               {
                 label: t('timesheets.finishDay'),
-                value: dayOf(clockOut, business.timeZone) !== form.watch('day') && formats.day(clockOut),
+                value:
+                  dayOf(clockOut, business.timeZone) !== form.watch('day') && formats.day(clockOut),
               },
               { label: t('timesheets.clockedTotal'), value: formatDuration(rawMinutes) },
               { label: t('timesheets.roundedForJob'), value: formatDuration(roundedMinutes) },
@@ -111,7 +141,9 @@ function TimeEntryForm(props: TimeEntryFormProps) {
         {overlapped && (
           <Banner
             tone="warning"
-            text={t('timesheets.overlapWarning', { span: formats.span(overlapped.clockIn, overlapped.clockOut) })}
+            text={t('timesheets.overlapWarning', {
+              span: formats.span(overlapped.clockIn, overlapped.clockOut),
+            })}
           />
         )}
       </Surface>

@@ -123,7 +123,11 @@ export function TimeReviewScreen() {
   return (
     <Page layout="form" title={t('timesheets.reviewTitle')}>
       {count === 0 && (
-        <Blank icon={CircleCheck} title={t('timesheets.nothingFlagged')} hint={t('timesheets.nothingFlaggedHint')} />
+        <Blank
+          icon={CircleCheck}
+          title={t('timesheets.nothingFlagged')}
+          hint={t('timesheets.nothingFlaggedHint')}
+        />
       )}
       {count > 0 && !isAdmin && <Banner text={t('timesheets.adminReviews')} />}
       {entries.map(entry => (

@@ -12,7 +12,9 @@ import { useFlaggedTime } from './useTimesheets';
 function usePendingSummary() {
   const today = useToday();
   return useLocal(['pendingTimeSummary', today], records => {
-    const entries = records.list('timeEntries', { approved: false }).filter(({ day }) => day < today);
+    const entries = records
+      .list('timeEntries', { approved: false })
+      .filter(({ day }) => day < today);
     const days = listPendingDays(buildTimesheetDays(entries));
     return { dayCount: days.length, earliestDay: days[0]?.day };
   });

@@ -46,7 +46,11 @@ export function UserTimesheet({ userId, initialDay }: { userId: string; initialD
           {isAdmin && <RoundButton onBand {...addShift} />}
         </>
       }
-      footer={isAdmin && !older.isLoading && listPendingDays(days).length > 0 && <ApproveWeekButton days={days} />}
+      footer={
+        isAdmin &&
+        !older.isLoading &&
+        listPendingDays(days).length > 0 && <ApproveWeekButton days={days} />
+      }
     >
       <WeekContent day={day} onChangeDay={setDay} older={older}>
         {days.length > 0 && (
@@ -68,7 +72,11 @@ export function UserTimesheet({ userId, initialDay }: { userId: string; initialD
           </Surface>
         )}
         {days.map(timesheetDay => (
-          <DaySection key={timesheetDay.day} timesheetDay={timesheetDay} jobTitles={older.jobTitles} />
+          <DaySection
+            key={timesheetDay.day}
+            timesheetDay={timesheetDay}
+            jobTitles={older.jobTitles}
+          />
         ))}
         {days.length === 0 && !older.error && (
           <Blank

@@ -4,7 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
 import { getWeekRange } from '@jobwren/domain/time/dateRange';
-import { getCombinedStatus, listPendingDays, type TimesheetDay } from '@jobwren/domain/timesheets/days';
+import {
+  getCombinedStatus,
+  listPendingDays,
+  type TimesheetDay,
+} from '@jobwren/domain/timesheets/days';
 import { Banner, Initials, ItemRow, Page, RoundButton } from '../../components/common';
 import { useMe, useStaff } from '../../hooks/business';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
@@ -66,7 +70,11 @@ function TeamTimesheets({ initialDay }: { initialDay: string }) {
           />
         )
       }
-      footer={isAdmin && !older.isLoading && listPendingDays(days).length > 0 && <ApproveWeekButton days={days} />}
+      footer={
+        isAdmin &&
+        !older.isLoading &&
+        listPendingDays(days).length > 0 && <ApproveWeekButton days={days} />
+      }
     >
       <WeekContent day={day} onChangeDay={setDay} older={older}>
         {flaggedCount > 0 && (
@@ -77,7 +85,12 @@ function TeamTimesheets({ initialDay }: { initialDay: string }) {
           />
         )}
         {sortBy(users, [user => !daysByUserId[user.id]]).map(user => (
-          <UserWeekRow key={user.id} user={user} selectedDay={day} days={daysByUserId[user.id] ?? []} />
+          <UserWeekRow
+            key={user.id}
+            user={user}
+            selectedDay={day}
+            days={daysByUserId[user.id] ?? []}
+          />
         ))}
       </WeekContent>
     </Page>

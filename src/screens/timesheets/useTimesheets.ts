@@ -44,7 +44,9 @@ export type OlderEntries = ReturnType<typeof useOlderEntries>;
 export function useLocalTimesheetDays(range: DateRange, userId?: string) {
   return useLocal(['timesheetDays', range, userId], records =>
     buildTimesheetDays(
-      listDays(range).flatMap(day => records.list('timeEntries', userId ? { day, userId } : { day })),
+      listDays(range).flatMap(day =>
+        records.list('timeEntries', userId ? { day, userId } : { day }),
+      ),
     ),
   );
 }

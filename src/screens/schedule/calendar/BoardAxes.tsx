@@ -61,7 +61,10 @@ export const DayLabels = memo(({ layout }: AxisProps) => {
   return layout.rows.map(({ start, height }) => {
     const color = dayOf(start, timeZone) === today ? accent.strong : undefined;
     return (
-      <View key={start} style={[styles.rowLabel, { height, backgroundColor: color && accent.tint }]}>
+      <View
+        key={start}
+        style={[styles.rowLabel, { height, backgroundColor: color && accent.tint }]}
+      >
         <Txt {...textProps} variant="caption" color={color}>
           {formats.weekday(start)}
         </Txt>

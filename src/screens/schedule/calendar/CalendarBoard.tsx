@@ -32,7 +32,10 @@ function useBoardLayout(view: CalendarView, day: string): BoardLayout {
   const hours = useBusiness();
   const insets = useSafeAreaInsets();
   const viewportWidth = useWindowDimensions().width - insets.left - insets.right - GUTTER_WIDTH;
-  const range = useMemo(() => (view === 'day' ? { from: day, to: day } : getWeekRange(day)), [view, day]);
+  const range = useMemo(
+    () => (view === 'day' ? { from: day, to: day } : getWeekRange(day)),
+    [view, day],
+  );
   const { items, userIds } = useCalendarItems(range);
   return useMemo(() => {
     const buildLayout = view === 'day' ? buildDayLayout : buildWeekLayout;
@@ -65,7 +68,10 @@ export function CalendarBoard({ view, day, onSelect }: CalendarBoardProps) {
   const target = drag?.target;
 
   const dragText = target
-    ? dotted(getNames(...target.assigneeIds) || t('schedule.unassigned'), formats.span(target.start, target.end))
+    ? dotted(
+        getNames(...target.assigneeIds) || t('schedule.unassigned'),
+        formats.span(target.start, target.end),
+      )
     : t('schedule.dropHint');
 
   return (

@@ -7,7 +7,15 @@ import { RECENT_DAYS } from '@jobwren/domain/records/families';
 import { getBookedSpan, getMovedSpan } from '@jobwren/domain/schedule/bookings';
 import { getWorkday } from '@jobwren/domain/schedule/workingTime';
 import { addMinutes, countDaysBetween } from '@jobwren/domain/time/zone';
-import { ActionButton, Banner, Chips, Inline, Page, RoundButton, Stack } from '../../../components/common';
+import {
+  ActionButton,
+  Banner,
+  Chips,
+  Inline,
+  Page,
+  RoundButton,
+  Stack,
+} from '../../../components/common';
 import { WeekNavigator } from '../../../components/schedule/WeekNavigator';
 import { useBusiness, useIsOffice } from '../../../hooks/business';
 import type { ScreenProps } from '../../../hooks/navigation';
@@ -69,7 +77,9 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
         <BookingSheet
           showsGanttLink
           task={selection.task}
-          span={getBookedSpan(selection.task, business) ?? getMovedSpan(selection.task, start, business)}
+          span={
+            getBookedSpan(selection.task, business) ?? getMovedSpan(selection.task, start, business)
+          }
           warning={conflictNames && t('schedule.doubleBookedWith', { names: conflictNames })}
           onClose={() => setSelection(undefined)}
         />

@@ -25,7 +25,9 @@ export function DayStrip({ selectedDay, onChange }: DayStripProps) {
       {listDays(week).map(day => {
         const isSelected = day === selectedDay;
         const dayItems = items.filter(item => item.day === day);
-        const dotColor = dayItems.some(item => item.conflicts.length > 0) ? colors.danger : colors.quiet;
+        const dotColor = dayItems.some(item => item.conflicts.length > 0)
+          ? colors.danger
+          : colors.quiet;
         const todayColor = day === today ? accent.strong : undefined;
         const textProps = {
           color: isSelected ? colors.inverse : todayColor,

@@ -29,7 +29,11 @@ export const UnscheduledTray = memo(({ handlers, isDragging, onSelect }: Unsched
   const Chevron = isExpanded ? ChevronDown : ChevronUp;
   return (
     <View style={styles.tray}>
-      <Tappable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.header}>
+      <Tappable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.header}
+      >
         <Txt variant="strong">{t('schedule.unscheduled', { count: tasks.length })}</Txt>
         <Txt variant="meta" grow numberOfLines={1} style={styles.hint}>
           {t('schedule.dragHint')}

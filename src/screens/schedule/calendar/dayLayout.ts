@@ -62,14 +62,22 @@ export function buildDayLayout(input: LayoutInput): BoardLayout {
 
   const extents = items.map(item => ({ item, ...getExtent(item) }));
   const cardsByUserId = new Map(
-    userIds.map(userId => [userId, assignLanes(extents.filter(({ item }) => item.userId === userId))]),
+    userIds.map(userId => [
+      userId,
+      assignLanes(extents.filter(({ item }) => item.userId === userId)),
+    ]),
   );
   const listCards = (userId: string | null) => cardsByUserId.get(userId) ?? [];
   const columns = layOutColumns(input, userId =>
-    Math.max(MIN_COLUMN_WIDTH, ...listCards(userId).map(card => card.laneBottoms.length * MIN_LANE_WIDTH)),
+    Math.max(
+      MIN_COLUMN_WIDTH,
+      ...listCards(userId).map(card => card.laneBottoms.length * MIN_LANE_WIDTH),
+    ),
   );
   const workdayTop = convertMinutesToY(parseWallTime(hours.workdayStart));
-  const workdayBottom = isWorkingDay(day, hours) ? convertMinutesToY(parseWallTime(hours.workdayEnd)) : workdayTop;
+  const workdayBottom = isWorkingDay(day, hours)
+    ? convertMinutesToY(parseWallTime(hours.workdayEnd))
+    : workdayTop;
 
   return {
     columns,
@@ -88,12 +96,19 @@ export function buildDayLayout(input: LayoutInput): BoardLayout {
       { top: 0, height: workdayTop },
       { top: workdayBottom, height: convertMinutesToY(MINUTES_PER_DAY) - workdayBottom },
     ],
-    initialScrollY: Math.max(0, Math.min(workdayTop, extents[0]?.top ?? Infinity) - HOUR_HEIGHT / 2),
+    initialScrollY: Math.max(
+      0,
+      Math.min(workdayTop, extents[0]?.top ?? Infinity) - HOUR_HEIGHT / 2,
+    ),
     getDropStart({ task, item }, { pointer, displacement }) {
       const minute = item
         ? getMinuteOfDay(item.start, timeZone) + snapYToMinutes(displacement.y)
         : snapYToMinutes(pointer.y);
-      const start = getInstantAtMinute(day, clamp(minute, 0, MINUTES_PER_DAY - SNAP_MINUTES), timeZone);
+      const start = getInstantAtMinute(
+        day,
+        clamp(minute, 0, MINUTES_PER_DAY - SNAP_MINUTES),
+        timeZone,
+      );
       // Dragging a later day of a booking moves the whole booking by the same distance.
       return item && task.start ? addMinutes(task.start, minutesBetween(item.start, start)) : start;
     },

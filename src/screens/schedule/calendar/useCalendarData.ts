@@ -24,7 +24,9 @@ export function useCalendarItems({ from, to }: DateRange) {
     }
     const bookedUserIds = new Set(items.map(item => item.userId));
     const users = staff.filter(user => user.active || bookedUserIds.has(user.id));
-    const userIds = sortBy(users, [user => COLUMN_ORDER.indexOf(user.role), 'name']).map(user => user.id);
+    const userIds = sortBy(users, [user => COLUMN_ORDER.indexOf(user.role), 'name']).map(
+      user => user.id,
+    );
     return { items, userIds: [...userIds, null] };
   }, [tasks, from, to, business, staff, isOffice, myId]);
 }

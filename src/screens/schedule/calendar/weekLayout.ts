@@ -27,7 +27,9 @@ function getShiftedStart(item: CalendarItem, day: string, hours: WorkingHours): 
   if (day === item.day) {
     return span.start;
   }
-  const segmentIndex = splitIntoSegments(span, hours).findIndex(segment => segment.day === item.day);
+  const segmentIndex = splitIntoSegments(span, hours).findIndex(
+    segment => segment.day === item.day,
+  );
   const startDay = addWorkingDays(day, -segmentIndex, hours);
   return instantAt(startDay, wallTimeOf(span.start, hours.timeZone), hours.timeZone);
 }
@@ -64,7 +66,12 @@ export function buildWeekLayout(input: LayoutInput): BoardLayout {
       columns.flatMap(({ userId, left, width }) =>
         listCellItems(row.day, userId).map((item, index) => ({
           item,
-          frame: { left, width, top: row.top + ROW_PADDING + index * CARD_HEIGHT, height: CARD_HEIGHT },
+          frame: {
+            left,
+            width,
+            top: row.top + ROW_PADDING + index * CARD_HEIGHT,
+            height: CARD_HEIGHT,
+          },
         })),
       ),
     ),
@@ -74,7 +81,11 @@ export function buildWeekLayout(input: LayoutInput): BoardLayout {
       const day = rows.find(row => pointer.y < row.top + row.height)?.day ?? range.to;
       return item
         ? getShiftedStart(item, day, hours)
-        : getFreeStart(listCellItems(day, findColumnAt(columns, pointer.x)?.userId ?? null), day, hours);
+        : getFreeStart(
+            listCellItems(day, findColumnAt(columns, pointer.x)?.userId ?? null),
+            day,
+            hours,
+          );
     },
     getSegmentExtent: segment => findRow(segment.day),
   };

@@ -17,7 +17,11 @@ import type { TimeAxis } from './timeAxis';
 const LABEL_STEP_HOURS = 2;
 const LABEL_WIDTH = 112;
 
-const textProps = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: MAX_GRID_FONT_SCALE } as const;
+const textProps = {
+  variant: 'caption',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_GRID_FONT_SCALE,
+} as const;
 
 function HourTicks({ axis, day }: { axis: TimeAxis; day: string }) {
   const formats = useFormats();
@@ -66,8 +70,13 @@ function DateLabel({ axis, index }: { axis: TimeAxis; index: number }) {
 /** The dates of the columns within `region`. */
 export const DateLabels = memo(({ axis, region }: { axis: TimeAxis; region: Frame }) => {
   const firstIndex = Math.floor(region.left / axis.dayWidth);
-  const endIndex = Math.min(axis.days.length, Math.ceil((region.left + region.width) / axis.dayWidth));
-  return range(firstIndex, endIndex).map(index => <DateLabel key={index} axis={axis} index={index} />);
+  const endIndex = Math.min(
+    axis.days.length,
+    Math.ceil((region.left + region.width) / axis.dayWidth),
+  );
+  return range(firstIndex, endIndex).map(index => (
+    <DateLabel key={index} axis={axis} index={index} />
+  ));
 });
 
 interface TaskLabelsProps {
@@ -80,14 +89,18 @@ export const TaskLabels = memo(({ plan, onSelect }: TaskLabelsProps) => {
   const getNames = useNames();
   return plan.map(({ task }) => {
     const percent = Math.round(getProgress(task) * 100);
-    const progressText = task.status === 'done' ? t('common.done') : t('schedule.percent', { percent });
+    const progressText =
+      task.status === 'done' ? t('common.done') : t('schedule.percent', { percent });
     return (
       <Tappable key={task.id} onPress={() => onSelect(task.id)} style={styles.task}>
         <Txt {...textProps} color={colors.text} numberOfLines={2}>
           {task.name}
         </Txt>
         <Txt {...textProps} style={styles.detail}>
-          {dotted(percent > 0 && progressText, getNames(...task.assigneeIds) || t('schedule.unassigned'))}
+          {dotted(
+            percent > 0 && progressText,
+            getNames(...task.assigneeIds) || t('schedule.unassigned'),
+          )}
         </Txt>
       </Tappable>
     );

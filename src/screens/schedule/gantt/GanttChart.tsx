@@ -10,7 +10,11 @@ import {
 } from '@jobwren/domain/schedule/plan';
 import { getTaskMinutes } from '@jobwren/domain/schedule/bookings';
 import type { WorkingHours } from '@jobwren/domain/schedule/workingHours';
-import { fitIntoWorkingHours, getEarlier, type TimeSpan } from '@jobwren/domain/schedule/workingTime';
+import {
+  fitIntoWorkingHours,
+  getEarlier,
+  type TimeSpan,
+} from '@jobwren/domain/schedule/workingTime';
 import { addDays, dayOf } from '@jobwren/domain/time/zone';
 import { dotted } from '../../../components/common';
 import { useBusiness, useFormats, useIsOffice } from '../../../hooks/business';
@@ -52,7 +56,12 @@ function useDrawnRegion(content: Size) {
 }
 
 /** The plan as it would be if `moved` were dropped, with its dependents pushed. */
-function previewMove(plan: PlannedTask[], moved: PlannedTask, hours: WorkingHours, planStart: string) {
+function previewMove(
+  plan: PlannedTask[],
+  moved: PlannedTask,
+  hours: WorkingHours,
+  planStart: string,
+) {
   const tasks = plan.map(({ task }) => task);
   const changed = keyBy([moved, ...pushDependents(tasks, moved, hours)], ({ task }) => task.id);
   const movedTasks = tasks.map(task => {
@@ -94,7 +103,10 @@ export function GanttChart({ plan, planStart, zoom, onSelect }: GanttChartProps)
     const firstStart = plan.map(({ start }) => start).reduce(getEarlier);
     return addDays(dayOf(firstStart, hours.timeZone), -LEADING_DAYS);
   });
-  const axis = useMemo(() => buildTimeAxis(plan, { zoom, hours, firstDay }), [plan, zoom, hours, firstDay]);
+  const axis = useMemo(
+    () => buildTimeAxis(plan, { zoom, hours, firstDay }),
+    [plan, zoom, hours, firstDay],
+  );
   const bars = useMemo(() => layOutBars(plan, axis), [plan, axis]);
   const contentSize = { width: axis.days.length * axis.dayWidth, height: plan.length * ROW_HEIGHT };
   const { region, followScroll } = useDrawnRegion(contentSize);
@@ -103,7 +115,11 @@ export function GanttChart({ plan, planStart, zoom, onSelect }: GanttChartProps)
     scrollsVertically: false,
     resolveTarget(planned, { displacement }) {
       const span = getDraggedSpan(axis, planned, displacement.x);
-      const predecessor = findLastPredecessor(planned.task, plan.map(({ task }) => task), hours);
+      const predecessor = findLastPredecessor(
+        planned.task,
+        plan.map(({ task }) => task),
+        hours,
+      );
       return span && predecessor && span.start < predecessor.end
         ? fitIntoWorkingHours(predecessor.end, getTaskMinutes(planned.task, hours), hours)
         : span;

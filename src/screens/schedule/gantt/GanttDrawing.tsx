@@ -34,7 +34,8 @@ function DependencyArrow({ from, to }: { from: Bar; to: Bar }) {
   const tipX = to.left + Math.min(ARROW_INSET, to.width / 2);
   const tipY = to.centerY - BAR_HEIGHT / 2 - 1;
   // Where `to` starts first, the line doubles back between the two rows.
-  const detour = tipX > startX ? '' : `h${ARROW_INSET} V${from.centerY + ROW_HEIGHT / 2 - ARROW_SIZE}`;
+  const detour =
+    tipX > startX ? '' : `h${ARROW_INSET} V${from.centerY + ROW_HEIGHT / 2 - ARROW_SIZE}`;
   return (
     <G>
       <Path
@@ -54,7 +55,9 @@ function DependencyArrow({ from, to }: { from: Bar; to: Bar }) {
 
 /** The multiples of `step` from `start` to `start + length`. */
 const listGridLines = (start: number, length: number, step: number) =>
-  range(Math.floor(start / step) + 1, Math.floor((start + length) / step) + 1).map(index => index * step);
+  range(Math.floor(start / step) + 1, Math.floor((start + length) / step) + 1).map(
+    index => index * step,
+  );
 
 interface GanttDrawingProps {
   bars: Bar[];
@@ -71,13 +74,27 @@ export function GanttDrawing({ bars, region, dayWidth, todayX }: GanttDrawingPro
     <View aria-hidden style={[styles.drawing, region]}>
       <Svg width={width} height={height} viewBox={`${left} ${top} ${width} ${height}`}>
         {listGridLines(top, height, ROW_HEIGHT).map(y => (
-          <Line key={y} x1={left} x2={left + width} y1={y - 0.5} y2={y - 0.5} stroke={colors.sunken} />
+          <Line
+            key={y}
+            x1={left}
+            x2={left + width}
+            y1={y - 0.5}
+            y2={y - 0.5}
+            stroke={colors.sunken}
+          />
         ))}
         {listGridLines(left, width, dayWidth).map(x => (
           <Line key={x} x1={x} x2={x} y1={top} y2={top + height} stroke={colors.border} />
         ))}
         {todayX !== undefined && (
-          <Line x1={todayX} x2={todayX} y1={top} y2={top + height} stroke={colors.danger} strokeWidth={2} />
+          <Line
+            x1={todayX}
+            x2={todayX}
+            y1={top}
+            y2={top + height}
+            stroke={colors.danger}
+            strokeWidth={2}
+          />
         )}
         {bars.flatMap(bar =>
           compact(bar.task.dependsOn.map(id => barsById[id])).map(predecessor => (

@@ -8,7 +8,16 @@ import type { Row } from '@jobwren/domain/records/collections';
 import { planTasks, type PlannedTask } from '@jobwren/domain/schedule/plan';
 import { getEarlier, getLater } from '@jobwren/domain/schedule/workingTime';
 import { minutesBetween } from '@jobwren/domain/time/rounding';
-import { Blank, Chips, Inline, Page, RoundButton, Stack, Txt, WithRecord } from '../../../components/common';
+import {
+  Blank,
+  Chips,
+  Inline,
+  Page,
+  RoundButton,
+  Stack,
+  Txt,
+  WithRecord,
+} from '../../../components/common';
 import { useBusiness, useFormats, useIsOffice } from '../../../hooks/business';
 import { useRecords } from '../../../hooks/local';
 import { useGo, type ScreenProps } from '../../../hooks/navigation';
@@ -64,7 +73,13 @@ function JobPlan({ tasks }: { tasks: Row<'tasks'>[] }) {
           onChange={setZoom}
         />
       </Inline>
-      <GanttChart key={zoom} plan={plan} planStart={planStart} zoom={zoom} onSelect={setSelectedId} />
+      <GanttChart
+        key={zoom}
+        plan={plan}
+        planStart={planStart}
+        zoom={zoom}
+        onSelect={setSelectedId}
+      />
       <GanttLegend />
       {selected && (
         <BookingSheet
@@ -83,7 +98,11 @@ function JobGantt({ job }: { job: Row<'jobs'> }) {
   const navigation = useGo();
   const tasks = useRecords('tasks', { jobId: job.id });
   const addTask = useIsOffice()
-    ? { label: t('schedule.addTask'), icon: Plus, onPress: () => navigation.push('TaskForm', { jobId: job.id }) }
+    ? {
+        label: t('schedule.addTask'),
+        icon: Plus,
+        onPress: () => navigation.push('TaskForm', { jobId: job.id }),
+      }
     : undefined;
   return (
     <Page
@@ -95,7 +114,12 @@ function JobGantt({ job }: { job: Row<'jobs'> }) {
       {tasks.length > 0 ? (
         <JobPlan tasks={tasks} />
       ) : (
-        <Blank icon={ChartGantt} title={t('schedule.noTasks')} hint={t('schedule.noTasksHint')} action={addTask} />
+        <Blank
+          icon={ChartGantt}
+          title={t('schedule.noTasks')}
+          hint={t('schedule.noTasksHint')}
+          action={addTask}
+        />
       )}
     </Page>
   );

@@ -47,7 +47,10 @@ interface AxisOptions {
 }
 
 /** A day off gets a column only if a task starts or ends on it. */
-export function buildTimeAxis(plan: PlannedTask[], { zoom, hours, firstDay }: AxisOptions): TimeAxis {
+export function buildTimeAxis(
+  plan: PlannedTask[],
+  { zoom, hours, firstDay }: AxisOptions,
+): TimeAxis {
   const taskDays = new Set(
     plan.flatMap(({ start, end }) => [dayOf(start, hours.timeZone), dayOf(end, hours.timeZone)]),
   );
@@ -78,7 +81,8 @@ export function getAxisX(axis: TimeAxis, instant: string): number {
   return (index + (days[index] === day ? clamp(fraction, 0, 1) : 0)) * dayWidth;
 }
 
-const getDayAt = ({ days }: TimeAxis, index: number) => days[clamp(index, 0, days.length - 1)] as string;
+const getDayAt = ({ days }: TimeAxis, index: number) =>
+  days[clamp(index, 0, days.length - 1)] as string;
 
 function shiftByMinutes(axis: TimeAxis, planned: PlannedTask, distance: number): TimeSpan | null {
   const { dayWidth, startMinute, dayMinutes, hours } = axis;
@@ -86,7 +90,8 @@ function shiftByMinutes(axis: TimeAxis, planned: PlannedTask, distance: number):
     return null;
   }
   const position = Math.max(0, getAxisX(axis, planned.start) + distance) / dayWidth;
-  const minute = startMinute + Math.round(((position % 1) * dayMinutes) / SNAP_MINUTES) * SNAP_MINUTES;
+  const minute =
+    startMinute + Math.round(((position % 1) * dayMinutes) / SNAP_MINUTES) * SNAP_MINUTES;
   const start = getInstantAtMinute(getDayAt(axis, Math.floor(position)), minute, hours.timeZone);
   return fitIntoWorkingHours(start, getTaskMinutes(planned.task, hours), hours);
 }

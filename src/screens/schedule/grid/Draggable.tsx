@@ -22,7 +22,14 @@ interface DraggableProps<Item> {
 }
 
 /** A button that can also be held and dragged. It reports the pointer in window coordinates. */
-export function Draggable<Item>({ item, handlers, label, onPress, style, children }: DraggableProps<Item>) {
+export function Draggable<Item>({
+  item,
+  handlers,
+  label,
+  onPress,
+  style,
+  children,
+}: DraggableProps<Item>) {
   const viewRef = useRef<View>(null);
   const itemRef = useRef(item);
   const isDragging = useRef(false);

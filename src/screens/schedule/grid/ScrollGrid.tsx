@@ -54,7 +54,11 @@ export function ScrollGrid(props: ScrollGridProps) {
     controller.contentSize.height = height || controller.contentSize.height;
   }
 
-  const scrollProps = { scrollEnabled: props.scrollEnabled, scrollEventThrottle: 16, bounces: false };
+  const scrollProps = {
+    scrollEnabled: props.scrollEnabled,
+    scrollEventThrottle: 16,
+    bounces: false,
+  };
   const handleHorizontalScroll = Animated.event<NativeScrollEvent>(
     [{ nativeEvent: { contentOffset: { x: scrollX } } }],
     { useNativeDriver: Platform.OS !== 'web', listener: event => recordOffset('x', event) },
@@ -65,7 +69,10 @@ export function ScrollGrid(props: ScrollGridProps) {
       <View style={[styles.header, { height: headerHeight, paddingLeft: gutterWidth }]}>
         <View style={styles.headerClip}>
           <Animated.View
-            style={[styles.headerRow, { width: contentSize.width, transform: [{ translateX: headerX }] }]}
+            style={[
+              styles.headerRow,
+              { width: contentSize.width, transform: [{ translateX: headerX }] },
+            ]}
           >
             {props.header}
           </Animated.View>

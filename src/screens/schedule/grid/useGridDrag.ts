@@ -91,7 +91,12 @@ export function useGridDrag<Item, Target>(options: GridDragOptions<Item, Target>
     }
 
     function startDrag(item: Item, pointer: Point) {
-      activeDrag.current = { item, pointer, startPointer: pointer, startOffset: { ...grid.offset } };
+      activeDrag.current = {
+        item,
+        pointer,
+        startPointer: pointer,
+        startOffset: { ...grid.offset },
+      };
       moveDrag(pointer);
     }
 
