@@ -3,6 +3,7 @@ import { seedFieldWork } from './fieldWork';
 import { demoStaff, foundFirm, type DemoServer } from './firm';
 import { seedJobs } from './jobs';
 import { seedQuotes } from './quotes';
+import { seedSchedule } from './schedule';
 import { seedWonWork } from './wonWork';
 
 /** Fills in the demo business once, through the API, as its staff would have. */
@@ -16,4 +17,5 @@ export async function seedDemo(server: DemoServer): Promise<void> {
   await seedFiles(firm);
   await seedJobs(firm);
   await seedFieldWork(firm);
+  await seedSchedule(firm);
 }

@@ -14,6 +14,8 @@ import { more } from './en/more';
 import { purchasing } from './en/purchasing';
 import { quotes } from './en/quotes';
 import { sales } from './en/sales';
+import { schedule } from './en/schedule';
+import { timesheets } from './en/timesheets';
 
 const translation = {
   auth,
@@ -31,6 +33,8 @@ const translation = {
   purchasing,
   quotes,
   sales,
+  schedule,
+  timesheets,
 };
 
 declare module 'i18next' {

@@ -9,6 +9,8 @@ import { moreScreens } from '../screens/more';
 import { purchasingScreens } from '../screens/purchasing';
 import { quoteScreens } from '../screens/quotes';
 import { salesScreens } from '../screens/sales';
+import { scheduleScreens } from '../screens/schedule';
+import { timesheetScreens } from '../screens/timesheets';
 import { Tabs } from './Tabs';
 
 /** The tabs, and every screen that can be pushed over them. */
@@ -19,6 +21,8 @@ export const signedInScreens: Screens = {
   ...purchasingScreens,
   ...importScreens,
   ...jobScreens,
+  ...scheduleScreens,
+  ...timesheetScreens,
   ...mapScreens,
   ...invoiceScreens,
   ...fileScreens,

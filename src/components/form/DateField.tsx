@@ -15,9 +15,11 @@ interface DateFieldProps extends FieldProps {
   /** Holds an instant, picked in the business's zone, and starts at this time of day. Without it, a plain date. */
   withTime?: string;
   clearable?: boolean;
+  /** Called with the new value, for fields that follow this one. */
+  onPicked?(value: string): void;
 }
 
-export function DateField({ withTime, clearable, ...field }: DateFieldProps) {
+export function DateField({ withTime, clearable, onPicked, ...field }: DateFieldProps) {
   const { t } = useTranslation();
   const { DatePicker } = useDevice();
   const { timeZone } = useBusiness();
@@ -35,7 +37,9 @@ export function DateField({ withTime, clearable, ...field }: DateFieldProps) {
   function pick(part: 'date' | 'time', picked: string) {
     const { date, time }: typeof wall = { ...wall, [part]: picked };
     setMode(undefined);
-    change(withTime ? instantAt(date, time, timeZone) : date);
+    const pickedValue = withTime ? instantAt(date, time, timeZone) : date;
+    change(pickedValue);
+    onPicked?.(pickedValue);
   }
 
   return (

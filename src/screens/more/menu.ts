@@ -1,5 +1,8 @@
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardClock from 'lucide-react-native/icons/clipboard-clock';
 import Database from 'lucide-react-native/icons/database';
 import Navigation from 'lucide-react-native/icons/navigation';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -20,6 +23,20 @@ interface MenuItem {
 
 export const menu: MenuItem[] = [
   {
+    screen: 'Calendar',
+    title: 'schedule.calendar',
+    hint: 'schedule.calendarHint',
+    icon: CalendarDays,
+    roles: everyone,
+  },
+  {
+    screen: 'Timesheets',
+    title: 'timesheets.title',
+    hint: 'timesheets.menuHint',
+    icon: ClipboardClock,
+    roles: everyone,
+  },
+  {
     screen: 'PurchaseOrders',
     title: 'purchasing.orders',
     hint: 'purchasing.ordersHint',
@@ -38,6 +55,13 @@ export const menu: MenuItem[] = [
     title: 'business.staff',
     hint: 'business.staffHint',
     icon: Users,
+    roles: adminOnly,
+  },
+  {
+    screen: 'WorkingHours',
+    title: 'schedule.workingHours',
+    hint: 'schedule.workingHoursHint',
+    icon: CalendarClock,
     roles: adminOnly,
   },
   {
