@@ -116,7 +116,7 @@ export function getJobBilling(records: JobRecords): JobBilling {
 
 export async function loadJobBilling(records: Source, job: Row<'jobs'>): Promise<JobBilling> {
   const where = { jobId: job.id };
-  const quotes = await records.list('quotes', { ...where, status: 'converted' });
+  const quotes = await records.list('quotes', where);
   const quoteLines = await Promise.all(
     quotes.map(quote => records.list('lineItems', { parentId: quote.id })),
   );

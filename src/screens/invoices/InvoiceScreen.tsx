@@ -1,13 +1,14 @@
-import Mail from 'lucide-react-native/icons/mail';
-import Share from 'lucide-react-native/icons/share';
+import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
-import { invoiceDocument } from '@jobwren/domain/invoices/document';
+import { getBalanceRows } from '@jobwren/domain/invoices/document';
 import { removeInvoice, voidInvoice } from '@jobwren/domain/invoices/invoices';
+import { canChangeMoney, getInvoiceName, hasPaymentOrCredit, isIssued } from '@jobwren/domain/invoices/status';
 import type { Row } from '@jobwren/domain/records/collections';
 import {
   ActionButton,
-  Banner,
   DeleteButton,
+  Facts,
+  Glyph,
   Inline,
   ItemRow,
   Page,
@@ -15,88 +16,83 @@ import {
   useConfirm,
   WithRecord,
 } from '../../components/common';
-import { Delivery } from '../../components/documents/Delivery';
 import { LinesSection } from '../../components/documents/LinesSection';
-import { Sums } from '../../components/documents/Sums';
-import { invoicePill } from '../../components/records/statuses';
 import { useFormats } from '../../hooks/business';
-import { useSharePdf } from '../../hooks/documents';
-import { usePerform, useRecord } from '../../hooks/local';
-import { useGo, type ScreenProps } from '../../hooks/navigation';
+import { usePerform } from '../../hooks/local';
+import type { ScreenProps } from '../../hooks/navigation';
+import { CopiesSection, PaymentsSection } from './InvoiceActivity';
+import { InvoiceBanner } from './InvoiceBanner';
+import { InvoiceDetails, InvoiceSummary } from './InvoiceSummary';
+import { InvoiceTotals } from './InvoiceTotals';
+import { useInvoiceActions } from './useInvoiceActions';
 
-function Invoice({ invoice }: { invoice: Row<'invoices'> }) {
+type InvoiceProps = { invoice: Row<'invoices'> };
+
+function VoidButton({ invoice: { id, type } }: InvoiceProps) {
   const { t } = useTranslation();
-  const [perform, confirm, go, sharePdf, { date }] = [
-    usePerform(),
-    useConfirm(),
-    useGo(),
-    useSharePdf(),
-    useFormats(),
-  ];
-  const [client, job] = [useRecord('clients', invoice.clientId), useRecord('jobs', invoice.jobId)];
-  const { id, number, status, dueDate } = invoice;
-  const email = () => go.navigate('SendInvoice', { id });
+  const perform = usePerform();
+  const confirm = useConfirm();
+  const label = t(type === 'credit' ? 'invoices.actions.voidCredit' : 'invoices.actions.void');
 
-  async function makeVoid() {
-    const { title } = voidInvoice;
-    if (
-      await confirm({
-        title: t('common.question', { action: title }),
-        text: t('invoices.voidText'),
-        yes: title,
-        destructive: true,
-      })
-    ) {
+  async function confirmVoid() {
+    const isConfirmed = await confirm({
+      title: t('common.question', { action: label }),
+      text: t(type === 'credit' ? 'invoices.voidCreditText' : 'invoices.voidText'),
+      yes: label,
+      destructive: true,
+    });
+    if (isConfirmed) {
       await perform(voidInvoice, { id });
     }
   }
 
+  return <ActionButton look="danger" icon={Ban} label={label} onPress={confirmVoid} />;
+}
+
+function Invoice({ invoice }: InvoiceProps) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { nextSteps, others } = useInvoiceActions(invoice);
+  const { id, status } = invoice;
   const footer = (
     <>
-      <Sums document={invoice} />
-      {status !== 'void' && (
-        <Inline wrap>
+      <Facts facts={getBalanceRows(invoice, formats).slice(-1)} />
+      <Inline wrap>
+        {nextSteps.map((action, index) => (
           <ActionButton
+            key={action.label}
+            {...action}
             grow
-            look="tinted"
-            icon={Share}
-            label={t('documents.sharePdf')}
-            onPress={() => sharePdf(invoiceDocument, id)}
+            look={index === nextSteps.length - 1 ? 'solid' : 'tinted'}
           />
-          <ActionButton
-            grow
-            icon={Mail}
-            label={t(invoice.sentAt ? 'invoices.emailAgain' : 'invoices.email')}
-            onPress={email}
-          />
-        </Inline>
-      )}
+        ))}
+      </Inline>
     </>
   );
   return (
     <Page
       layout="form"
-      title={number ? t('invoices.numbered', { number }) : t('invoices.draft')}
-      subtitle={job?.title}
+      title={status === 'draft' ? t('invoices.draftTitle') : getInvoiceName(invoice)}
       footer={footer}
     >
-      {invoice.needsResend ? (
-        <Banner tone="warning" text={t('invoices.needsResend')} />
-      ) : (
-        <Delivery document={invoice} onRetry={email} />
+      <InvoiceBanner invoice={invoice} />
+      <InvoiceSummary invoice={invoice} />
+      <LinesSection parent={{ parentType: 'invoice', parentId: id }} editable={canChangeMoney(invoice)} />
+      <InvoiceTotals invoice={invoice} />
+      <PaymentsSection invoiceId={id} />
+      {invoice.type !== 'credit' && <InvoiceDetails invoice={invoice} />}
+      {others.length > 0 && (
+        <Section>
+          {others.map(({ icon, label, hint, onPress }) => (
+            <ItemRow key={label} leading={<Glyph icon={icon} />} title={label} meta={[hint]} onPress={onPress} />
+          ))}
+        </Section>
       )}
-      <Section>
-        <ItemRow
-          title={client?.name ?? ''}
-          meta={[dueDate && `${t('invoices.due')} ${date(dueDate)}`]}
-          pill={invoicePill(invoice)}
-        />
-      </Section>
-      <LinesSection parent={{ parentType: 'invoice', parentId: id }} editable={status !== 'void'} />
-      {status === 'draft' && <DeleteButton operation={removeInvoice} id={id} />}
-      {(status === 'issued' || status === 'sent') && (
-        <ActionButton look="danger" label={voidInvoice.title} onPress={makeVoid} />
+      <CopiesSection invoice={invoice} />
+      {status === 'draft' && (
+        <DeleteButton operation={removeInvoice} id={id} warning={t('invoices.deleteText')} />
       )}
+      {isIssued(invoice) && !hasPaymentOrCredit(invoice) && <VoidButton invoice={invoice} />}
     </Page>
   );
 }

@@ -1,95 +1,129 @@
-import { sortBy, xor } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { v4 as uuid } from 'uuid';
-import { chargeFor } from '@jobwren/domain/invoices/actualLines';
-import { draftInvoice } from '@jobwren/domain/invoices/draft';
-import { invoiceLayouts } from '@jobwren/domain/invoices/records';
-import { isSpent } from '@jobwren/domain/jobs/usage';
-import { inOrder } from '@jobwren/domain/records/order';
-import { Section, Surface, TickRow } from '../../components/common';
-import { ChipsField, FormPage } from '../../components/form';
-import { useFormats, useNames } from '../../hooks/business';
-import { useEntryForm } from '../../hooks/forms';
-import { usePerform, useRecord, useRecords } from '../../hooks/local';
+import type { JobBilling } from '@jobwren/domain/invoices/jobBilling';
+import { Banner, Section, Surface, WithRecord } from '../../components/common';
+import { FigureStrip } from '../../components/documents/FigureStrip';
+import { ChipsField, FormPage, TextField, TickField } from '../../components/form';
+import { useBusiness, useFormats } from '../../hooks/business';
+import { useJobBilling } from '../../hooks/invoices';
+import { useRecords } from '../../hooks/local';
 import type { ScreenProps } from '../../hooks/navigation';
+import { LayoutField } from './LayoutField';
+import { MaterialsSection, QuotesSection, WorkRecordsSection, type SourceSectionProps } from './SourceSections';
+import {
+  getDefaultSelection,
+  isInstalment,
+  useNewInvoiceForm,
+  type InvoiceSource,
+  type NewInvoiceForm,
+} from './useNewInvoiceForm';
 
-export function NewInvoiceScreen({ route, navigation }: ScreenProps<'NewInvoice'>) {
+const BASES = ['percent', 'amount'] as const;
+
+function SourceField({ form, billing }: SourceSectionProps) {
   const { t } = useTranslation();
-  const [perform, namesOf, formats] = [usePerform(), useNames(), useFormats()];
-  const { jobId } = route.params;
-  const tasks = useRecords('tasks', { jobId });
-  const work = sortBy(useRecords('workRecords', { jobId, invoiceId: null }), ['start']);
-  const lines = inOrder(useRecords('lineItems', { parentId: jobId, invoiceId: null })).filter(
-    line => line.kind !== 'labour',
+  const sources: InvoiceSource[] =
+    billing.openQuotes.length > 0
+      ? ['quote', 'deposit', 'progress', 'actuals', 'manual']
+      : ['actuals', 'manual'];
+  return (
+    <ChipsField
+      {...form.field('source')}
+      label={t('invoices.sources.label')}
+      hint={t(`invoices.sourceHints.${form.watch('source')}`)}
+      options={sources.map(value => ({ value, label: t(`invoices.sources.${value}`) }))}
+      onChosen={source => form.set(getDefaultSelection(billing, source as InvoiceSource))}
+    />
   );
-  const form = useEntryForm({
-    initial: {
-      layout: invoiceLayouts[0],
-      ticked: [...work, ...lines.filter(isSpent)].map(item => item.id),
-    },
-    async submit({ layout, ticked }) {
-      const chosen = (items: { id: string }[]) =>
-        items.map(item => item.id).filter(id => ticked.includes(id));
-      const id = await perform(draftInvoice, {
-        id: uuid(),
-        jobId,
-        layout,
-        workRecordIds: chosen(work),
-        lineIds: chosen(lines),
-      });
-      navigation.replace('Invoice', { id });
-    },
-  });
-  const ticked = form.watch('ticked');
-  const tick = (id: string) => ({
-    ticked: ticked.includes(id),
-    onChange: () => form.set({ ticked: xor(ticked, [id]) }),
-  });
+}
 
+function InstalmentFields({ form }: { form: NewInvoiceForm }) {
+  const { t } = useTranslation();
+  const basis = form.watch('basis');
+  return (
+    <>
+      <ChipsField
+        {...form.field('basis')}
+        label={t('invoices.basis.label')}
+        options={BASES.map(value => ({ value, label: t(`invoices.basis.${value}`) }))}
+      />
+      <TextField
+        key={basis}
+        {...form.field(basis)}
+        label={t(basis === 'percent' ? 'invoices.percentOfQuote' : 'invoices.amountWithTax')}
+        unit={basis === 'percent' ? '%' : undefined}
+        kind="decimal"
+      />
+    </>
+  );
+}
+
+/** Only work records are billable, so clocked time without one would otherwise go unnoticed. */
+function UnrecordedTimeBanner({ job }: Pick<JobBilling, 'job'>) {
+  const { t } = useTranslation();
+  const { hours } = useFormats();
+  const workRecords = useRecords('workRecords', { jobId: job.id });
+  const minutes = job.minutesUsed - sumBy(workRecords, record => record.roundedMinutes);
+  return minutes > 0 ? (
+    <Banner text={t('invoices.unrecordedTime', { hours: hours(minutes / 60) })} />
+  ) : null;
+}
+
+function NewInvoice({ billing }: { billing: JobBilling }) {
+  const { t } = useTranslation();
+  const { taxLabel } = useBusiness();
+  const { form, totals } = useNewInvoiceForm(billing);
+  const source = form.watch('source');
+  const sectionProps = { form, billing };
   return (
     <FormPage
       form={form}
       title={t('invoices.create')}
-      subtitle={useRecord('jobs', jobId)?.title}
+      subtitle={billing.job.title}
       submitLabel={t('invoices.createDraft')}
+      footer={
+        totals && (
+          <FigureStrip
+            figures={[
+              { label: t('invoices.subtotal'), amount: totals.subtotal },
+              { label: taxLabel, amount: totals.tax },
+              { label: t('invoices.draftTotal'), amount: totals.total, strong: true },
+            ]}
+          />
+        )
+      }
     >
-      <Section title={t('jobs.work')} empty={t('invoices.noWork')}>
-        {work.map(record => (
-          <TickRow
-            key={record.id}
-            {...tick(record.id)}
-            title={tasks.find(task => task.id === record.taskId)?.name ?? ''}
-            meta={[
-              namesOf(record.userId),
-              formats.day(record.start),
-              t('common.hours', { hours: formats.hours(record.roundedMinutes / 60) }),
-            ]}
-            value={formats.money(chargeFor(record).amount)}
-          />
-        ))}
-      </Section>
-      <Section title={t('documents.onJob.title')} empty={t('invoices.noMaterials')}>
-        {lines.map(line => (
-          <TickRow
-            key={line.id}
-            {...tick(line.id)}
-            title={line.description}
-            meta={[
-              `${formats.number(line.qty)} ${line.unit}`.trim(),
-              t(isSpent(line) ? 'jobs.used' : 'jobs.planned'),
-            ]}
-            pill={line.needsPrice && { label: t('documents.needsPrice'), tone: 'warning' }}
-            value={!line.needsPrice && formats.money(line.amount)}
-          />
-        ))}
-      </Section>
       <Surface>
-        <ChipsField
-          {...form.field('layout')}
-          label={t('invoices.layout')}
-          options={invoiceLayouts.map(value => ({ value, label: t(`invoices.layouts.${value}`) }))}
-        />
+        <SourceField {...sectionProps} />
+        {isInstalment(source) && <InstalmentFields form={form} />}
       </Surface>
+      {(source === 'quote' || isInstalment(source)) && <QuotesSection {...sectionProps} />}
+      {source === 'actuals' && <UnrecordedTimeBanner job={billing.job} />}
+      {(source === 'quote' || source === 'actuals') && (
+        <>
+          <WorkRecordsSection {...sectionProps} />
+          <MaterialsSection {...sectionProps} />
+        </>
+      )}
+      {source === 'actuals' && billing.instalments.length > 0 && (
+        <Section>
+          <TickField {...form.field('deductInstalments')} label={t('invoices.deductInstalments')} />
+        </Section>
+      )}
+      {!isInstalment(source) && (
+        <Surface>
+          <LayoutField {...form.field('layout')} layout={form.watch('layout')} />
+        </Surface>
+      )}
     </FormPage>
+  );
+}
+
+export function NewInvoiceScreen({ route }: ScreenProps<'NewInvoice'>) {
+  const billing = useJobBilling(route.params.jobId);
+  return (
+    <WithRecord kind="jobs" id={route.params.jobId}>
+      {() => billing && <NewInvoice billing={billing} />}
+    </WithRecord>
   );
 }

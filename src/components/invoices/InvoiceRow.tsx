@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { balanceOf, hasPaymentOrCredit, isUnpaid } from '@jobwren/domain/invoices/status';
+import type { Row } from '@jobwren/domain/records/collections';
+import { say } from '@jobwren/domain/text/say';
+import { useFormats } from '../../hooks/business';
+import { useRecord } from '../../hooks/local';
+import { useGo } from '../../hooks/navigation';
+import { useToday } from '../../hooks/time';
+import { ItemRow } from '../common';
+import { getInvoicePill } from './invoicePill';
+
+interface InvoiceRowProps {
+  invoice: Row<'invoices'>;
+  /** Titles the row with this name, in a list that spans several clients. */
+  clientName?: string;
+  showJob?: boolean;
+  card?: boolean;
+}
+
+/** An invoice or credit note in a list. A tap opens it. */
+export function InvoiceRow({ invoice, clientName, showJob = true, card }: InvoiceRowProps) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const { money, date } = useFormats();
+  const job = useRecord('jobs', invoice.jobId);
+  const { id, number, type, dueDate } = invoice;
+  const typeName = say(`invoices.types.${type}`);
+  const isOwing = isUnpaid(invoice);
+  const title = clientName || number || typeName;
+  return (
+    <ItemRow
+      card={card}
+      title={title}
+      meta={[
+        title !== number && number,
+        title !== typeName && type !== 'standard' && typeName,
+        showJob && job?.title,
+        isOwing && dueDate
+          ? t('invoices.dueOn', { date: date(dueDate) })
+          : date(invoice.issueDate ?? invoice.createdAt),
+        isOwing &&
+          hasPaymentOrCredit(invoice) &&
+          t('invoices.balanceLeft', { amount: money(balanceOf(invoice)) }),
+      ]}
+      pill={getInvoicePill(invoice, useToday())}
+      value={money(invoice.total)}
+      onPress={() => go.push('Invoice', { id })}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { omit } from 'es-toolkit';
+import Receipt from 'lucide-react-native/icons/receipt';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../hooks/business';
+import type { UnbilledSummary } from '../../hooks/invoices';
+import { useGo } from '../../hooks/navigation';
+import { ActionButton, ItemRow } from '../common';
+import { useDraftInvoice } from './useDraftInvoice';
+
+/** What a job has not billed, and the value before tax of the draft that would bill it. */
+export function UnbilledRow({ summary }: { summary: UnbilledSummary }) {
+  const { t } = useTranslation();
+  const { money, date } = useFormats();
+  const { workRecordCount, lineCount, oldestAt, needsPrice, suggestion } = summary;
+  const billsQuote = suggestion.quoteIds.length > 0;
+  return (
+    <ItemRow
+      title={t(billsQuote ? 'invoices.unbilled.byQuote' : 'invoices.unbilled.byActuals')}
+      meta={[
+        workRecordCount > 0 && t('invoices.unbilled.workRecords', { count: workRecordCount }),
+        lineCount > 0 && t('invoices.unbilled.lines', { count: lineCount }),
+        oldestAt && t('invoices.unbilled.since', { date: date(oldestAt) }),
+      ]}
+      pill={needsPrice && !billsQuote && { label: t('documents.needsPrice'), tone: 'warning' }}
+      value={money(suggestion.subtotal)}
+    />
+  );
+}
+
+/** Drafts the suggested invoice in one tap, and opens it. */
+export function DraftSuggestionButton({ summary }: { summary: UnbilledSummary }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const createDraft = useDraftInvoice();
+
+  async function openDraft() {
+    const id = await createDraft({ ...omit(summary.suggestion, ['subtotal']), jobId: summary.job.id });
+    if (id) {
+      go.push('Invoice', { id });
+    }
+  }
+
+  return (
+    <ActionButton grow look="tinted" icon={Receipt} label={t('invoices.unbilled.draft')} onPress={openDraft} />
+  );
+}

@@ -1,0 +1,112 @@
+import { orderBy, sortBy } from 'es-toolkit';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Receipt from 'lucide-react-native/icons/receipt';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ArchiveFooter, Chips, ChoiceSheet, dotted, LongList, Page, RoundButton } from '../../components/common';
+import { InvoiceRow } from '../../components/invoices/InvoiceRow';
+import { useArchivedRecords } from '../../hooks/archivedRecords';
+import { useLocal } from '../../hooks/local';
+import { useGo } from '../../hooks/navigation';
+import { useToday } from '../../hooks/time';
+import { matchesWords } from '../../utils/search';
+import { filterNames, invoiceFilters, type FilterName } from './invoiceFilters';
+import { OwedBand } from './OwedBand';
+
+/** The phone's invoices that match a filter: unpaid ones by due date, others newest first. */
+function useInvoiceRows(filterName: FilterName) {
+  const today = useToday();
+  return useLocal(['invoiceRows', filterName, today], records => {
+    const invoices = records
+      .list('invoices')
+      .filter(invoice => invoiceFilters[filterName].matches(invoice, today));
+    const sorted =
+      filterName === 'overdue' || filterName === 'unpaid'
+        ? sortBy(invoices, ['dueDate'])
+        : orderBy(invoices, ['createdAt'], ['desc']);
+    return sorted.map(invoice => ({
+      invoice,
+      clientName: records.get('clients', invoice.clientId)?.name,
+      jobTitle: records.get('jobs', invoice.jobId)?.title,
+    }));
+  });
+}
+
+function JobSheet({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const options = useLocal(['jobsToInvoice'], records =>
+    orderBy(
+      records.list('jobs'),
+      [job => job.status === 'complete', job => job.status !== 'invoiced', 'createdAt'],
+      ['desc'],
+    ).map(job => ({
+      value: job.id,
+      label: job.title,
+      detail: dotted(job.number, records.get('clients', job.clientId)?.name),
+    })),
+  );
+  return (
+    <ChoiceSheet
+      title={t('invoices.chooseJob')}
+      options={options}
+      chosen={[]}
+      onChange={([jobId]) => jobId && go.navigate('NewInvoice', { jobId })}
+      onClose={onClose}
+    />
+  );
+}
+
+export function InvoicesScreen() {
+  const { t } = useTranslation();
+  const go = useGo();
+  const [searchText, setSearchText] = useState('');
+  const [filterName, setFilterName] = useState<FilterName>('all');
+  const [isChoosingJob, setIsChoosingJob] = useState(false);
+  const { where } = invoiceFilters[filterName];
+  const archive = useArchivedRecords('invoices', { where, searchText, enabled: !!where });
+  const matches = matchesWords(searchText);
+  const rows = [
+    ...useInvoiceRows(filterName).filter(({ invoice, clientName, jobTitle }) =>
+      matches(invoice.number, clientName, jobTitle, invoice.reference, invoice.total),
+    ),
+    ...archive.rows.map(invoice => ({ invoice, clientName: invoice.parties?.to.name })),
+  ];
+
+  return (
+    <Page
+      layout="fill"
+      title={t('invoices.title')}
+      band={<OwedBand onSelect={setFilterName} />}
+      actions={
+        <>
+          <RoundButton onBand icon={Hourglass} label={t('invoices.unbilled.title')} onPress={() => go.navigate('Unbilled')} />
+          <RoundButton onBand icon={FileDown} label={t('accounting.title')} onPress={() => go.navigate('AccountingExport')} />
+        </>
+      }
+    >
+      <LongList
+        items={rows}
+        keyOf={({ invoice }) => invoice.id}
+        renderRow={({ invoice, clientName }) => <InvoiceRow card invoice={invoice} clientName={clientName} />}
+        search={{ label: t('invoices.search'), value: searchText, onChange: setSearchText }}
+        filters={
+          <Chips
+            options={filterNames.map(value => ({ value, label: t(`invoices.filters.${value}`) }))}
+            value={filterName}
+            onChange={setFilterName}
+          />
+        }
+        empty={
+          filterName === 'all'
+            ? { icon: Receipt, title: t('invoices.noneTitle'), hint: t('invoices.noneHint') }
+            : { icon: Receipt, title: t('common.noMatches'), hint: t('common.noMatchesHint') }
+        }
+        footer={<ArchiveFooter archive={archive} />}
+        add={{ label: t('invoices.create'), onPress: () => setIsChoosingJob(true) }}
+      />
+      {isChoosingJob && <JobSheet onClose={() => setIsChoosingJob(false)} />}
+    </Page>
+  );
+}
