@@ -54,8 +54,15 @@ export async function previewDraftTotals(
   actor: Actor,
   input: z.input<typeof draftInput>,
 ): Promise<Totals> {
-  const ctx = new Context(records, { actor }, { id: 'preview', updatedAt: new Date().toISOString() });
-  const id = await draftInvoice.run(ctx, parse(draftInput, { ...input, allowQuoteAndActuals: true }));
+  const ctx = new Context(
+    records,
+    { actor },
+    { id: 'preview', updatedAt: new Date().toISOString() },
+  );
+  const id = await draftInvoice.run(
+    ctx,
+    parse(draftInput, { ...input, allowQuoteAndActuals: true }),
+  );
   const { taxRate } = await ctx.related('invoices', id);
   return totalsOf(await ctx.records.list('lineItems', { parentId: id }), taxRate);
 }

@@ -28,7 +28,10 @@ export const useJobBilling = (jobId: string) =>
 
 export function summarizeUnbilled(billing: JobBilling) {
   const { workRecords, lines, quotes } = billing.unbilled;
-  const instants = [...workRecords.map(record => record.start), ...lines.map(line => line.createdAt)];
+  const instants = [
+    ...workRecords.map(record => record.start),
+    ...lines.map(line => line.createdAt),
+  ];
   return {
     job: billing.job,
     workRecordCount: workRecords.length,

@@ -34,7 +34,11 @@ export function JobUnbilled({ billing }: { billing: JobBilling }) {
     <Surface title={t('invoices.unbilled.title')}>
       <UnbilledRow summary={summary} />
       <Inline wrap>
-        <ActionButton look="plain" label={t('invoices.unbilled.writeOff')} onPress={writeOffItems} />
+        <ActionButton
+          look="plain"
+          label={t('invoices.unbilled.writeOff')}
+          onPress={writeOffItems}
+        />
         <DraftSuggestionButton summary={summary} />
       </Inline>
     </Surface>

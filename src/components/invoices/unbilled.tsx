@@ -34,13 +34,22 @@ export function DraftSuggestionButton({ summary }: { summary: UnbilledSummary })
   const createDraft = useDraftInvoice();
 
   async function openDraft() {
-    const id = await createDraft({ ...omit(summary.suggestion, ['subtotal']), jobId: summary.job.id });
+    const id = await createDraft({
+      ...omit(summary.suggestion, ['subtotal']),
+      jobId: summary.job.id,
+    });
     if (id) {
       go.push('Invoice', { id });
     }
   }
 
   return (
-    <ActionButton grow look="tinted" icon={Receipt} label={t('invoices.unbilled.draft')} onPress={openDraft} />
+    <ActionButton
+      grow
+      look="tinted"
+      icon={Receipt}
+      label={t('invoices.unbilled.draft')}
+      onPress={openDraft}
+    />
   );
 }

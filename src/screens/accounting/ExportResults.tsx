@@ -18,7 +18,11 @@ export function ExportFiles({ kind, run }: ResultsProps) {
   const { files, exportedFiles } = run;
   if (files.length === 0) {
     return (
-      <Blank icon={FileSpreadsheet} title={t('accounting.nothing')} hint={t(`accounting.nothingHint.${kind}`)} />
+      <Blank
+        icon={FileSpreadsheet}
+        title={t('accounting.nothing')}
+        hint={t(`accounting.nothingHint.${kind}`)}
+      />
     );
   }
   return (
@@ -62,7 +66,11 @@ export function ManualEntries({ kind, run }: ResultsProps) {
           meta={[t(`accounting.manualReasons.${entry.reason}`, { total: money(entry.total) })]}
           onPress={() => openRecord(kind, entry.id)}
           trailing={
-            <ActionButton look="tinted" label={t('common.done')} onPress={() => run.completeManualEntry(entry)} />
+            <ActionButton
+              look="tinted"
+              label={t('common.done')}
+              onPress={() => run.completeManualEntry(entry)}
+            />
           }
         />
       ))}
@@ -89,7 +97,10 @@ export function ExportFooter({ run }: Pick<ResultsProps, 'run'>) {
         <ActionButton
           label={
             files.length > 1
-              ? t('accounting.exportPart', { part: files.indexOf(nextFile) + 1, count: files.length })
+              ? t('accounting.exportPart', {
+                  part: files.indexOf(nextFile) + 1,
+                  count: files.length,
+                })
               : t('accounting.export')
           }
           onPress={() => run.exportFile(nextFile)}

@@ -1,7 +1,12 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { exportFormats, exportKinds, type ExportFormat, type ExportKind } from '@jobwren/domain/accounting/settings';
+import {
+  exportFormats,
+  exportKinds,
+  type ExportFormat,
+  type ExportKind,
+} from '@jobwren/domain/accounting/settings';
 import { dateRangePresets } from '@jobwren/domain/time/dateRange';
 import { Banner, Chips, Page, Section, Surface, TickRow } from '../../components/common';
 import { DateRangeFilter, useDateRange } from '../../components/form';
@@ -49,9 +54,15 @@ export function ExportScreen({ route: { params: document } }: ScreenProps<'Accou
   const [kind, setKind] = useState(document?.kind ?? 'invoices');
   const [range, setRange] = useDateRange('thisMonth');
   const [includeExported, setIncludeExported] = useState(false);
-  const [invoiceFormat, setInvoiceFormat] = useRemembered<ExportFormat>('accounting/format', 'plain');
+  const [invoiceFormat, setInvoiceFormat] = useRemembered<ExportFormat>(
+    'accounting/format',
+    'plain',
+  );
   const format = kind === 'invoices' ? invoiceFormat : 'plain';
-  const run = useExport(kind, document ? { format, id: document.id } : { format, ...range, includeExported });
+  const run = useExport(
+    kind,
+    document ? { format, id: document.id } : { format, ...range, includeExported },
+  );
   const { data: plan, isPlaceholderData } = run.planQuery;
   const isPlanCurrent = !!plan && !isPlaceholderData;
 
@@ -73,7 +84,10 @@ export function ExportScreen({ route: { params: document } }: ScreenProps<'Accou
       )}
       <FormatCard kind={kind} format={format} onChange={setInvoiceFormat} />
       {document && !!plan?.lastExportedAt && (
-        <Banner tone="warning" text={t('accounting.alreadyExported', { date: date(plan.lastExportedAt) })} />
+        <Banner
+          tone="warning"
+          text={t('accounting.alreadyExported', { date: date(plan.lastExportedAt) })}
+        />
       )}
       {!document && !!plan?.exportedCount && (
         <Section>

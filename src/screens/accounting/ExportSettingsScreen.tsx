@@ -1,7 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { formatExportDate } from '@jobwren/domain/accounting/exportFiles';
-import { dateOrders, type ExportFormat, type ExportSettings } from '@jobwren/domain/accounting/settings';
+import {
+  dateOrders,
+  type ExportFormat,
+  type ExportSettings,
+} from '@jobwren/domain/accounting/settings';
 import { fetchExportSettings, saveExportSettings } from '../../api/accounting';
 import { Page, Surface, Txt } from '../../components/common';
 import { ChipsField, FormPage, TextField } from '../../components/form';
@@ -40,14 +44,21 @@ function SettingsForm({ title, format, settings }: SettingsFormProps) {
         <ChipsField
           {...form.field('dateOrder')}
           label={t('accounting.dateOrder')}
-          options={dateOrders.map(value => ({ value, label: formatExportDate(exampleDate, value) }))}
+          options={dateOrders.map(value => ({
+            value,
+            label: formatExportDate(exampleDate, value),
+          }))}
         />
       </Surface>
       {format !== 'plain' && (
         <Surface title={t('accounting.taxNames')}>
           <Txt variant="meta">{t('accounting.taxNamesHint')}</Txt>
           {settings.taxNames.map(({ rate }, index) => (
-            <TextField key={rate} {...form.field(`taxNames.${index}.name`)} label={t('accounting.taxName', { rate })} />
+            <TextField
+              key={rate}
+              {...form.field(`taxNames.${index}.name`)}
+              label={t('accounting.taxName', { rate })}
+            />
           ))}
         </Surface>
       )}

@@ -14,7 +14,10 @@ type ManualEntry = ExportPlan['manualEntries'][number];
  * Loads the plan of an export and runs it. The plan is not reloaded after a file is exported, so
  * the file stays in the list and can be shared again.
  */
-export function useExport(kind: ExportKind, query: Partial<ExportQuery> & Pick<ExportQuery, 'format'>) {
+export function useExport(
+  kind: ExportKind,
+  query: Partial<ExportQuery> & Pick<ExportQuery, 'format'>,
+) {
   const { api } = useWorkspace();
   const { sharing } = useDevice();
   const { online, unsent } = useSyncState();

@@ -25,7 +25,10 @@ function SellerDetailsBanner({ invoice }: InvoiceProps) {
       action={{ label: t('invoices.addSellerDetails'), onPress: () => go.navigate('Business') }}
     />
   ) : (
-    <Banner tone="warning" text={`${t('invoices.missingSellerDetails')} ${t('invoices.askAdmin')}`} />
+    <Banner
+      tone="warning"
+      text={`${t('invoices.missingSellerDetails')} ${t('invoices.askAdmin')}`}
+    />
   );
 }
 

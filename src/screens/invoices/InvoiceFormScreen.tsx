@@ -25,15 +25,29 @@ function InvoiceForm({ invoice }: { invoice: Row<'invoices'> }) {
       perform(updateInvoice, { ...changed, id: invoice.id }, seenVersion).then(go.goBack),
   });
   return (
-    <FormPage form={form} title={t('invoices.editDetails')} subtitle={invoice.number ? getInvoiceName(invoice) : undefined}>
+    <FormPage
+      form={form}
+      title={t('invoices.editDetails')}
+      subtitle={invoice.number ? getInvoiceName(invoice) : undefined}
+    >
       <Surface>
         <LayoutField {...form.field('layout')} layout={form.watch('layout')} />
         <TextField {...form.field('reference')} label={t('invoices.reference')} kind="code" />
         <TextField {...form.field('notes')} label={t('invoices.notes')} kind="long" />
       </Surface>
       <Surface>
-        <DateField clearable {...form.field('dueDate')} label={t('invoices.due')} hint={t('invoices.dueHint')} />
-        <DateField clearable {...form.field('supplyDate')} label={t('invoices.supplied')} hint={t('invoices.suppliedHint')} />
+        <DateField
+          clearable
+          {...form.field('dueDate')}
+          label={t('invoices.due')}
+          hint={t('invoices.dueHint')}
+        />
+        <DateField
+          clearable
+          {...form.field('supplyDate')}
+          label={t('invoices.supplied')}
+          hint={t('invoices.suppliedHint')}
+        />
         {canChangeMoney(invoice) && (
           <TextField
             {...form.field('taxRate')}

@@ -2,7 +2,12 @@ import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 import { getBalanceRows } from '@jobwren/domain/invoices/document';
 import { removeInvoice, voidInvoice } from '@jobwren/domain/invoices/invoices';
-import { canChangeMoney, getInvoiceName, hasPaymentOrCredit, isIssued } from '@jobwren/domain/invoices/status';
+import {
+  canChangeMoney,
+  getInvoiceName,
+  hasPaymentOrCredit,
+  isIssued,
+} from '@jobwren/domain/invoices/status';
 import type { Row } from '@jobwren/domain/records/collections';
 import {
   ActionButton,
@@ -77,14 +82,23 @@ function Invoice({ invoice }: InvoiceProps) {
     >
       <InvoiceBanner invoice={invoice} />
       <InvoiceSummary invoice={invoice} />
-      <LinesSection parent={{ parentType: 'invoice', parentId: id }} editable={canChangeMoney(invoice)} />
+      <LinesSection
+        parent={{ parentType: 'invoice', parentId: id }}
+        editable={canChangeMoney(invoice)}
+      />
       <InvoiceTotals invoice={invoice} />
       <PaymentsSection invoiceId={id} />
       {invoice.type !== 'credit' && <InvoiceDetails invoice={invoice} />}
       {others.length > 0 && (
         <Section>
           {others.map(({ icon, label, hint, onPress }) => (
-            <ItemRow key={label} leading={<Glyph icon={icon} />} title={label} meta={[hint]} onPress={onPress} />
+            <ItemRow
+              key={label}
+              leading={<Glyph icon={icon} />}
+              title={label}
+              meta={[hint]}
+              onPress={onPress}
+            />
           ))}
         </Section>
       )}

@@ -4,7 +4,15 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ArchiveFooter, Chips, ChoiceSheet, dotted, LongList, Page, RoundButton } from '../../components/common';
+import {
+  ArchiveFooter,
+  Chips,
+  ChoiceSheet,
+  dotted,
+  LongList,
+  Page,
+  RoundButton,
+} from '../../components/common';
 import { InvoiceRow } from '../../components/invoices/InvoiceRow';
 import { useArchivedRecords } from '../../hooks/archivedRecords';
 import { useLocal } from '../../hooks/local';
@@ -81,15 +89,27 @@ export function InvoicesScreen() {
       band={<OwedBand onSelect={setFilterName} />}
       actions={
         <>
-          <RoundButton onBand icon={Hourglass} label={t('invoices.unbilled.title')} onPress={() => go.navigate('Unbilled')} />
-          <RoundButton onBand icon={FileDown} label={t('accounting.title')} onPress={() => go.navigate('AccountingExport')} />
+          <RoundButton
+            onBand
+            icon={Hourglass}
+            label={t('invoices.unbilled.title')}
+            onPress={() => go.navigate('Unbilled')}
+          />
+          <RoundButton
+            onBand
+            icon={FileDown}
+            label={t('accounting.title')}
+            onPress={() => go.navigate('AccountingExport')}
+          />
         </>
       }
     >
       <LongList
         items={rows}
         keyOf={({ invoice }) => invoice.id}
-        renderRow={({ invoice, clientName }) => <InvoiceRow card invoice={invoice} clientName={clientName} />}
+        renderRow={({ invoice, clientName }) => (
+          <InvoiceRow card invoice={invoice} clientName={clientName} />
+        )}
         search={{ label: t('invoices.search'), value: searchText, onChange: setSearchText }}
         filters={
           <Chips

@@ -9,7 +9,12 @@ import { useJobBilling } from '../../hooks/invoices';
 import { useRecords } from '../../hooks/local';
 import type { ScreenProps } from '../../hooks/navigation';
 import { LayoutField } from './LayoutField';
-import { MaterialsSection, QuotesSection, WorkRecordsSection, type SourceSectionProps } from './SourceSections';
+import {
+  MaterialsSection,
+  QuotesSection,
+  WorkRecordsSection,
+  type SourceSectionProps,
+} from './SourceSections';
 import {
   getDefaultSelection,
   isInstalment,

@@ -18,7 +18,13 @@ import { InvoiceTotals } from './InvoiceTotals';
 const typedAmount = z.object({ amount: field.money });
 
 /** Records or edits a payment. A refund is typed as a positive amount and stored as a negative one. */
-function PaymentForm({ invoice, payment }: { invoice: Row<'invoices'>; payment?: Row<'payments'> }) {
+function PaymentForm({
+  invoice,
+  payment,
+}: {
+  invoice: Row<'invoices'>;
+  payment?: Row<'payments'>;
+}) {
   const { t } = useTranslation();
   const go = useGo();
   const perform = usePerform();
@@ -41,7 +47,11 @@ function PaymentForm({ invoice, payment }: { invoice: Row<'invoices'>; payment?:
     },
   });
   return (
-    <FormPage form={form} title={t(isRefund ? 'invoices.refund' : 'invoices.payment')} subtitle={getInvoiceName(invoice)}>
+    <FormPage
+      form={form}
+      title={t(isRefund ? 'invoices.refund' : 'invoices.payment')}
+      subtitle={getInvoiceName(invoice)}
+    >
       <Surface>
         <TextField {...form.field('amount')} label={t('invoices.amount')} kind="decimal" />
         <DateField {...form.field('date')} label={t('common.date')} />

@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { cents, sum } from '@jobwren/domain/money/decimal';
-import { ActionButton, Inline, ItemRow, LongList, Page, Section, Stack } from '../../components/common';
+import {
+  ActionButton,
+  Inline,
+  ItemRow,
+  LongList,
+  Page,
+  Section,
+  Stack,
+} from '../../components/common';
 import { DraftSuggestionButton, UnbilledRow } from '../../components/invoices/unbilled';
 import { jobPill } from '../../components/records/statuses';
 import { useFormats } from '../../hooks/business';
@@ -44,16 +52,30 @@ export function UnbilledScreen() {
   const { money } = useFormats();
   const [searchText, setSearchText] = useState('');
   const matches = matchesWords(searchText);
-  const rows = useUnbilledJobs().filter(row => matches(row.job.number, row.job.title, row.clientName));
+  const rows = useUnbilledJobs().filter(row =>
+    matches(row.job.number, row.job.title, row.clientName),
+  );
   const amount = money(cents(sum(rows.map(row => row.suggestion.subtotal))));
   return (
-    <Page layout="fill" title={t('invoices.unbilled.title')} subtitle={t('invoices.unbilled.subtitle', { amount })}>
+    <Page
+      layout="fill"
+      title={t('invoices.unbilled.title')}
+      subtitle={t('invoices.unbilled.subtitle', { amount })}
+    >
       <LongList
         items={rows}
         keyOf={row => row.job.id}
         renderRow={row => <UnbilledCard summary={row} clientName={row.clientName} />}
-        search={{ label: t('invoices.unbilled.search'), value: searchText, onChange: setSearchText }}
-        empty={{ icon: CircleCheck, title: t('invoices.unbilled.none'), hint: t('invoices.unbilled.noneHint') }}
+        search={{
+          label: t('invoices.unbilled.search'),
+          value: searchText,
+          onChange: setSearchText,
+        }}
+        empty={{
+          icon: CircleCheck,
+          title: t('invoices.unbilled.none'),
+          hint: t('invoices.unbilled.noneHint'),
+        }}
       />
     </Page>
   );

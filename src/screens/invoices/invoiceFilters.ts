@@ -10,7 +10,16 @@ interface InvoiceFilter {
 
 const createFieldFilter = (where: Where<'invoices'>) => ({ where, matches: matcher(where) });
 
-export const filterNames = ['all', 'overdue', 'unpaid', 'draft', 'unsent', 'paid', 'credit', 'void'] as const;
+export const filterNames = [
+  'all',
+  'overdue',
+  'unpaid',
+  'draft',
+  'unsent',
+  'paid',
+  'credit',
+  'void',
+] as const;
 export type FilterName = (typeof filterNames)[number];
 
 export const invoiceFilters: Record<FilterName, InvoiceFilter> = {

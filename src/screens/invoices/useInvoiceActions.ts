@@ -37,18 +37,49 @@ function useAllActions({ id, type, total, sentAt }: Invoice) {
       label: sentAt ? t('emailAgain') : firstEmailLabel,
       onPress: () => go.navigate('SendInvoice', { id }),
     },
-    issue: { icon: FileCheck, label: t('issue'), hint: t('issueHint'), onPress: () => perform(issueInvoice, shown) },
-    handOver: { icon: Handshake, label: t('handOver'), hint: t('handOverHint'), onPress: () => perform(handOverInvoice, shown) },
-    markPaid: { icon: Check, label: t('markPaid'), hint: t('markPaidHint'), onPress: () => perform(markInvoicePaid, shown) },
-    payment: { icon: Banknote, label: t('payment'), hint: t('paymentHint'), onPress: openPaymentForm },
+    issue: {
+      icon: FileCheck,
+      label: t('issue'),
+      hint: t('issueHint'),
+      onPress: () => perform(issueInvoice, shown),
+    },
+    handOver: {
+      icon: Handshake,
+      label: t('handOver'),
+      hint: t('handOverHint'),
+      onPress: () => perform(handOverInvoice, shown),
+    },
+    markPaid: {
+      icon: Check,
+      label: t('markPaid'),
+      hint: t('markPaidHint'),
+      onPress: () => perform(markInvoicePaid, shown),
+    },
+    payment: {
+      icon: Banknote,
+      label: t('payment'),
+      hint: t('paymentHint'),
+      onPress: openPaymentForm,
+    },
     refund: { icon: Banknote, label: t('refund'), onPress: openPaymentForm },
-    credit: { icon: FileMinus, label: t('credit'), hint: t('creditHint'), onPress: () => go.navigate('CreditNote', { invoiceId: id }) },
-    exportCsv: { icon: FileDown, label: t('export'), onPress: () => go.navigate('AccountingExport', { kind: 'invoices', id }) },
+    credit: {
+      icon: FileMinus,
+      label: t('credit'),
+      hint: t('creditHint'),
+      onPress: () => go.navigate('CreditNote', { invoiceId: id }),
+    },
+    exportCsv: {
+      icon: FileDown,
+      label: t('export'),
+      onPress: () => go.navigate('AccountingExport', { kind: 'invoices', id }),
+    },
   } satisfies Record<string, InvoiceAction>;
 }
 
 /** Returns the invoice's next steps for the footer (the main one last), and its other actions. */
-export function useInvoiceActions(invoice: Invoice): Record<'nextSteps' | 'others', InvoiceAction[]> {
+export function useInvoiceActions(
+  invoice: Invoice,
+): Record<'nextSteps' | 'others', InvoiceAction[]> {
   const actions = useAllActions(invoice);
   if (invoice.status === 'void') {
     return { nextSteps: [actions.share], others: [] };

@@ -4,7 +4,11 @@ import type { z } from 'zod';
 import { refuseField } from '@jobwren/domain/core/refusal';
 import type { draftInput } from '@jobwren/domain/invoices/draft';
 import type { JobBilling } from '@jobwren/domain/invoices/jobBilling';
-import { previewDraftTotals, selectUnbilledActuals, suggestSources } from '@jobwren/domain/invoices/suggestion';
+import {
+  previewDraftTotals,
+  selectUnbilledActuals,
+  suggestSources,
+} from '@jobwren/domain/invoices/suggestion';
 import type { Row } from '@jobwren/domain/records/collections';
 import { useDraftInvoice } from '../../components/invoices/useDraftInvoice';
 import { useMe } from '../../hooks/business';
@@ -28,7 +32,8 @@ interface Values {
 
 export type NewInvoiceForm = EntryForm<Values>;
 
-export const isInstalment = (source: InvoiceSource) => source === 'deposit' || source === 'progress';
+export const isInstalment = (source: InvoiceSource) =>
+  source === 'deposit' || source === 'progress';
 
 /** Returns what is ticked when the user chooses `source`. */
 export function getDefaultSelection(billing: JobBilling, source: InvoiceSource) {
