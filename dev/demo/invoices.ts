@@ -133,12 +133,13 @@ export async function seedInvoices(firm: Firm): Promise<void> {
     materials: [{ description: 'Safety switch, 20 A', cost: 46.8 }],
   });
   await addPayment(firm, 4, partPaid, '300');
-  await firm.office.post('/credit-notes', {
+  const creditNote = await firm.office.post('/credit-notes', {
     invoiceId: partPaid.id,
     amount: '57.75',
     reason: 'Half an hour spent waiting for parts',
     ...backdate(4),
   });
+  await firm.office.post(`/invoices/${creditNote.id}/hand-over`, backdate(4));
 
   await handOverInvoice(firm, 3, { ...largeQuote, percent: 40 });
 

@@ -5,8 +5,6 @@ import type { Draft } from '../records/draft';
 import { getUnbilledIds, loadJobBilling } from './jobBilling';
 import { balanceOf, isIssued } from './status';
 
-export { balanceOf, isIssued };
-
 async function isFullyBilled(records: Draft, job: Row<'jobs'>): Promise<boolean> {
   const billing = await loadJobBilling(records, job);
   const writeOffs = await records.list('writeOffs', { jobId: job.id });

@@ -18,7 +18,7 @@ export interface JobRecords {
   writeOffs: Row<'writeOffs'>[];
 }
 
-/** A quote of the job that no invoice bills in full. */
+/** An accepted quote of the job that no invoice bills in full. */
 export interface OpenQuote {
   quote: Row<'quotes'>;
   /** Its lines, except those whose copy on the job was billed as a material. */
@@ -74,6 +74,7 @@ export function getJobBilling(records: JobRecords): JobBilling {
   const billedAsMaterial = getSourceIds(jobLines.filter(line => line.invoiceId));
   const quoteLines = records.quoteLines.filter(line => !billedAsMaterial.has(line.id));
   const openQuotes = sortBy(records.quotes, ['createdAt'])
+    .filter(quote => quote.status === 'accepted' || quote.status === 'converted')
     .filter(quote => !billedQuoteIds.has(quote.id))
     .map(quote => getOpenQuote(quote, quoteLines, instalments))
     .filter(({ lines }) => lines.length > 0);

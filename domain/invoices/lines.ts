@@ -1,5 +1,7 @@
+import { pick } from 'es-toolkit';
 import { refuse } from '../core/refusal';
 import type { LineParent } from '../lines/parent';
+import { lineAmount } from '../money/pricing';
 import { calculateTax, type TaxedAmount } from '../money/totals';
 import type { Context } from '../operations/context';
 import type { Row } from '../records/collections';
@@ -64,10 +66,22 @@ export async function releaseClaim(ctx: Context, line: Line): Promise<void> {
   }
 }
 
+/** A claimed material is locked, so one that still needs a price takes it from its invoice line. */
+async function priceSourceLine(ctx: Context, line: Line): Promise<void> {
+  const source = await ctx.records.get('lineItems', line.sourceLineId);
+  if (source?.needsPrice && !line.needsPrice) {
+    ctx.update('lineItems', source, {
+      ...pick(line, ['cost', 'marginPct', 'sell', 'needsPrice']),
+      amount: lineAmount(source.qty, line.sell),
+    });
+  }
+}
+
 export const invoiceLines: LineParent = {
   async saving(ctx, line, before) {
     const invoice = await ctx.find('invoices', line.parentId, 'parentId');
     checkNotVoid(invoice);
+    await priceSourceLine(ctx, line);
     if (MONEY_FIELDS.every(name => line[name] === before?.[name])) {
       return line;
     }

@@ -84,6 +84,7 @@ export const invoices = {
   mailAttached: '{{name}} for {{total}} is attached.',
   mailDue: 'It is due on {{due}}.',
   mailBalanceDue: 'The balance of {{balance}} is due on {{due}}.',
+  mailOverdue: 'The balance of {{balance}} was due on {{due}}.',
   mailSettled: 'Nothing is left to pay. Thank you.',
 
   export: {

@@ -6,9 +6,10 @@ import { balanceOf, getInvoiceName, hasPaymentOrCredit } from '@jobwren/domain/i
 import { cents, exact } from '@jobwren/domain/money/decimal';
 import { formatsFor } from '@jobwren/domain/text/format';
 import { say } from '@jobwren/domain/text/say';
+import { dayOf } from '@jobwren/domain/time/zone';
 import { needed, type Letter } from '../mail/letter';
 
-function describeBalance(invoice: InvoiceContent): string {
+function describeBalance(invoice: InvoiceContent, today: string): string {
   if (!invoice.dueDate) {
     return '';
   }
@@ -17,10 +18,11 @@ function describeBalance(invoice: InvoiceContent): string {
     return say('invoices.mailSettled');
   }
   const { money, date } = formatsFor(invoice.parties.from);
-  return say(hasPaymentOrCredit(invoice) ? 'invoices.mailBalanceDue' : 'invoices.mailDue', {
-    balance: money(balance),
-    due: date(invoice.dueDate),
-  });
+  const values = { balance: money(balance), due: date(invoice.dueDate) };
+  if (invoice.dueDate < today) {
+    return say('invoices.mailOverdue', values);
+  }
+  return say(hasPaymentOrCredit(invoice) ? 'invoices.mailBalanceDue' : 'invoices.mailDue', values);
 }
 
 /** Emails the copy that was saved with the mail, so the client gets the figures that the sender saw. */
@@ -37,7 +39,7 @@ export const invoiceLetter: Letter = {
         mail.message,
         compact([
           say('invoices.mailAttached', { name, total }),
-          describeBalance(invoice),
+          describeBalance(invoice, dayOf(mail.createdAt, business.timeZone)),
           invoice.revision > 1 && say('invoices.mailRevised'),
         ]).join(' '),
       ],

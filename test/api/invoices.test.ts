@@ -95,7 +95,33 @@ describe('claims', () => {
   });
 });
 
+test('pricing an unpriced material on its invoice also prices it on the job', async () => {
+  const { admin, worker, job } = await createStaffedJob(server);
+  const material = await worker.post('/line-items', {
+    parentType: 'job',
+    parentId: job.id,
+    description: 'Clips',
+  });
+  const draft = await createDraft(admin, { jobId: job.id, lineIds: [material.id] });
+  const [line] = await admin.list(`/line-items?parentId=${draft.id}`);
+  await admin.patch(`/line-items/${line.id}`, { cost: '8' });
+  expect(await admin.get(`/line-items/${material.id}`)).toMatchObject({
+    needsPrice: false,
+    cost: '8.00',
+  });
+});
+
 describe('sending', () => {
+  test('the email for an overdue invoice states the balance that is left', async () => {
+    const { admin, client, invoice, path } = await setUpInvoice({
+      details: { dueDate: '2020-03-02' },
+    });
+    await admin.post('/payments', { invoiceId: invoice.id, amount: '40' });
+    await admin.post(`${path}/send`);
+    const mail = await server.mailbox.waitFor(client.email);
+    expect(mail.text).toContain('The balance of $70.00 was due on 2 Mar 2020.');
+  });
+
   test('a change of money after sending needs re-sending, under the same number', async () => {
     const { admin, line, path } = await setUpInvoice();
     await admin.post(`${path}/hand-over`);

@@ -125,6 +125,18 @@ describe('deposits and progress invoices', () => {
   });
 });
 
+test('two quotes on one invoice come to the sum of their totals', async () => {
+  const admin = await signUp(server);
+  const lines = [{ description: 'Outlet', sell: '10.05' }];
+  const { quote, jobId } = await createQuotedJob(admin, lines);
+  const { quote: secondQuote } = await createQuotedJob(admin, lines);
+  await server.services.db('quotes').where({ id: secondQuote.id }).update({ job_id: jobId });
+  expect(await createDraft(admin, { jobId, quoteIds: [quote.id, secondQuote.id] })).toMatchObject({
+    tax: '2.02',
+    total: '22.12',
+  });
+});
+
 describe('billing once', () => {
   test('a quote cannot be billed twice', async () => {
     const { draft } = await setUpQuotedJob();

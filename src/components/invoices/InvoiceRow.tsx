@@ -6,7 +6,7 @@ import { useFormats } from '../../hooks/business';
 import { useRecord } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { useToday } from '../../hooks/time';
-import { ItemRow } from '../common';
+import { dotted, ItemRow, Txt } from '../common';
 import { getInvoicePill } from './invoicePill';
 
 interface InvoiceRowProps {
@@ -22,29 +22,32 @@ export function InvoiceRow({ invoice, clientName, showJob = true, card }: Invoic
   const { t } = useTranslation();
   const go = useGo();
   const { money, date } = useFormats();
+  const today = useToday();
   const job = useRecord('jobs', invoice.jobId);
   const { id, number, type, dueDate } = invoice;
   const typeName = say(`invoices.types.${type}`);
   const isOwing = isUnpaid(invoice);
   const title = clientName || number || typeName;
+  const details = dotted(
+    title !== typeName && type !== 'standard' && typeName,
+    isOwing && dueDate
+      ? t('invoices.dueOn', { date: date(dueDate) })
+      : date(invoice.issueDate ?? invoice.createdAt),
+    isOwing &&
+      hasPaymentOrCredit(invoice) &&
+      t('invoices.balanceLeft', { amount: money(balanceOf(invoice)) }),
+  );
+  const subject = dotted(title !== number && number, showJob && job?.title);
   return (
     <ItemRow
       card={card}
       title={title}
-      meta={[
-        title !== number && number,
-        title !== typeName && type !== 'standard' && typeName,
-        showJob && job?.title,
-        isOwing && dueDate
-          ? t('invoices.dueOn', { date: date(dueDate) })
-          : date(invoice.issueDate ?? invoice.createdAt),
-        isOwing &&
-          hasPaymentOrCredit(invoice) &&
-          t('invoices.balanceLeft', { amount: money(balanceOf(invoice)) }),
-      ]}
-      pill={getInvoicePill(invoice, useToday())}
+      meta={[subject || details]}
+      pill={getInvoicePill(invoice, today)}
       value={money(invoice.total)}
       onPress={() => go.push('Invoice', { id })}
-    />
+    >
+      {!!subject && <Txt variant="label">{details}</Txt>}
+    </ItemRow>
   );
 }

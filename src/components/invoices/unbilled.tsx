@@ -10,8 +10,8 @@ import { useDraftInvoice } from './useDraftInvoice';
 /** What a job has not billed, and the value before tax of the draft that would bill it. */
 export function UnbilledRow({ summary }: { summary: UnbilledSummary }) {
   const { t } = useTranslation();
-  const { money, date } = useFormats();
-  const { workRecordCount, lineCount, oldestAt, needsPrice, suggestion } = summary;
+  const { money } = useFormats();
+  const { workRecordCount, lineCount, needsPrice, suggestion } = summary;
   const billsQuote = suggestion.quoteIds.length > 0;
   return (
     <ItemRow
@@ -19,7 +19,7 @@ export function UnbilledRow({ summary }: { summary: UnbilledSummary }) {
       meta={[
         workRecordCount > 0 && t('invoices.unbilled.workRecords', { count: workRecordCount }),
         lineCount > 0 && t('invoices.unbilled.lines', { count: lineCount }),
-        oldestAt && t('invoices.unbilled.since', { date: date(oldestAt) }),
+        t('invoices.unbilled.beforeTax'),
       ]}
       pill={needsPrice && !billsQuote && { label: t('documents.needsPrice'), tone: 'warning' }}
       value={money(suggestion.subtotal)}

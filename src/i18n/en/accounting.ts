@@ -3,7 +3,7 @@ export const accounting = {
   menuHint: 'CSV files of invoices and quotes',
   kinds: { invoices: 'Invoices', quotes: 'Quotes' },
   layout: 'File layout',
-  formats: { plain: 'Plain CSV', xero: 'Xero', quickbooks: 'QuickBooks', myob: 'MYOB' },
+  formats: { plain: 'Plain', xero: 'Xero', quickbooks: 'QuickBooks', myob: 'MYOB' },
   settings: 'Settings',
   settingsTitle: '{{layout}} settings',
   accountCode: 'Sales account code',

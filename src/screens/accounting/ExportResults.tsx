@@ -7,6 +7,8 @@ import { useFormats } from '../../hooks/business';
 import { useOpenRecord } from '../../hooks/openRecord';
 import type { ExportRun } from './useExport';
 
+const PAGE_SIZE = 10;
+
 interface ResultsProps {
   kind: ExportKind;
   run: ExportRun;
@@ -53,7 +55,7 @@ export function ManualEntries({ kind, run }: ResultsProps) {
   const { t } = useTranslation();
   const { money } = useFormats();
   const openRecord = useOpenRecord();
-  const { visibleRows, showMoreButton } = usePagedRows(run.manualEntries);
+  const { visibleRows, showMoreButton } = usePagedRows(run.manualEntries, PAGE_SIZE);
   if (visibleRows.length === 0) {
     return null;
   }
@@ -82,11 +84,10 @@ export function ManualEntries({ kind, run }: ResultsProps) {
 /** Exports the next file. Once a file has been exported, it also offers to undo the marks. */
 export function ExportFooter({ run }: Pick<ResultsProps, 'run'>) {
   const { t } = useTranslation();
-  const { files, exportedFiles } = run;
-  const nextFile = files.find(file => !exportedFiles.includes(file));
+  const { files, nextFile } = run;
   return (
     <>
-      {exportedFiles.length > 0 && (
+      {run.canUndoMarks && (
         <Banner
           tone="good"
           text={t('accounting.marked')}

@@ -70,7 +70,7 @@ export function ExportScreen({ route: { params: document } }: ScreenProps<'Accou
     <Page
       layout="form"
       title={t('accounting.title')}
-      footer={isPlanCurrent && run.files.length > 0 && <ExportFooter run={run} />}
+      footer={(run.nextFile || run.canUndoMarks) && <ExportFooter run={run} />}
     >
       {!document && (
         <Surface>

@@ -32,22 +32,25 @@ export function useExport(
     gcTime: 0,
   });
   const [completed, setCompleted] = useState<(ExportFile | ManualEntry)[]>([]);
-  const { files = [], manualEntries = [] } = planQuery.data ?? {};
+  const [lastMarked, setLastMarked] = useState<{ kind: ExportKind; ids: string[] }>();
+  const { files = [], manualEntries = [] } = (!planQuery.isPlaceholderData && planQuery.data) || {};
   const exportedFiles = files.filter(file => completed.includes(file));
 
   async function exportFile(file: ExportFile) {
     const csv = await fetchExportCsv(api, kind, query.format, file.ids);
     await saveExportMarks(api, kind, file.ids, true);
     setCompleted(items => [...items, file]);
+    setLastMarked({ kind, ids: file.newIds });
     const text = query.format === 'plain' ? addByteOrderMark(csv) : csv;
     await sharing.share({ fileName: file.fileName, mime: 'text/csv', text });
   }
 
   async function undoMarks() {
-    for (const file of exportedFiles) {
-      await saveExportMarks(api, kind, file.newIds, false);
+    if (lastMarked) {
+      await saveExportMarks(api, lastMarked.kind, lastMarked.ids, false);
+      setLastMarked(undefined);
+      await planQuery.refetch();
     }
-    await planQuery.refetch();
   }
 
   async function completeManualEntry(entry: ManualEntry) {
@@ -59,7 +62,9 @@ export function useExport(
     planQuery,
     files,
     exportedFiles,
+    nextFile: files.find(file => !completed.includes(file)),
     manualEntries: manualEntries.filter(entry => !completed.includes(entry)),
+    canUndoMarks: !!lastMarked?.ids.length,
     exportFile,
     undoMarks,
     completeManualEntry,

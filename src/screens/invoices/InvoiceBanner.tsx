@@ -3,7 +3,7 @@ import { exact } from '@jobwren/domain/money/decimal';
 import type { Row } from '@jobwren/domain/records/collections';
 import { Banner } from '../../components/common';
 import { Delivery } from '../../components/documents/Delivery';
-import { useBusiness, useFormats, useMe } from '../../hooks/business';
+import { useBusiness, useMe } from '../../hooks/business';
 import { useGo } from '../../hooks/navigation';
 import { useSyncState } from '../../hooks/sync';
 
@@ -35,9 +35,8 @@ function SellerDetailsBanner({ invoice }: InvoiceProps) {
 export function InvoiceBanner({ invoice }: InvoiceProps) {
   const { t } = useTranslation();
   const go = useGo();
-  const { dayAndTime } = useFormats();
   const { online } = useSyncState();
-  const { id, status, mailStatus, sentAt } = invoice;
+  const { id, status, mailStatus } = invoice;
   if (status === 'draft') {
     return <SellerDetailsBanner invoice={invoice} />;
   }
@@ -50,10 +49,5 @@ export function InvoiceBanner({ invoice }: InvoiceProps) {
   if (mailStatus) {
     return <Delivery document={invoice} onRetry={() => go.navigate('SendInvoice', { id })} />;
   }
-  if (!invoice.number && !online) {
-    return <Banner text={t('invoices.numberPending')} />;
-  }
-  return sentAt ? (
-    <Banner tone="good" text={t('invoices.handedOverAt', { when: dayAndTime(sentAt) })} />
-  ) : null;
+  return invoice.number || online ? null : <Banner text={t('invoices.numberPending')} />;
 }

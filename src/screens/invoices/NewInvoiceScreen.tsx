@@ -74,6 +74,39 @@ function UnrecordedTimeBanner({ job }: Pick<JobBilling, 'job'>) {
   ) : null;
 }
 
+function QuoteWithExtras({ form, billing }: SourceSectionProps) {
+  const { t } = useTranslation();
+  const extras = billing.claimable.lines.filter(line => !line.sourceLineId);
+  return (
+    <>
+      <QuotesSection form={form} billing={billing} />
+      {extras.length > 0 && (
+        <MaterialsSection form={form} title={t('invoices.extras')} lines={extras} />
+      )}
+      {billing.claimable.workRecords.length > 0 && (
+        <WorkRecordsSection form={form} billing={billing} />
+      )}
+    </>
+  );
+}
+
+function Actuals({ form, billing }: SourceSectionProps) {
+  const { t } = useTranslation();
+  const materials = billing.claimable.lines.filter(line => line.kind !== 'labour');
+  return (
+    <>
+      <UnrecordedTimeBanner job={billing.job} />
+      <WorkRecordsSection form={form} billing={billing} />
+      <MaterialsSection form={form} title={t('invoices.materials')} lines={materials} />
+      {billing.instalments.length > 0 && (
+        <Section>
+          <TickField {...form.field('deductInstalments')} label={t('invoices.deductInstalments')} />
+        </Section>
+      )}
+    </>
+  );
+}
+
 function NewInvoice({ billing }: { billing: JobBilling }) {
   const { t } = useTranslation();
   const { taxLabel } = useBusiness();
@@ -102,19 +135,9 @@ function NewInvoice({ billing }: { billing: JobBilling }) {
         <SourceField {...sectionProps} />
         {isInstalment(source) && <InstalmentFields form={form} />}
       </Surface>
-      {(source === 'quote' || isInstalment(source)) && <QuotesSection {...sectionProps} />}
-      {source === 'actuals' && <UnrecordedTimeBanner job={billing.job} />}
-      {(source === 'quote' || source === 'actuals') && (
-        <>
-          <WorkRecordsSection {...sectionProps} />
-          <MaterialsSection {...sectionProps} />
-        </>
-      )}
-      {source === 'actuals' && billing.instalments.length > 0 && (
-        <Section>
-          <TickField {...form.field('deductInstalments')} label={t('invoices.deductInstalments')} />
-        </Section>
-      )}
+      {isInstalment(source) && <QuotesSection {...sectionProps} />}
+      {source === 'quote' && <QuoteWithExtras {...sectionProps} />}
+      {source === 'actuals' && <Actuals {...sectionProps} />}
       {!isInstalment(source) && (
         <Surface>
           <LayoutField {...form.field('layout')} layout={form.watch('layout')} />

@@ -6,11 +6,14 @@ import type { JobBilling } from '@jobwren/domain/invoices/jobBilling';
 import { isSpent } from '@jobwren/domain/jobs/usage';
 import { cents, sum } from '@jobwren/domain/money/decimal';
 import { sumGross } from '@jobwren/domain/money/totals';
+import type { Row } from '@jobwren/domain/records/collections';
 import { dotted, Section, TickRow } from '../../components/common';
 import { usePagedRows } from '../../components/jobs/usePagedRows';
 import { useFormats, useNames } from '../../hooks/business';
 import { useRecords } from '../../hooks/local';
 import { isInstalment, type NewInvoiceForm } from './useNewInvoiceForm';
+
+const PAGE_SIZE = 25;
 
 export interface SourceSectionProps {
   form: NewInvoiceForm;
@@ -37,7 +40,7 @@ function TickSection<Item extends { id: string }>({
   ...section
 }: TickSectionProps<Item>) {
   const { t } = useTranslation();
-  const { visibleRows, showMoreButton } = usePagedRows(items);
+  const { visibleRows, showMoreButton } = usePagedRows(items, PAGE_SIZE);
   const tickedIds = form.watch(name);
   const areAllTicked = tickedIds.length >= items.length;
   return (
@@ -76,7 +79,7 @@ export function QuotesSection({ form, billing }: SourceSectionProps) {
       single={isInstalment(form.watch('source'))}
       items={billing.openQuotes.map(({ quote, remaining }) => ({ ...quote, remaining }))}
       describeItem={({ number, title, total, remaining }) => ({
-        title: dotted(number, title) || t('invoices.quotes'),
+        title: dotted(number, title !== billing.job.title && title) || t('invoices.quotes'),
         meta: [
           t(sumGross(remaining) === total ? 'invoices.quoteTotal' : 'invoices.quoteLeft', {
             amount: money(sumGross(remaining)),
@@ -114,16 +117,22 @@ export function WorkRecordsSection({ form, billing }: SourceSectionProps) {
   );
 }
 
-export function MaterialsSection({ form, billing }: SourceSectionProps) {
+interface MaterialsSectionProps {
+  form: NewInvoiceForm;
+  title: string;
+  lines: Row<'lineItems'>[];
+}
+
+export function MaterialsSection({ form, title, lines }: MaterialsSectionProps) {
   const { t } = useTranslation();
   const { money, number } = useFormats();
   return (
     <TickSection
       form={form}
       name="lineIds"
-      title={t('invoices.materials')}
+      title={title}
       empty={t('invoices.noMaterials')}
-      items={billing.claimable.lines.filter(line => line.kind !== 'labour')}
+      items={lines}
       describeItem={line => ({
         title: line.description,
         meta: [

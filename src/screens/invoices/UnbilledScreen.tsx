@@ -23,12 +23,13 @@ import { matchesWords } from '../../utils/search';
 function UnbilledCard({ summary, clientName }: { summary: UnbilledSummary; clientName?: string }) {
   const { t } = useTranslation();
   const go = useGo();
-  const { job } = summary;
+  const { date } = useFormats();
+  const { job, oldestAt } = summary;
   return (
     <Section>
       <ItemRow
         title={job.title}
-        meta={[job.number, clientName]}
+        meta={[clientName, oldestAt && t('invoices.unbilled.since', { date: date(oldestAt) })]}
         pill={jobPill(job)}
         onPress={() => go.push('Job', { id: job.id, tab: 'invoices' })}
       />

@@ -22,7 +22,7 @@ import { useGo } from '../../hooks/navigation';
 type Invoice = Row<'invoices'>;
 type InvoiceAction = Required<Action> & { hint?: string };
 
-function useAllActions({ id, type, total, sentAt }: Invoice) {
+function useAllActions({ id, type, total, mailStatus }: Invoice) {
   const { t } = useTranslation('translation', { keyPrefix: 'invoices.actions' });
   const go = useGo();
   const perform = usePerform();
@@ -34,7 +34,7 @@ function useAllActions({ id, type, total, sentAt }: Invoice) {
     share: { icon: Share, label: t('share'), onPress: () => sharePdf(invoiceDocument, id) },
     email: {
       icon: Mail,
-      label: sentAt ? t('emailAgain') : firstEmailLabel,
+      label: mailStatus ? t('emailAgain') : firstEmailLabel,
       onPress: () => go.navigate('SendInvoice', { id }),
     },
     issue: {

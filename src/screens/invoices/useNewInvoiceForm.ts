@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { omit, pick } from 'es-toolkit';
+import { intersection, omit } from 'es-toolkit';
 import type { z } from 'zod';
 import { refuseField } from '@jobwren/domain/core/refusal';
 import type { draftInput } from '@jobwren/domain/invoices/draft';
@@ -48,9 +48,22 @@ export function getDefaultSelection(billing: JobBilling, source: InvoiceSource) 
   };
 }
 
-function buildDraftInput(jobId: string, values: Values): z.input<typeof draftInput> {
+/** Drops the ids that another phone has claimed since they were ticked. */
+const filterAvailableIds = (ids: string[], available: { id: string }[]) =>
+  intersection(
+    ids,
+    available.map(item => item.id),
+  );
+
+function buildDraftInput(billing: JobBilling, values: Values): z.input<typeof draftInput> {
   const { source, basis } = values;
-  const input = { ...pick(values, ['quoteIds', 'workRecordIds', 'lineIds', 'layout']), jobId };
+  const input = {
+    jobId: billing.job.id,
+    layout: values.layout,
+    quoteIds: values.quoteIds,
+    workRecordIds: filterAvailableIds(values.workRecordIds, billing.claimable.workRecords),
+    lineIds: filterAvailableIds(values.lineIds, billing.claimable.lines),
+  };
   if (!isInstalment(source)) {
     return { ...input, deductInstalments: source === 'actuals' && values.deductInstalments };
   }
@@ -64,7 +77,6 @@ export function useNewInvoiceForm(billing: JobBilling) {
   const me = useMe();
   const { replica } = useWorkspace();
   const createDraft = useDraftInvoice();
-  const jobId = billing.job.id;
   const source = suggestSources(billing).quoteIds.length > 0 ? 'quote' : 'actuals';
   const initial: Values = {
     ...getDefaultSelection(billing, source),
@@ -78,7 +90,7 @@ export function useNewInvoiceForm(billing: JobBilling) {
   const form: NewInvoiceForm = useEntryForm({
     initial,
     async submit(values) {
-      const id = await createDraft(buildDraftInput(jobId, values));
+      const id = await createDraft(buildDraftInput(billing, values));
       if (id) {
         go.replace('Invoice', { id });
       } else {
@@ -90,8 +102,8 @@ export function useNewInvoiceForm(billing: JobBilling) {
 
   const watchedValues = (Object.keys(initial) as (keyof Values)[]).map(name => form.watch(name));
   const preview = useQuery({
-    queryKey: ['draftTotals', jobId, watchedValues],
-    queryFn: () => previewDraftTotals(replica.view, me, buildDraftInput(jobId, form.values())),
+    queryKey: ['draftTotals', billing.job.id, watchedValues],
+    queryFn: () => previewDraftTotals(replica.view, me, buildDraftInput(billing, form.values())),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
