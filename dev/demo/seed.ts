@@ -1,6 +1,7 @@
 import { seedFiles } from './files';
 import { seedFieldWork } from './fieldWork';
 import { demoStaff, foundFirm, type DemoServer } from './firm';
+import { seedInvoices } from './invoices';
 import { seedJobs } from './jobs';
 import { seedQuotes } from './quotes';
 import { seedSchedule } from './schedule';
@@ -13,6 +14,7 @@ export async function seedDemo(server: DemoServer): Promise<void> {
   }
   const firm = await foundFirm(server);
   await seedQuotes(firm);
+  await seedInvoices(firm);
   await seedWonWork(firm);
   await seedFiles(firm);
   await seedJobs(firm);

@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import { accounting } from './en/accounting';
 import { auth } from './en/auth';
 import { business } from './en/business';
 import { common } from './en/common';
@@ -18,6 +19,7 @@ import { schedule } from './en/schedule';
 import { timesheets } from './en/timesheets';
 
 const translation = {
+  accounting,
   auth,
   business,
   common,

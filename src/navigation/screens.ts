@@ -1,4 +1,5 @@
 import type { Screens } from '../hooks/navigation';
+import { accountingScreens } from '../screens/accounting';
 import { businessScreens } from '../screens/business';
 import { fileScreens } from '../screens/files';
 import { importScreens } from '../screens/imports';
@@ -25,6 +26,7 @@ export const signedInScreens: Screens = {
   ...timesheetScreens,
   ...mapScreens,
   ...invoiceScreens,
+  ...accountingScreens,
   ...fileScreens,
   ...businessScreens,
   ...moreScreens,

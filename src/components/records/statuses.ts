@@ -22,9 +22,6 @@ const toneOf = {
   todo: 'neutral',
   in_progress: 'teal',
   done: 'good',
-  issued: 'warning',
-  paid: 'good',
-  void: 'neutral',
 } as const;
 
 export const leadPill = ({ stage }: Pick<Row<'leads'>, 'stage'>): PillProps => ({
@@ -44,11 +41,6 @@ export const jobPill = ({ status }: Row<'jobs'>): PillProps => ({
 
 export const taskPill = ({ status }: Row<'tasks'>): PillProps => ({
   label: i18n.t(`jobs.taskStatuses.${status}`),
-  tone: toneOf[status],
-});
-
-export const invoicePill = ({ status }: Row<'invoices'>): PillProps => ({
-  label: i18n.t(`invoices.statuses.${status}`),
   tone: toneOf[status],
 });
 

@@ -5,6 +5,9 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardClock from 'lucide-react-native/icons/clipboard-clock';
 import Database from 'lucide-react-native/icons/database';
 import Navigation from 'lucide-react-native/icons/navigation';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Receipt from 'lucide-react-native/icons/receipt';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
@@ -35,6 +38,27 @@ export const menu: MenuItem[] = [
     hint: 'timesheets.menuHint',
     icon: ClipboardClock,
     roles: everyone,
+  },
+  {
+    screen: 'Invoices',
+    title: 'invoices.title',
+    hint: 'invoices.menuHint',
+    icon: Receipt,
+    roles: officeStaff,
+  },
+  {
+    screen: 'Unbilled',
+    title: 'invoices.unbilled.title',
+    hint: 'invoices.unbilled.menuHint',
+    icon: Hourglass,
+    roles: officeStaff,
+  },
+  {
+    screen: 'AccountingExport',
+    title: 'accounting.title',
+    hint: 'accounting.menuHint',
+    icon: FileDown,
+    roles: officeStaff,
   },
   {
     screen: 'PurchaseOrders',
