@@ -1,4 +1,11 @@
 export const more = {
+  sections: {
+    work: 'Time',
+    money: 'Money',
+    buying: 'Buying',
+    business: 'Your business',
+    phone: 'This phone',
+  },
   sync: 'Sync',
   syncHint: 'Unsent changes, and any that need attention',
   allSent: 'Everything is sent',

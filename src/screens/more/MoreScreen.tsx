@@ -4,12 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Glyph, Initials, ItemRow, Page, Section } from '../../components/common';
 import { useBusiness, useMe } from '../../hooks/business';
 import { useGo } from '../../hooks/navigation';
-import { menu } from './menu';
+import { menuSections } from './menu';
 import { useSignOut } from './useSignOut';
 
 export function MoreScreen() {
   const { t } = useTranslation();
   const [me, go, signOut] = [useMe(), useGo(), useSignOut()];
+  const sections = menuSections
+    .map(({ title, items }) => ({
+      title,
+      items: items.filter(item => item.roles.includes(me.role)),
+    }))
+    .filter(section => section.items.length > 0);
   return (
     <Page title={t('common.tabs.More')} subtitle={useBusiness().name} layout="form">
       <Section>
@@ -19,10 +25,9 @@ export function MoreScreen() {
           meta={[t(`common.roles.${me.role}`), me.email]}
         />
       </Section>
-      <Section>
-        {menu
-          .filter(item => item.roles.includes(me.role))
-          .map(({ screen, title, hint, icon }) => (
+      {sections.map(section => (
+        <Section key={section.title} title={t(section.title)}>
+          {section.items.map(({ screen, title, hint, icon }) => (
             <ItemRow
               key={screen}
               leading={<Glyph icon={icon} />}
@@ -31,7 +36,8 @@ export function MoreScreen() {
               onPress={() => go.dispatch(CommonActions.navigate(screen))}
             />
           ))}
-      </Section>
+        </Section>
+      ))}
       <ActionButton look="tinted" icon={LogOut} label={t('more.signOut')} onPress={signOut} />
     </Page>
   );
