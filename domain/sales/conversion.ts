@@ -71,11 +71,13 @@ function insertAccountClient(ctx: Context, account: Row<'accounts'>, lead?: Lead
   });
 }
 
+export const getLeadClientName = (lead: Lead) => lead.contactName || lead.title;
+
 function insertLeadClient(ctx: Context, lead: Lead): Client {
   return ctx.insert('clients', {
     ...pick(lead, ['email', 'phone', 'address', 'lat', 'lng']),
     id: derivedId(lead.id, 'client'),
-    name: lead.contactName || lead.title,
+    name: getLeadClientName(lead),
     fromLeadId: lead.id,
   });
 }

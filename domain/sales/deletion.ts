@@ -30,13 +30,6 @@ export const { remove: deleteLead } = recordOperations('leads', {
         await quoteWrites.remove.run(ctx, { id: quote.id });
       }
     }
-    for (const file of await records.list('files', { leadId })) {
-      if (file.jobId || file.quoteId) {
-        ctx.update('files', file, { leadId: null });
-      } else {
-        records.remove('files', file.id);
-      }
-    }
     for (const client of await records.list('clients', { fromLeadId: leadId })) {
       ctx.update('clients', client, { fromLeadId: null });
     }

@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import Phone from 'lucide-react-native/icons/phone';
 import Receipt from 'lucide-react-native/icons/receipt';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -21,6 +22,7 @@ const glyphs: Record<Row<'history'>['kind'], { icon: LucideIcon; tone: Tone }> =
   call: { icon: Phone, tone: 'good' },
   stage: { icon: TrendingUp, tone: 'teal' },
   quote: { icon: FileText, tone: 'violet' },
+  order: { icon: ShoppingCart, tone: 'teal' },
   invoice: { icon: Receipt, tone: 'info' },
   status: { icon: Flag, tone: 'teal' },
   conflict: { icon: GitMerge, tone: 'warning' },
@@ -76,7 +78,7 @@ export function HistoryEntry({ entry, showParent }: HistoryEntryProps) {
       <Glyph {...glyphs[kind]} />
       <Stack gap="none" grow>
         <Txt variant="caption" numberOfLines={1}>
-          {dotted(t(`sales.history.kinds.${kind}`), showParent && parent?.title)}
+          {dotted(t(`history.kinds.${kind}`), showParent && parent?.title)}
         </Txt>
         <Txt color={colors.text} selectable>
           {entry.text}

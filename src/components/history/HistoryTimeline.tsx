@@ -5,29 +5,26 @@ import { useTranslation } from 'react-i18next';
 import type { NoteKind } from '@jobwren/domain/messages/notes';
 import type { TimelineParent } from '@jobwren/domain/messages/timeline';
 import { useIsOffice } from '../../hooks/business';
-import { useTimelineEntries } from '../../hooks/history';
+import { useTimeline } from '../../hooks/history';
 import { colors } from '../../theme';
-import { ActionButton, Inline, Stack, Surface, Txt } from '../common';
+import { ActionButton, ArchiveFooter, Inline, Stack, Surface, Txt } from '../common';
 import { HistoryEntry } from './HistoryEntry';
 import { NoteSheet } from './NoteSheet';
-
-const PAGE_SIZE = 15;
 
 /** A card with a record's history, newest first, and buttons to add a note or log a call. */
 export function HistoryTimeline(parent: TimelineParent) {
   const { t } = useTranslation();
   const isOffice = useIsOffice();
-  const entries = useTimelineEntries(parent);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { rows: entries, showMore, archive } = useTimeline(parent);
   const [noteKind, setNoteKind] = useState<NoteKind>();
   return (
-    <Surface title={t('sales.history.title')}>
+    <Surface title={t('history.title')}>
       <Inline wrap>
         <ActionButton
           grow
           look="tinted"
           icon={StickyNote}
-          label={t('sales.history.add.note')}
+          label={t('history.add.note')}
           onPress={() => setNoteKind('note')}
         />
         {isOffice && (
@@ -35,26 +32,24 @@ export function HistoryTimeline(parent: TimelineParent) {
             grow
             look="tinted"
             icon={Phone}
-            label={t('sales.history.add.call')}
+            label={t('history.add.call')}
             onPress={() => setNoteKind('call')}
           />
         )}
       </Inline>
       <Stack gap="none">
-        {entries.length === 0 && <Txt color={colors.quiet}>{t('sales.history.empty')}</Txt>}
-        {entries.slice(0, visibleCount).map(entry => (
+        {entries.length === 0 && <Txt color={colors.quiet}>{t('history.empty')}</Txt>}
+        {entries.map(entry => (
           <HistoryEntry
             key={entry.id}
             entry={entry}
             showParent={entry.parentId !== parent.parentId}
           />
         ))}
-        {entries.length > visibleCount && (
-          <ActionButton
-            look="plain"
-            label={t('sales.history.showMore')}
-            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-          />
+        {showMore ? (
+          <ActionButton look="plain" label={t('history.showMore')} onPress={showMore} />
+        ) : (
+          <ArchiveFooter archive={archive} />
         )}
       </Stack>
       {noteKind && <NoteSheet {...parent} kind={noteKind} onClose={() => setNoteKind(undefined)} />}

@@ -23,10 +23,10 @@ export function NoteSheet({ parentType, parentId, kind, onClose }: NoteSheetProp
     },
   });
   return (
-    <Sheet title={t(`sales.history.add.${kind}`)} onClose={onClose}>
+    <Sheet title={t(`history.add.${kind}`)} onClose={onClose}>
       <TextField
         {...form.field('text')}
-        label={t(`sales.history.prompts.${kind}`)}
+        label={t(`history.prompts.${kind}`)}
         kind="long"
         autoFocus
       />

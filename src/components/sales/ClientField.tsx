@@ -26,7 +26,7 @@ export function ClientField({ label, ...field }: ClientFieldProps) {
   return (
     <ChoiceField
       {...field}
-      label={label ?? t('sales.client.label')}
+      label={label ?? t('clients.label')}
       options={options}
       onAdd={name => perform(clientWrites.create, { name })}
     />

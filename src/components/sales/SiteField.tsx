@@ -23,8 +23,8 @@ export function SiteField({ clientId, ...field }: SiteFieldProps) {
   return (
     <ChoiceField
       {...field}
-      label={t('sales.site.label')}
-      none={t('sales.site.mainAddress')}
+      label={t('clients.sites.label')}
+      none={t('clients.sites.mainAddress')}
       options={options}
       onAdd={address => perform(siteWrites.create, { clientId, address })}
     />

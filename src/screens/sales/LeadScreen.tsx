@@ -3,73 +3,124 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { quoteWrites } from '@jobwren/domain/quotes/quotes';
 import type { Row } from '@jobwren/domain/records/collections';
+import { convertLead, getLeadClientName } from '@jobwren/domain/sales/conversion';
+import { deleteLead } from '@jobwren/domain/sales/deletion';
 import { leadWrites } from '@jobwren/domain/sales/leads';
-import { leadStages } from '@jobwren/domain/sales/records';
 import {
-  Chips,
+  ActionButton,
+  DeleteButton,
   Facts,
-  ItemRow,
+  Inline,
   Page,
   RoundButton,
   Section,
   Surface,
+  TwoColumns,
   WithRecord,
 } from '../../components/common';
-import { leadPill, numberOf, quotePill } from '../../components/records/statuses';
+import { FileGallery } from '../../components/files/FileGallery';
+import { HistoryTimeline } from '../../components/history/HistoryTimeline';
+import { QuoteRow } from '../../components/quotes/QuoteRow';
+import { ContactCard } from '../../components/sales/ContactCard';
+import { RelatedRecords } from '../../components/sales/RelatedRecords';
 import { useFormats } from '../../hooks/business';
-import { usePerform, useRecords } from '../../hooks/local';
+import { usePerform, useRecord } from '../../hooks/local';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
+import { ConvertButton } from './ConvertButton';
+import { LeadFollowUp } from './LeadFollowUp';
+import { LeadLocationCard } from './LeadLocationCard';
+import { ParentRecordRow } from './ParentRecordRow';
+import { StageStepper } from './StageStepper';
 
-function Lead({ lead }: { lead: Row<'leads'> }) {
+interface LeadProps {
+  lead: Row<'leads'>;
+}
+
+function LeadActions({ lead }: LeadProps) {
   const { t } = useTranslation();
-  const [perform, go, { money, date }] = [usePerform(), useGo(), useFormats()];
-  const { id } = lead;
-  const addQuote = async () =>
-    go.navigate('Quote', { id: await perform(quoteWrites.create, { leadId: id }) });
+  const navigation = useGo();
+  const perform = usePerform();
+  const account = useRecord('accounts', lead.accountId);
+
+  async function addQuote() {
+    navigation.push('Quote', { id: await perform(quoteWrites.create, { leadId: lead.id }) });
+  }
+
+  return (
+    <Inline wrap>
+      {!lead.clientId && (
+        <ConvertButton
+          operation={convertLead}
+          record={lead}
+          clientName={account?.name ?? getLeadClientName(lead)}
+        />
+      )}
+      <ActionButton grow icon={Plus} label={t('sales.addQuote')} onPress={addQuote} />
+    </Inline>
+  );
+}
+
+function LeadDetail({ lead }: LeadProps) {
+  const { t } = useTranslation();
+  const navigation = useGo();
+  const perform = usePerform();
+  const { money, date } = useFormats();
+  const { id, accountId, clientId } = lead;
+  const editLead = () => navigation.push('LeadForm', { id });
   return (
     <Page
       title={lead.title}
-      subtitle={lead.contactName}
-      actions={
-        <RoundButton
-          onBand
-          icon={Pencil}
-          label={t('sales.editLead')}
-          onPress={() => go.navigate('LeadForm', { id })}
-        />
-      }
+      subtitle={t('sales.added', { date: date(lead.createdAt) })}
+      actions={<RoundButton onBand icon={Pencil} label={t('sales.editLead')} onPress={editLead} />}
+      footer={<LeadActions lead={lead} />}
     >
-      <Surface>
-        <Facts
-          facts={[
-            { label: t('sales.value'), value: money(lead.value), strong: true },
-            { label: t('common.phone'), value: lead.phone },
-            { label: t('common.email'), value: lead.email },
-            { label: t('common.address'), value: lead.address },
-          ]}
-        />
-        <Chips
-          options={leadStages.map(stage => ({ value: stage, label: leadPill({ stage }).label }))}
-          value={lead.stage}
-          onChange={stage => perform(leadWrites.update, { id, stage })}
-        />
-      </Surface>
-      <Section
-        title={t('sales.quotes')}
-        empty={t('sales.noQuotes')}
-        action={{ label: t('sales.addQuote'), icon: Plus, onPress: addQuote }}
-      >
-        {useRecords('quotes', { leadId: id }).map(quote => (
-          <ItemRow
-            key={quote.id}
-            title={numberOf(quote)}
-            meta={[date(quote.createdAt)]}
-            pill={quotePill(quote)}
-            value={money(quote.total)}
-            onPress={() => go.navigate('Quote', { id: quote.id })}
-          />
-        ))}
-      </Section>
+      <TwoColumns
+        first={
+          <>
+            <Surface>
+              <Facts
+                facts={[{ label: t('sales.value'), value: money(lead.value), strong: true }]}
+              />
+              <StageStepper
+                value={lead.stage}
+                onChange={stage => perform(leadWrites.update, { id, stage })}
+              />
+            </Surface>
+            <ContactCard
+              contactName={lead.contactName}
+              phone={lead.phone}
+              email={lead.email}
+              onEdit={editLead}
+            />
+            {(accountId || clientId) && (
+              <Section>
+                {accountId && <ParentRecordRow kind="accounts" id={accountId} />}
+                {clientId && <ParentRecordRow kind="clients" id={clientId} />}
+              </Section>
+            )}
+            <LeadFollowUp lead={lead} />
+            <RelatedRecords
+              kind="quotes"
+              where={{ leadId: id }}
+              title={t('sales.quotes')}
+              empty={t('sales.noQuotes')}
+              renderRow={quote => <QuoteRow quote={quote} />}
+            />
+          </>
+        }
+        second={
+          <>
+            <HistoryTimeline parentType="lead" parentId={id} />
+            <LeadLocationCard lead={lead} />
+            <FileGallery parent={{ leadId: id }} />
+            <DeleteButton
+              operation={deleteLead}
+              id={id}
+              warning={t(clientId ? 'sales.deleteConvertedLeadWarning' : 'sales.deleteLeadWarning')}
+            />
+          </>
+        }
+      />
     </Page>
   );
 }
@@ -77,7 +128,7 @@ function Lead({ lead }: { lead: Row<'leads'> }) {
 export function LeadScreen({ route }: ScreenProps<'Lead'>) {
   return (
     <WithRecord kind="leads" id={route.params.id}>
-      {lead => <Lead lead={lead} />}
+      {lead => <LeadDetail lead={lead} />}
     </WithRecord>
   );
 }

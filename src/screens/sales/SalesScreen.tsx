@@ -1,42 +1,51 @@
-import { orderBy } from 'es-toolkit';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ItemRow, LongList, Page } from '../../components/common';
-import { leadPill } from '../../components/records/statuses';
+import { buildPipeline } from '@jobwren/domain/sales/pipeline';
+import { Page, RoundButton } from '../../components/common';
+import { InboxButton } from '../../components/inbox/InboxButton';
+import { QuoteList } from '../../components/quotes/QuoteList';
 import { useFormats } from '../../hooks/business';
-import { useLocal } from '../../hooks/local';
-import { useGo } from '../../hooks/navigation';
-import { matchesWords } from '../../utils/search';
+import { useRecords } from '../../hooks/local';
+import { ClientList, useClientImportAction } from '../clients/ClientList';
+import { AccountList } from './AccountList';
+import { LeadViews } from './LeadViews';
+import { SectionSwitch, type SalesSection } from './SectionSwitch';
+
+/** The count and value of all open leads, whatever the list's filters. */
+function usePipelineSummary(): string {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const leads = useDeferredValue(useRecords('leads'));
+  const { openCount, openValue } = useMemo(() => buildPipeline(leads), [leads]);
+  return t('sales.pipelineSummary', {
+    count: openCount,
+    formattedCount: formats.number(openCount),
+    value: formats.money(openValue),
+  });
+}
 
 export function SalesScreen() {
   const { t } = useTranslation();
-  const go = useGo();
-  const { money, date } = useFormats();
-  const [query, setQuery] = useState('');
-  const matches = matchesWords(query);
-  const leads = useLocal(['leads'], records =>
-    orderBy(records.list('leads'), ['createdAt'], ['desc']),
-  );
+  const [section, setSection] = useState<SalesSection>('leads');
+  const pipelineSummary = usePipelineSummary();
+  const importAction = useClientImportAction();
   return (
-    <Page title={t('common.tabs.Sales')} layout="fill">
-      <LongList
-        items={leads.filter(lead => matches(lead.title, lead.contactName, lead.phone))}
-        keyOf={lead => lead.id}
-        search={{ label: t('sales.searchLeads'), value: query, onChange: setQuery }}
-        empty={{ icon: TrendingUp, title: t('sales.noLeads'), hint: t('sales.noLeadsHint') }}
-        add={{ label: t('sales.addLead'), onPress: () => go.navigate('LeadForm', {}) }}
-        renderRow={lead => (
-          <ItemRow
-            card
-            title={lead.title}
-            meta={[lead.contactName, date(lead.createdAt)]}
-            pill={leadPill(lead)}
-            value={money(lead.value)}
-            onPress={() => go.navigate('Lead', { id: lead.id })}
-          />
-        )}
-      />
+    <Page
+      layout="fill"
+      title={t('common.tabs.Sales')}
+      subtitle={pipelineSummary}
+      actions={
+        <>
+          {section === 'clients' && <RoundButton onBand {...importAction} />}
+          <InboxButton />
+        </>
+      }
+      band={<SectionSwitch value={section} onChange={setSection} />}
+    >
+      {section === 'leads' && <LeadViews />}
+      {section === 'quotes' && <QuoteList />}
+      {section === 'accounts' && <AccountList />}
+      {section === 'clients' && <ClientList />}
     </Page>
   );
 }

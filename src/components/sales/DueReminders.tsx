@@ -1,0 +1,67 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Row } from '@jobwren/domain/records/collections';
+import { leadWrites } from '@jobwren/domain/sales/leads';
+import { usePerform } from '../../hooks/local';
+import { useGo } from '../../hooks/navigation';
+import { useLeadsDueToday } from '../../hooks/reminders';
+import { ActionButton, Inline, ItemRow, RoundButton, Section } from '../common';
+import { ReminderLabel } from './ReminderLabel';
+
+const PAGE_SIZE = 5;
+
+function DueReminderRow({ lead }: { lead: Row<'leads'> }) {
+  const { t } = useTranslation();
+  const navigation = useGo();
+  const perform = usePerform();
+  const { id, title, reminderAt } = lead;
+  return (
+    <ItemRow
+      title={title}
+      meta={[lead.contactName, lead.phone]}
+      onPress={() => navigation.navigate('Lead', { id })}
+      trailing={
+        <Inline gap="none">
+          <RoundButton
+            icon={AlarmClock}
+            label={t('sales.reminder.reschedule', { title })}
+            onPress={() => navigation.navigate('LeadReminder', { id })}
+          />
+          <RoundButton
+            icon={Check}
+            label={t('sales.reminder.complete', { title })}
+            onPress={() => perform(leadWrites.update, { id, reminderAt: null })}
+          />
+        </Inline>
+      }
+    >
+      {reminderAt && <ReminderLabel at={reminderAt} />}
+    </ItemRow>
+  );
+}
+
+/** The user's lead reminders for today or earlier. It renders nothing when there are none. */
+export function DueReminders() {
+  const { t } = useTranslation();
+  const leads = useLeadsDueToday();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  if (leads.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('sales.reminder.dashboardTitle')}>
+      {leads.slice(0, visibleCount).map(lead => (
+        <DueReminderRow key={lead.id} lead={lead} />
+      ))}
+      {leads.length > visibleCount && (
+        <ActionButton
+          look="plain"
+          label={t('sales.showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Section>
+  );
+}
