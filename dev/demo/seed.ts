@@ -5,6 +5,7 @@ import { seedInvoices } from './invoices';
 import { seedJobs } from './jobs';
 import { seedQuotes } from './quotes';
 import { seedSchedule } from './schedule';
+import { seedSales } from './sales';
 import { seedWonWork } from './wonWork';
 
 /** Fills in the demo business once, through the API, as its staff would have. */
@@ -15,6 +16,7 @@ export async function seedDemo(server: DemoServer): Promise<void> {
   const firm = await foundFirm(server);
   await seedQuotes(firm);
   await seedInvoices(firm);
+  await seedSales(firm);
   await seedWonWork(firm);
   await seedFiles(firm);
   await seedJobs(firm);

@@ -8,7 +8,7 @@ export const history = collection({
     parentType: z.enum(['lead', 'account', 'client', 'job', 'quote', 'user', 'business']),
     parentId: field.id,
     kind: z
-      .enum(['note', 'call', 'stage', 'quote', 'invoice', 'status', 'conflict'])
+      .enum(['note', 'call', 'stage', 'quote', 'order', 'invoice', 'status', 'conflict'])
       .default('note'),
     text: field.requiredText(field.LONG_TEXT),
   },

@@ -7,6 +7,12 @@ interface Region {
   timeZone: string;
 }
 
+const COMPACT_UNITS = [
+  { divisor: 1e9, suffix: 'B' },
+  { divisor: 1e6, suffix: 'M' },
+  { divisor: 1e3, suffix: 'k' },
+];
+
 function buildFormats({ locale, currency, timeZone }: Region) {
   const numbers = (options: Intl.NumberFormatOptions) => {
     const format = new Intl.NumberFormat(locale, options);
@@ -23,12 +29,19 @@ function buildFormats({ locale, currency, timeZone }: Region) {
     };
   };
   const inCurrency = { style: 'currency', currency, minimumFractionDigits: 2 } as const;
+  const shortMoney = numbers({ ...inCurrency, minimumFractionDigits: 0, maximumFractionDigits: 1 });
   const day = dates({ weekday: 'short', day: 'numeric', month: 'short' });
   const time = dates({ hour: 'numeric', minute: '2-digit' });
   const dayAndTime = (instant: string) => `${day(instant)}, ${time(instant)}`;
 
   return {
     money: numbers({ ...inCurrency, maximumFractionDigits: 2 }),
+    /** For example "$12.4k". Hermes on iOS does not support Intl's compact notation. */
+    compactMoney(value: string | number) {
+      const amount = Math.round(Number(Number(value).toPrecision(3)));
+      const unit = COMPACT_UNITS.find(({ divisor }) => Math.abs(amount) >= divisor);
+      return unit ? shortMoney(amount / unit.divisor) + unit.suffix : shortMoney(amount);
+    },
     unitPrice: numbers({ ...inCurrency, maximumFractionDigits: 6 }),
     number: numbers({ maximumFractionDigits: 4 }),
     hours: numbers({ maximumFractionDigits: 2 }),

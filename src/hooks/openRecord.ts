@@ -4,7 +4,9 @@ import { useGo, type Routes } from './navigation';
 
 const screenOf: Partial<Record<Kind, keyof Routes>> = {
   users: 'StaffMember',
+  accounts: 'Account',
   leads: 'Lead',
+  clients: 'Client',
   quotes: 'Quote',
   jobs: 'Job',
   tasks: 'Task',

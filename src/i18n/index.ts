@@ -2,12 +2,15 @@ import { createInstance } from 'i18next';
 import { accounting } from './en/accounting';
 import { auth } from './en/auth';
 import { business } from './en/business';
+import { clients } from './en/clients';
 import { common } from './en/common';
 import { dashboard } from './en/dashboard';
 import { dateRange } from './en/dateRange';
 import { documents } from './en/documents';
 import { files } from './en/files';
 import { imports } from './en/imports';
+import { history } from './en/history';
+import { inbox } from './en/inbox';
 import { invoices } from './en/invoices';
 import { jobs } from './en/jobs';
 import { map } from './en/map';
@@ -22,12 +25,15 @@ const translation = {
   accounting,
   auth,
   business,
+  clients,
   common,
   dashboard,
   dateRange,
   documents,
   files,
   imports,
+  history,
+  inbox,
   invoices,
   jobs,
   map,

@@ -1,8 +1,10 @@
 import type { Screens } from '../hooks/navigation';
 import { accountingScreens } from '../screens/accounting';
 import { businessScreens } from '../screens/business';
+import { clientScreens } from '../screens/clients';
 import { fileScreens } from '../screens/files';
 import { importScreens } from '../screens/imports';
+import { inboxScreens } from '../screens/inbox';
 import { invoiceScreens } from '../screens/invoices';
 import { jobScreens } from '../screens/jobs';
 import { mapScreens } from '../screens/map';
@@ -18,6 +20,8 @@ import { Tabs } from './Tabs';
 export const signedInScreens: Screens = {
   Tabs,
   ...salesScreens,
+  ...clientScreens,
+  ...inboxScreens,
   ...quoteScreens,
   ...purchasingScreens,
   ...importScreens,
