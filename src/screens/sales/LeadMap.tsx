@@ -7,15 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { findCoordinates } from '@jobwren/domain/location/coordinates';
 import type { Row } from '@jobwren/domain/records/collections';
 import type { LeadStage } from '@jobwren/domain/sales/records';
-import { Blank, Inline, Pill } from '../../components/common';
+import { Blank, Txt } from '../../components/common';
 import { PinMap } from '../../components/map/PinMap';
 import { leadPill } from '../../components/records/statuses';
 import { LeadRow } from '../../components/sales/LeadRow';
 import { useFormats } from '../../hooks/business';
 import { space } from '../../theme';
-
-/** Keeps fitted pins clear of the overlay at the top and the add button at the bottom. */
-const MAP_INSETS = { top: 32, bottom: 56 };
 
 function buildPins(leads: Row<'leads'>[]) {
   const getPill = memoize((stage: LeadStage) => leadPill({ stage }));
@@ -42,33 +39,31 @@ export function LeadMap({ leads }: { leads: Row<'leads'>[] }) {
   }
   return (
     <View style={styles.map}>
+      {unpinnedCount > 0 && (
+        <Txt variant="meta" center>
+          {t('sales.map.unpinned', {
+            count: unpinnedCount,
+            formattedCount: formats.number(unpinnedCount),
+          })}
+        </Txt>
+      )}
       <PinMap
         pins={pins}
         selectedId={selectedId}
         fitKey={String(pins.length)}
-        insets={MAP_INSETS}
         onPinPress={pin => setSelectedId(pin.id)}
         onMapPress={() => setSelectedId(undefined)}
       />
-      <View style={styles.overlay}>
-        {selectedLead && <LeadRow card lead={selectedLead} />}
-        {!selectedLead && unpinnedCount > 0 && (
-          <Inline>
-            <Pill
-              tone="warning"
-              label={t('sales.map.unpinned', {
-                count: unpinnedCount,
-                formattedCount: formats.number(unpinnedCount),
-              })}
-            />
-          </Inline>
-        )}
-      </View>
+      {selectedLead && (
+        <View style={styles.selectedLead}>
+          <LeadRow card lead={selectedLead} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, marginTop: space.md },
-  overlay: { position: 'absolute', top: space.md, left: space.lg, right: space.lg },
+  map: { flex: 1, gap: space.sm, marginTop: space.sm },
+  selectedLead: { position: 'absolute', top: 0, left: space.lg, right: space.lg },
 });

@@ -1,4 +1,10 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildPipeline } from '@jobwren/domain/sales/pipeline';
 import { Page, RoundButton } from '../../components/common';
@@ -24,9 +30,12 @@ function usePipelineSummary(): string {
   });
 }
 
+export type SalesTabRoute = { Sales: { section: SalesSection } | undefined };
+
 export function SalesScreen() {
   const { t } = useTranslation();
-  const [section, setSection] = useState<SalesSection>('leads');
+  const navigation = useNavigation<NavigationProp<SalesTabRoute, 'Sales'>>();
+  const section = useRoute<RouteProp<SalesTabRoute, 'Sales'>>().params?.section ?? 'leads';
   const pipelineSummary = usePipelineSummary();
   const importAction = useClientImportAction();
   return (
@@ -40,7 +49,12 @@ export function SalesScreen() {
           <InboxButton />
         </>
       }
-      band={<SectionSwitch value={section} onChange={setSection} />}
+      band={
+        <SectionSwitch
+          value={section}
+          onChange={value => navigation.setParams({ section: value })}
+        />
+      }
     >
       {section === 'leads' && <LeadViews />}
       {section === 'quotes' && <QuoteList />}
