@@ -14,10 +14,10 @@ import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
-import { SalesScreen } from '../screens/sales/SalesScreen';
+import { SalesScreen, type SalesTabRoute } from '../screens/sales/SalesScreen';
 import { colors, type } from '../theme';
 
-type TabRoutes = Record<'Dashboard' | 'Sales' | 'Jobs' | 'Map' | 'More', undefined>;
+type TabRoutes = Record<'Dashboard' | 'Jobs' | 'Map' | 'More', undefined> & SalesTabRoute;
 
 declare global {
   namespace ReactNavigation {
