@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { quoteWrites } from '@jobwren/domain/quotes/quotes';
+import { InvoiceRow } from '../../components/invoices/InvoiceRow';
 import { JobRow } from '../../components/jobs/JobRow';
 import { QuoteRow } from '../../components/quotes/QuoteRow';
 import { LeadRow } from '../../components/sales/LeadRow';
@@ -37,6 +38,13 @@ export function ClientRecords({ clientId }: { clientId: string }) {
         empty={t('sales.noQuotes')}
         action={{ label: t('sales.addQuote'), icon: Plus, onPress: addQuote }}
         renderRow={quote => <QuoteRow quote={quote} />}
+      />
+      <RelatedRecords
+        kind="invoices"
+        where={{ clientId }}
+        title={t('clients.invoices')}
+        empty={t('clients.noInvoices')}
+        renderRow={invoice => <InvoiceRow invoice={invoice} />}
       />
       <RelatedRecords
         kind="leads"
