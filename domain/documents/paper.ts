@@ -99,9 +99,10 @@ function renderLabelledTable(className: string, items: Labelled[]) {
 }
 
 function renderHeader({ parties: { from }, title, logo, badge }: Paper, number: string) {
+  const taxNumberKey =
+    from.currency === 'AUD' ? 'quotes.document.abn' : 'common.document.taxNumber';
   const taxNumber =
-    from.taxNumber &&
-    say('common.document.taxNumber', { label: from.taxLabel, number: from.taxNumber });
+    from.taxNumber && say(taxNumberKey, { label: from.taxLabel, number: from.taxNumber });
   const details = compact([from.address, compact([from.phone, from.email]).join(' · '), taxNumber]);
   return html`<header>
     <div>

@@ -41,5 +41,6 @@ export const quotes = {
     terms: 'Terms and conditions',
     attachments: 'Attachments',
     code: 'Code',
+    abn: 'ABN {{number}}',
   },
 };

@@ -5,6 +5,10 @@ import { loadFonts } from './fonts';
 
 const PAGE_NUMBER_RULE = '@page { @bottom-right { content: counter(page) " / " counter(pages); } }';
 
+/** Waits for the web fonts. Without any system font, Chromium renders no text in those either. */
+const CAN_RENDER_TEXT = `document.fonts.ready.then(
+  () => document.createElement('canvas').getContext('2d').measureText('x').width > 0)`;
+
 /** Turns a document's HTML into a PDF with page numbers. Pages run no script and reach no network. */
 export class PdfPrinter {
   private browser?: Promise<Browser>;
@@ -25,7 +29,9 @@ export class PdfPrinter {
         });
         const styles = `<style>${fonts.css} ${PAGE_RULE} ${PAGE_NUMBER_RULE}</style>`;
         await page.setContent(html + styles);
-        await page.evaluate('document.fonts.ready.then(() => true)');
+        if (!(await page.evaluate(CAN_RENDER_TEXT))) {
+          throw new Error('Chromium found no system font. Install one, such as fonts-dejavu-core.');
+        }
         return await page.pdf({ preferCSSPageSize: true, printBackground: true });
       } finally {
         await page.close();

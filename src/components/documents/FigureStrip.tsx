@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/business';
 import { space, tones } from '../../theme';
-import { Inline, Stack, Txt } from '../common';
+import { Stack, Txt } from '../common';
 
 export interface Figure {
   label: string;
@@ -23,7 +23,7 @@ function getColor({ isProfit, amount }: Figure): string | undefined {
 export function FigureStrip({ figures }: { figures: Figure[] }) {
   const { money } = useFormats();
   return (
-    <Inline wrap gap="xs" style={styles.strip}>
+    <View style={styles.strip}>
       {figures.map(figure => (
         <Stack
           key={figure.label}
@@ -39,11 +39,11 @@ export function FigureStrip({ figures }: { figures: Figure[] }) {
           </Txt>
         </Stack>
       ))}
-    </Inline>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { columnGap: space.lg, alignItems: 'flex-start' },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs },
   main: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
-import { useFormats, useIsOffice } from '../../hooks/business';
+import { useFormats } from '../../hooks/business';
 import { ItemRow } from '../common';
 import type { ItemRowProps } from '../common/ItemRow';
 
@@ -11,21 +11,20 @@ interface LineRowProps extends Pick<ItemRowProps, 'card' | 'pill' | 'onPress'> {
 export function LineRow({ line, pill, ...row }: LineRowProps) {
   const { t } = useTranslation();
   const { money, unitPrice, number } = useFormats();
-  const seesMoney = useIsOffice();
-  const showsPrice = seesMoney && !line.needsPrice;
+  const showsPrice = !line.needsPrice;
   const quantity = `${number(line.qty)} ${line.unit}`.trim();
+  // A deposit, a deduction or a credit.
+  const isLumpSum = line.kind === 'manual' && line.fixedTax !== null;
   return (
     <ItemRow
       {...row}
       title={line.description}
       meta={[
-        t(`documents.kinds.${line.kind}`),
-        showsPrice ? `${quantity} × ${unitPrice(line.sell)}` : quantity,
+        !isLumpSum && t(`documents.kinds.${line.kind}`),
+        !isLumpSum && (showsPrice ? `${quantity} × ${unitPrice(line.sell)}` : quantity),
         line.taxRate !== null && t('documents.taxedAt', { rate: number(line.taxRate) }),
       ]}
-      pill={
-        seesMoney && line.needsPrice ? { label: t('documents.needsPrice'), tone: 'warning' } : pill
-      }
+      pill={line.needsPrice ? { label: t('documents.needsPrice'), tone: 'warning' } : pill}
       value={showsPrice && money(line.amount)}
     />
   );

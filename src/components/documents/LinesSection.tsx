@@ -2,10 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
-import { useMe } from '../../hooks/business';
 import { useLines } from '../../hooks/documents';
 import { useGo } from '../../hooks/navigation';
-import { ActionButton, Section, type PillProps } from '../common';
+import { ActionButton, Section } from '../common';
 import { LineRow } from './LineRow';
 
 type Line = Row<'lineItems'>;
@@ -15,24 +14,22 @@ const PAGE_SIZE = 40;
 interface LinesSectionProps {
   parent: Pick<Line, 'parentType' | 'parentId'>;
   editable: boolean;
-  pillOf?(line: Line): PillProps | false;
 }
 
-/** The lines of a job or an invoice. It is not virtualized, so it renders a page at a time. */
-export function LinesSection({ parent, editable, pillOf }: LinesSectionProps) {
+/** A card of a document's lines. It is not virtualized, so it renders a page at a time. */
+export function LinesSection({ parent, editable }: LinesSectionProps) {
   const { t } = useTranslation();
-  const [go, me] = [useGo(), useMe()];
+  const go = useGo();
   const lines = useLines(parent.parentId);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const context = parent.parentType === 'job' ? 'onJob' : 'onDocument';
-  const canEdit = (line: Line) => editable && (me.role !== 'field' || line.addedBy === me.id);
+  const canEdit = (line: Line) => editable && line.quotePart !== 'deduction';
   return (
     <Section
-      title={t(`documents.${context}.title`)}
-      empty={t(`documents.${context}.empty`)}
+      title={t('documents.lines')}
+      empty={t('documents.noLines')}
       action={
         editable && {
-          label: t(`documents.${context}.add`),
+          label: t('documents.addLine'),
           icon: Plus,
           onPress: () => go.navigate('LineForm', parent),
         }
@@ -42,7 +39,6 @@ export function LinesSection({ parent, editable, pillOf }: LinesSectionProps) {
         <LineRow
           key={line.id}
           line={line}
-          pill={pillOf?.(line)}
           onPress={
             canEdit(line) ? () => go.navigate('LineForm', { ...parent, id: line.id }) : undefined
           }

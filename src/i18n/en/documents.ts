@@ -1,6 +1,8 @@
 export const documents = {
   kinds: { material: 'Material', labour: 'Labour', sundry: 'Sundry', manual: 'Other' },
-  onDocument: { title: 'Lines', add: 'Add line', empty: 'No lines yet.' },
+  lines: 'Lines',
+  noLines: 'No lines yet.',
+  addLine: 'Add line',
   onJob: { title: 'Materials', add: 'Add material', empty: 'No materials or sundries yet.' },
   editLine: 'Edit line',
   kind: 'Kind',

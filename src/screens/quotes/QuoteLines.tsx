@@ -77,7 +77,7 @@ export function QuoteLines({ quote, lines, editable }: QuoteLinesProps) {
           />
         )}
         empty={{ icon: ListPlus, title: t('quotes.noLines'), hint: t('quotes.noLinesHint') }}
-        add={editable && { label: t('documents.onDocument.add'), onPress: () => openLineForm() }}
+        add={editable && { label: t('documents.addLine'), onPress: () => openLineForm() }}
       />
       {isMarginOpen && (
         <MarginSheet quote={quote} lines={lines} onClose={() => setMarginOpen(false)} />

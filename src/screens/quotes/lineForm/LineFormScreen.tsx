@@ -71,7 +71,7 @@ function LineEditor({ onAddAnother, ...options }: LineEditorProps) {
     return form.submit();
   };
   const hasSupplier = ['material', 'sundry'].includes(form.watch('kind'));
-  const addTitle = parent.parentType === 'job' ? 'documents.onJob.add' : 'documents.onDocument.add';
+  const addTitle = parent.parentType === 'job' ? 'documents.onJob.add' : 'documents.addLine';
 
   return (
     <FormPage
