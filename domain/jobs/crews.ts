@@ -1,5 +1,6 @@
 import { difference, union, uniq, xor } from 'es-toolkit';
 import type { Context } from '../operations/context';
+import type { Row } from '../records/collections';
 
 async function hasTaskOnJob(ctx: Context, jobId: string): Promise<boolean> {
   return (await ctx.records.list('tasks', { jobId, assigneeIds: ctx.actor.id })).length > 0;
@@ -24,6 +25,27 @@ export async function checkMayWorkOn(
   }
   await ctx.find('jobs', jobId, field);
   return null;
+}
+
+/** Whether a field worker queued this write before seeing an edit that left them off `task`. */
+function isReassignmentUnseen(ctx: Context, task: Row<'tasks'>): boolean {
+  const isAssignee = task.assigneeIds.includes(ctx.actor.id);
+  const isQueuedByWorker = ctx.actor.role === 'field' && !!ctx.deviceId;
+  const assigneesVersion = task.stamps?.assigneeIds?.version ?? 0;
+  return isQueuedByWorker && !isAssignee && assigneesVersion > (ctx.write.seenVersion ?? Infinity);
+}
+
+/** Like `checkMayWorkOn`, but also flags a worker who lost this task and kept another on the job. */
+export async function checkMayWorkOnTask(
+  ctx: Context,
+  task: Row<'tasks'>,
+  field = 'taskId',
+): Promise<'reassigned' | null> {
+  if (!task.jobId) {
+    return null;
+  }
+  const jobFlag = await checkMayWorkOn(ctx, task.jobId, field);
+  return isReassignmentUnseen(ctx, task) ? 'reassigned' : jobFlag;
 }
 
 /** Makes field workers' phones take a fresh copy, since what they may see has changed. */

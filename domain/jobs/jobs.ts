@@ -27,6 +27,7 @@ async function removeJobChildren(ctx: Context, job: Row<'jobs'>): Promise<void> 
     }
   }
   await ctx.records.removeAll('tasks', { jobId: job.id });
+  await ctx.records.removeAll('writeOffs', { jobId: job.id });
   await ctx.records.removeAll('history', { parentId: job.id });
   await ctx.records.removeAll('mails', { parentId: job.id });
 }

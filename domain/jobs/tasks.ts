@@ -8,7 +8,7 @@ import { checkUnconverted } from '../quotes/quotes';
 import type { Row } from '../records/collections';
 import { nextPosition } from '../records/order';
 import { say } from '../text/say';
-import { checkMayWorkOn } from './crews';
+import { checkMayWorkOnTask } from './crews';
 import { addJobHistory } from './history';
 import { taskStatuses } from './records';
 
@@ -82,7 +82,7 @@ async function checkMaySetStatus(ctx: Context, task: Task): Promise<void> {
   if (ctx.actor.role !== 'field' || (!task.quoteId && task.assigneeIds.includes(ctx.actor.id))) {
     return;
   }
-  if (task.jobId && (await checkMayWorkOn(ctx, task.jobId, 'id')) === 'reassigned') {
+  if ((await checkMayWorkOnTask(ctx, task, 'id')) === 'reassigned') {
     return;
   }
   // Answers 404 instead of 403 for a task that the actor cannot see.

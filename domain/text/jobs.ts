@@ -54,7 +54,7 @@ export const jobs = {
     templates: {
       booked: 'Your job, {{title}}, is booked in.',
       onTheWay: 'We are on our way to you now, for {{title}}.',
-      progress: 'Here is where your job, {{title}}, stands.',
+      progress: 'Here is the latest on your job, {{title}}.',
       delayed: 'We are sorry that your job, {{title}}, has been delayed.',
       finished:
         'We have finished your job, {{title}}. Thank you for your business, and please tell us if anything is not right.',

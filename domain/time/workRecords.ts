@@ -1,6 +1,6 @@
 import { everyone } from '../access/roles';
 import { refuse, refuseField } from '../core/refusal';
-import { checkMayWorkOn } from '../jobs/crews';
+import { checkMayWorkOnTask } from '../jobs/crews';
 import type { Context } from '../operations/context';
 import { recordOperations } from '../operations/recordOperations';
 import type { Row } from '../records/collections';
@@ -21,7 +21,7 @@ function checkMayChange(ctx: Context, record: Row<'workRecords'>): void {
 async function begin(ctx: Context, record: Row<'workRecords'>): Promise<Row<'workRecords'>> {
   const task = await ctx.related('tasks', record.taskId, 'taskId');
   const jobId = task.jobId ?? refuseField('taskId', 'jobs.taskNeedsJob');
-  const flag = await checkMayWorkOn(ctx, jobId, 'taskId');
+  const flag = await checkMayWorkOnTask(ctx, task);
   return { ...record, jobId, flag, ...(await termsFor(ctx, record.userId)) };
 }
 

@@ -10,13 +10,16 @@ import { useToday } from './time';
 
 export { isJobUnderWay as isUnderWay };
 
+/** Newest first, with invoiced jobs last. */
 export const useJobs = () =>
   useLocal(['jobs'], records =>
-    orderBy(records.list('jobs'), ['createdAt'], ['desc']).map(job => ({
-      job,
-      client: records.get('clients', job.clientId),
-      site: records.get('sites', job.siteId),
-    })),
+    orderBy(records.list('jobs'), [job => job.status !== 'invoiced', 'createdAt'], ['desc']).map(
+      job => ({
+        job,
+        client: records.get('clients', job.clientId),
+        site: records.get('sites', job.siteId),
+      }),
+    ),
   );
 
 /** The user's job tasks and events, by start time. `job` is missing until a taken task has synced. */

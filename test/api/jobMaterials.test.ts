@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getPlannedQty, getUsedQty } from '@jobwren/domain/jobs/materials';
 import { hire, refusalOf, signUp } from '../support/firm';
 import { createQuotedJob } from '../support/quotedJob';
@@ -48,4 +48,31 @@ test('a worker who is not on the job cannot mark its materials', async () => {
   const { admin, linePath } = await setUpPlannedCable();
   const otherWorker = await hire(server, admin);
   expect(await refusalOf(otherWorker.post(`${linePath}/use`))).toMatchObject({ status: 404 });
+});
+
+describe('an ordered material', () => {
+  async function setUpOrderedCable() {
+    const context = await setUpPlannedCable();
+    await context.admin.post(`/jobs/${context.jobId}/order`);
+    return context;
+  }
+
+  test('costs the ordered quantity when less is used', async () => {
+    const { worker, linePath, getCostUsed } = await setUpOrderedCable();
+    const line = await worker.post(`${linePath}/use`, { qty: '80' });
+    expect(getQuantities(line)).toEqual({ planned: '100', used: '80' });
+    expect(await getCostUsed()).toBe('200.00');
+  });
+
+  test('cannot be used beyond the ordered quantity', async () => {
+    const { worker, linePath } = await setUpOrderedCable();
+    const problem = await refusalOf(worker.post(`${linePath}/use`, { qty: '101' }));
+    expect(problem.code).toBe('jobs.usedQtyTooLarge');
+  });
+
+  test('cannot have its quantity edited', async () => {
+    const { admin, linePath } = await setUpOrderedCable();
+    const problem = await refusalOf(admin.patch(linePath, { qty: '50' }));
+    expect(problem.code).toBe('jobs.orderedFieldLocked');
+  });
 });

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { takeTask } from '@jobwren/domain/jobs/assignment';
 import { setTaskStatus } from '@jobwren/domain/jobs/tasks';
 import { clockIn, clockOut, switchTask } from '@jobwren/domain/time/clock';
+import { workRecordWrites } from '@jobwren/domain/time/workRecords';
 import { hire, onMonday, openJob, recordWork, refusalOf, signUp } from '../support/firm';
 import { openPhone } from '../support/phone';
 import { setUpServerFixture } from '../support/serverFixture';
@@ -139,6 +140,20 @@ describe('dependencies', () => {
     await admin.delete(`/tasks/${task.id}`);
     expect(await admin.get(`/tasks/${dependent.id}`)).toMatchObject({ dependsOn: [] });
   });
+});
+
+test('offline work on a reassigned task is flagged, even if the worker is still on the job', async () => {
+  const { admin, worker, job, task } = await setUpTask({ isAssigned: true });
+  await admin.post('/tasks', { jobId: job.id, name: 'Fit off', assigneeIds: [worker.id] });
+  const phone = await openPhone(server, worker);
+  await phone.perform(workRecordWrites.create, {
+    taskId: task.id,
+    start: onMonday('08:00'),
+    end: onMonday('09:00'),
+  });
+  await admin.patch(`/tasks/${task.id}`, { assigneeIds: [admin.id] });
+  await phone.sync();
+  expect(await admin.list('/work-records')).toMatchObject([{ flag: 'reassigned' }]);
 });
 
 test('a task with recorded work cannot be deleted', async () => {

@@ -132,7 +132,7 @@ test('a ready status update with a chosen photo reaches the client', async ({
   await app.chip('Progress');
   await app.page.getByRole('checkbox').click();
   await app.tap('Send update');
-  await app.see(/^Emailed/);
+  await app.see('Emailed the client an update');
   const mail = await server.mailbox.waitFor(client.email);
   expect(mail.text).toContain('Still to do: Rough-in.');
   expect(mail.attachments).toHaveLength(1);

@@ -8,7 +8,7 @@ import { Inline, Tappable, Txt, type Action } from '../common';
 export function QuickActions({ actions }: { actions: (Required<Action> | false)[] }) {
   const { strong } = useAccent();
   return (
-    <Inline gap="none" top wrap style={styles.row}>
+    <Inline gap="none" top style={styles.row}>
       {compact(actions).map(({ label, icon: Icon, onPress }) => (
         <Tappable key={label} aria-label={label} onPress={onPress} style={styles.action}>
           <Icon size={size.icon} color={strong} />
@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
   },
   action: {
     flexGrow: 1,
+    flexShrink: 1,
     minWidth: size.touch,
     alignItems: 'center',
     gap: space.xs,

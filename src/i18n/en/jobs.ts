@@ -70,6 +70,7 @@ export const jobs = {
   dependsOn: 'Starts after',
   noDependencies: 'No other task',
   estimate: 'Estimated hours',
+  estimateHint: 'The total for everyone on the task.',
   assignees: 'Assigned to',
   unassigned: 'Unassigned',
   assign: 'Assign',
@@ -104,7 +105,7 @@ export const jobs = {
   worker: 'Done by',
   recordedAt: 'Recorded here',
   workIsBilled: 'This work is on an invoice, so it cannot be changed.',
-  workIsFlagged: 'This was recorded offline after the worker had been taken off the job.',
+  workIsFlagged: 'This was recorded offline after the task had been reassigned.',
   deleteWorkWarning: 'Its photos stay on the job. This cannot be undone.',
   gps: {
     locating: 'Finding your location…',
@@ -134,7 +135,7 @@ export const jobs = {
     pin: 'Job location',
     alertRadius: 'Alert radius',
     alertRadiusHint:
-      'The client is emailed when an assigned worker comes this close. Leave it empty for your usual {{radius}} m.',
+      'The client is emailed when an assigned worker comes this close. Left empty, it is {{radius}} m.',
     metreUnit: 'm',
     noPin: 'No alert is sent until the job has a pin.',
     noEmail: 'No alert is sent until the client has an email address.',
@@ -145,7 +146,7 @@ export const jobs = {
     emptyValue: '–',
     ordered: 'Ordered',
     addedBy: 'Added by {{name}}',
-    markUsed: 'Mark {{name}} as used',
+    markUsed: 'Used: {{name}}',
     markUnused: 'Not used',
     edit: 'Edit line',
     sheetTitle: 'How much was used?',
@@ -155,6 +156,7 @@ export const jobs = {
   statusUpdate: {
     title: 'Update client',
     send: 'Send update',
+    sent: 'Emailed the client an update at {{time}}.',
     readyMessages: 'Start from a ready message',
     messageHint: 'A greeting and your business’s details are added.',
     replaceTitle: 'Replace your message?',

@@ -52,8 +52,12 @@ function BreakClock({ pausedEntry, onEndDay }: { pausedEntry: Entry; onEndDay():
 
 function StoppedClock({ latestEntry }: { latestEntry?: Entry }) {
   const { t } = useTranslation();
-  const { span } = useFormats();
+  const { span, hours } = useFormats();
   const { startTask } = useClock();
+  const formatMinutes = (minutes: number) =>
+    minutes <= 90
+      ? t('dashboard.minutes', { count: minutes })
+      : t('common.hours', { hours: hours(minutes / 60) });
   return (
     <Surface>
       <Stack gap="xs">
@@ -62,7 +66,7 @@ function StoppedClock({ latestEntry }: { latestEntry?: Entry }) {
           <Txt variant="meta">
             {dotted(
               t('dashboard.lastEntry', { span: span(latestEntry.clockIn, latestEntry.clockOut) }),
-              t('dashboard.minutes', { count: latestEntry.roundedMinutes }),
+              formatMinutes(latestEntry.roundedMinutes),
             )}
           </Txt>
         )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { dotted, Initials, Inline, Page, Pill, TwoColumns } from '../../components/common';
 import { useBusiness, useFormats, useIsOffice, useMe } from '../../hooks/business';
 import { useToday } from '../../hooks/time';
+import { TimeToReview } from '../timesheets/TimeToReview';
 import { ClockCard } from './ClockCard';
 import { FieldFigures } from './FieldFigures';
 import { FirstSteps } from './FirstSteps';
@@ -32,6 +33,7 @@ export function DashboardScreen() {
             <TodaysTasks />
             {me.role === 'admin' && <FirstSteps />}
             {isOffice && <OfficeToDo />}
+            {isOffice && <TimeToReview />}
           </>
         }
         second={

@@ -1,5 +1,4 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import Check from 'lucide-react-native/icons/check';
 import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -40,18 +39,20 @@ export function FirstSteps() {
     { name: 'lead', icon: TrendingUp, onPress: () => go.navigate('LeadForm', {}) },
     { name: 'job', icon: Briefcase, onPress: () => go.navigate('NewJob', {}) },
   ] as const;
+  const remainingSteps = steps.filter(step => !completed[step.name]);
+  const doneCount = steps.length - remainingSteps.length;
   return (
     <Section
-      title={t('dashboard.firstSteps.title')}
+      title={t('dashboard.firstSteps.title', { doneCount, stepCount: steps.length })}
       action={{ label: t('dashboard.firstSteps.hide'), onPress: () => setIsHidden(true) }}
     >
-      {steps.map(({ name, icon, onPress }) => (
+      {remainingSteps.map(({ name, icon, onPress }) => (
         <ItemRow
           key={name}
-          leading={completed[name] ? <Glyph icon={Check} tone="good" /> : <Glyph icon={icon} />}
+          leading={<Glyph icon={icon} />}
           title={t(`dashboard.firstSteps.${name}`)}
-          meta={[completed[name] ? t('common.done') : t(`dashboard.firstSteps.${name}Hint`)]}
-          onPress={completed[name] ? undefined : onPress}
+          meta={[t(`dashboard.firstSteps.${name}Hint`)]}
+          onPress={onPress}
         />
       ))}
     </Section>

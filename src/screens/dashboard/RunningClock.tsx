@@ -20,6 +20,7 @@ import {
   Txt,
 } from '../../components/common';
 import { QuickActions } from '../../components/jobs/QuickActions';
+import { LocationSharingStatus } from '../../components/map/LocationSharingStatus';
 import { useFormats } from '../../hooks/business';
 import { useClock } from '../../hooks/clock';
 import { useStartableTasks } from '../../hooks/jobs';
@@ -129,6 +130,7 @@ export function RunningClock({ entry, onBreak }: { entry: Row<'timeEntries'>; on
         </Stack>
         <SwitchTaskButton taskId={entry.taskId} />
       </Inline>
+      <LocationSharingStatus />
       <Inline wrap>
         <ActionButton
           grow

@@ -84,9 +84,13 @@ function TodaysTaskRow({ task, job }: { task: Row<'tasks'>; job?: Row<'jobs'> })
 
 export function TodaysTasks() {
   const { t } = useTranslation();
+  const go = useGo();
   const { visibleRows, showMoreButton } = usePagedRows(useTodaysTasks(), PAGE_SIZE);
   return (
-    <Section title={t('dashboard.today')}>
+    <Section
+      title={t('dashboard.today')}
+      action={{ label: t('jobs.calendar'), onPress: () => go.navigate('Calendar') }}
+    >
       {visibleRows.length === 0 && <NoTasks />}
       {visibleRows.map(row => (
         <TodaysTaskRow key={row.task.id} {...row} />

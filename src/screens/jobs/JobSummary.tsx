@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
-import Send from 'lucide-react-native/icons/send';
+import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Row } from '@jobwren/domain/records/collections';
@@ -36,7 +36,7 @@ export function JobSummary({ job }: { job: Row<'jobs'> }) {
           ...siteActions,
           isOffice && {
             label: t('jobs.statusUpdate.title'),
-            icon: Send,
+            icon: Mail,
             onPress: () => go.navigate('StatusUpdate', { jobId: id }),
           },
           {

@@ -22,7 +22,7 @@ const tabs = [
 
 export type JobTab = (typeof tabs)[number]['name'];
 
-/** All six tabs fit a phone's width. The bar scrolls only with large text. */
+/** All six tabs fit a phone's width. The bar scrolls on very narrow screens or with large text. */
 export function JobTabBar({ value, onChange }: { value: JobTab; onChange(tab: JobTab): void }) {
   const { t } = useTranslation();
   const isOffice = useIsOffice();

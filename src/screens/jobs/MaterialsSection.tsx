@@ -1,7 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getPlannedQty, getUsedQty, markMaterialUsed } from '@jobwren/domain/jobs/materials';
 import { exact } from '@jobwren/domain/money/decimal';
 import { lineAmount } from '@jobwren/domain/money/pricing';
@@ -9,18 +11,19 @@ import type { Row } from '@jobwren/domain/records/collections';
 import {
   Inline,
   ItemRow,
-  RoundButton,
   Section,
   Stack,
+  Tappable,
   Txt,
   type PillProps,
 } from '../../components/common';
 import { usePagedRows } from '../../components/jobs/usePagedRows';
 import { useFormats, useIsOffice, useMe, useNames } from '../../hooks/business';
+import { useAccent } from '../../hooks/contexts';
 import { useLines } from '../../hooks/documents';
 import { usePerform } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
-import { colors } from '../../theme';
+import { colors, size } from '../../theme';
 import { MaterialUseSheet } from './MaterialUseSheet';
 
 type Line = Row<'lineItems'>;
@@ -63,9 +66,28 @@ function QuantityCells({ line }: { line: Line }) {
   );
 }
 
+/** Ticking marks the planned quantity as used. Pressing it again calls `onEdit`, so nothing is undone by accident. */
+function UsedCheckbox({ line, onEdit }: { line: Line; onEdit?(): void }) {
+  const { t } = useTranslation();
+  const perform = usePerform();
+  const { strong } = useAccent();
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={line.used}
+      aria-label={t('jobs.materials.markUsed', { name: line.description })}
+      disabled={line.used && !onEdit}
+      onPress={() => (line.used ? onEdit?.() : perform(markMaterialUsed, { id: line.id }))}
+      style={styles.checkbox}
+    >
+      {line.used ? <SquareCheck color={strong} /> : <Square color={colors.quiet} />}
+    </Tappable>
+  );
+}
+
 function MaterialRow({ line }: { line: Line }) {
   const { t } = useTranslation();
-  const [go, perform, getNames] = [useGo(), usePerform(), useNames()];
+  const [go, getNames] = [useGo(), useNames()];
   const isOffice = useIsOffice();
   const isOwnLine = useMe().id === line.addedBy;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -75,6 +97,7 @@ function MaterialRow({ line }: { line: Line }) {
     (isOffice || isOwnLine) && !line.invoiceId
       ? () => go.navigate('LineForm', { parentType: 'job', parentId, id })
       : undefined;
+  const openEditor = isPlanned ? () => setIsSheetOpen(true) : openForm;
 
   function getPill(): PillProps | false {
     if (isOffice && line.needsPrice) {
@@ -97,16 +120,8 @@ function MaterialRow({ line }: { line: Line }) {
             t('jobs.materials.addedBy', { name: getNames(line.addedBy) }),
         ]}
         pill={getPill()}
-        onPress={isPlanned ? () => setIsSheetOpen(true) : openForm}
-        trailing={
-          !line.used && (
-            <RoundButton
-              icon={Check}
-              label={t('jobs.materials.markUsed', { name: line.description })}
-              onPress={() => perform(markMaterialUsed, { id })}
-            />
-          )
-        }
+        onPress={openEditor}
+        trailing={<UsedCheckbox line={line} onEdit={openEditor} />}
       >
         <QuantityCells line={line} />
       </ItemRow>
@@ -142,3 +157,12 @@ export function MaterialsSection({ jobId }: { jobId: string }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  checkbox: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { taskWrites } from '@jobwren/domain/jobs/tasks';
+import { withDefaults } from '@jobwren/domain/records/collections';
 import { inOrder } from '@jobwren/domain/records/order';
+import { getMovedSpan } from '@jobwren/domain/schedule/bookings';
 import { DeleteButton, Surface } from '../../components/common';
 import { ChoiceField, DateField, FormPage, TextField } from '../../components/form';
 import { PinField } from '../../components/map/PinField';
+import { useBusiness } from '../../hooks/business';
 import { useRecordForm } from '../../hooks/forms';
 import { useAssigneeOptions } from '../../hooks/jobs';
 import { useLocal, useRecord } from '../../hooks/local';
@@ -27,6 +30,7 @@ function useDependencyOptions({ jobId, quoteId }: TaskParent, taskId?: string) {
 export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>) {
   const { t } = useTranslation();
   const { id, start = null, end = null, assigneeIds = [] } = route.params;
+  const business = useBusiness();
   const record = useRecord('tasks', id);
   const { jobId = null, quoteId = null } = record ?? route.params;
   const job = useRecord('jobs', jobId);
@@ -51,6 +55,13 @@ export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>) {
     onSaved: navigation.goBack,
   });
   const isOverTaskScreen = navigation.getState().routes.at(-2)?.name === 'Task';
+  const booking = { start: form.watch('start'), end: form.watch('end') };
+
+  function keepDuration(newStart: string) {
+    if (booking.start && booking.end) {
+      form.set({ end: getMovedSpan(withDefaults('tasks', booking), newStart, business).end });
+    }
+  }
 
   return (
     <FormPage
@@ -69,6 +80,7 @@ export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>) {
           <TextField
             {...form.field('estHours')}
             label={t('jobs.estimate')}
+            hint={t('jobs.estimateHint')}
             kind="decimal"
             unit={t('common.hourUnit')}
           />
@@ -80,8 +92,19 @@ export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>) {
           none={t('jobs.unassigned')}
           options={assigneeOptions}
         />
-        <DateField {...form.field('start')} label={t('jobs.start')} withTime="08:00" clearable />
-        <DateField {...form.field('end')} label={t('jobs.end')} withTime="16:00" clearable />
+        <DateField
+          {...form.field('start')}
+          label={t('jobs.start')}
+          withTime={business.workdayStart}
+          clearable
+          onPicked={keepDuration}
+        />
+        <DateField
+          {...form.field('end')}
+          label={t('jobs.end')}
+          withTime={business.workdayEnd}
+          clearable
+        />
         {dependencyOptions.length > 0 && (
           <ChoiceField
             {...form.field('dependsOn')}

@@ -21,7 +21,7 @@ function WorkRow({ record }: { record: Row<'workRecords'> }) {
   return (
     <ItemRow
       title={task?.name ?? t('jobs.workRecord')}
-      meta={[getNames(record.userId), formats.span(record.start, record.end)]}
+      meta={[formats.dayAndTime(record.start), getNames(record.userId)]}
       pill={!!record.invoiceId && { label: t('jobs.billed'), tone: 'violet' }}
       value={t('common.hours', { hours: formats.hours(record.roundedMinutes / 60) })}
       onPress={() => go.navigate('WorkRecord', { id: record.id })}
