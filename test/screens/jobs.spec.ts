@@ -55,6 +55,20 @@ test('a job put on hold moves to that status filter', async ({ openApp, server }
   await app.see('Rewire kitchen');
 });
 
+test('a job leads to its Gantt chart, and the list to the calendar', async ({
+  openApp,
+  server,
+}) => {
+  const admin = await signUp(server);
+  await openJob(admin);
+  const app = await openJobScreen(await openApp(admin));
+  await app.tap('Gantt');
+  await expect(app.page.getByRole('heading', { name: 'Gantt' })).toBeVisible();
+  await app.back(2);
+  await app.tap('Calendar');
+  await expect(app.page.getByRole('heading', { name: /Calendar|Schedule/ })).toBeVisible();
+});
+
 test('a worker’s job shows hours by person and no money', async ({ openApp, server }) => {
   const admin = await signUp(server);
   const worker = await hire(server, admin);

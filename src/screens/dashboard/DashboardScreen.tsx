@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { dotted, Initials, Inline, Page, Pill, TwoColumns } from '../../components/common';
+import { InboxButton } from '../../components/inbox/InboxButton';
+import { DueReminders } from '../../components/sales/DueReminders';
 import { useBusiness, useFormats, useIsOffice, useMe } from '../../hooks/business';
 import { useToday } from '../../hooks/time';
 import { TimeToReview } from '../timesheets/TimeToReview';
@@ -20,6 +22,7 @@ export function DashboardScreen() {
       title={t('dashboard.hello', { name: me.name.split(' ')[0] })}
       subtitle={useFormats().day(useToday())}
       leading={<Initials name={me.name} />}
+      actions={<InboxButton />}
       band={
         <Inline>
           <Pill label={dotted(t(`common.roles.${me.role}`), useBusiness().name)} />
@@ -32,6 +35,7 @@ export function DashboardScreen() {
             <ClockCard />
             <TodaysTasks />
             {me.role === 'admin' && <FirstSteps />}
+            {isOffice && <DueReminders />}
             {isOffice && <OfficeToDo />}
             {isOffice && <TimeToReview />}
           </>

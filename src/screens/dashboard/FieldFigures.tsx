@@ -33,7 +33,7 @@ export function FieldFigures() {
   const week = getWeekRange(today);
   const formatWorkedHours = (range: DateRange) =>
     t('common.hours', { hours: hours(getWorkedMinutes(entries, range, now) / 60) });
-  const openTimesheet = () => go.navigate('Tabs', { screen: 'More' });
+  const openTimesheet = () => go.navigate('Timesheets');
 
   return (
     <FigureTiles

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { getBudgetRatio } from '@jobwren/domain/jobs/budget';
 import { isJobUnderWay } from '@jobwren/domain/jobs/status';
 import { cents, exact, sum } from '@jobwren/domain/money/decimal';
-import { isOpenStage } from '@jobwren/domain/sales/records';
+import { buildPipeline } from '@jobwren/domain/sales/pipeline';
 import { useFormats, useMe } from '../../hooks/business';
 import { useLocal } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
@@ -17,14 +17,14 @@ import { FigureTiles, type Figure } from './FigureTiles';
 
 /** The working set includes every open or unpaid record, so these totals are complete offline. */
 function readOfficeTotals(records: Records) {
-  const openLeads = records.list('leads').filter(lead => isOpenStage(lead.stage));
+  const pipeline = buildPipeline(records.list('leads'));
   const sentQuotes = records.list('quotes', { status: 'sent' });
   const jobs = records.list('jobs');
   const jobsUnderWay = jobs.filter(isJobUnderWay);
   const unpaidJobs = jobs.filter(job => exact(job.owing).gt(0));
   return {
-    leadCount: openLeads.length,
-    pipelineValue: cents(sum(openLeads.map(lead => lead.value))),
+    leadCount: pipeline.openCount,
+    pipelineValue: pipeline.openValue,
     quoteCount: sentQuotes.length,
     quotedValue: cents(sum(sentQuotes.map(quote => quote.total))),
     jobCount: jobsUnderWay.length,
@@ -50,7 +50,7 @@ export function OfficeFigures() {
     detail: t('dashboard.figures.openLeads', { count: totals.leadCount }),
     icon: TrendingUp,
     tone: 'violet',
-    onPress: () => go.navigate('Tabs', { screen: 'Sales' }),
+    onPress: () => go.navigate('Tabs', { screen: 'Sales', params: { section: 'leads' } }),
   };
   const jobs: Figure = {
     label: t('dashboard.figures.jobsUnderWay'),
@@ -66,7 +66,7 @@ export function OfficeFigures() {
     detail: t('dashboard.figures.unpaidJobs', { count: totals.unpaidJobCount }),
     icon: Receipt,
     tone: 'warning',
-    onPress: () => go.navigate('Tabs', { screen: 'More' }),
+    onPress: () => go.navigate('Invoices'),
   };
   const staff: Figure = {
     label: t('dashboard.figures.onTheClock'),
@@ -82,7 +82,7 @@ export function OfficeFigures() {
     detail: t('dashboard.figures.unansweredQuotes', { count: totals.quoteCount }),
     icon: FileText,
     tone: 'info',
-    onPress: () => go.navigate('Tabs', { screen: 'Sales' }),
+    onPress: () => go.navigate('Tabs', { screen: 'Sales', params: { section: 'quotes' } }),
   };
   return (
     <FigureTiles

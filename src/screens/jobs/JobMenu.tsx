@@ -6,6 +6,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -28,7 +29,7 @@ interface MenuItem extends Required<Action> {
 function useMenuItems(job: Row<'jobs'>): MenuItem[] {
   const { t } = useTranslation();
   const [go, perform] = [useGo(), usePerform()];
-  const { id, quoteId } = job;
+  const { id, quoteId, clientId } = job;
   const openTaskCount = useRecords('tasks', { jobId: id }).filter(
     task => task.status !== 'done',
   ).length;
@@ -38,6 +39,11 @@ function useMenuItems(job: Row<'jobs'>): MenuItem[] {
       label: t('jobs.location.title'),
       icon: MapPin,
       onPress: () => go.navigate('JobLocation', { id }),
+    },
+    {
+      label: t('jobs.openClient'),
+      icon: User,
+      onPress: () => go.navigate('Client', { id: clientId }),
     },
     quoteId && {
       label: t('jobs.openQuote'),

@@ -1,3 +1,4 @@
+import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Mail from 'lucide-react-native/icons/mail';
@@ -38,6 +39,11 @@ export function JobSummary({ job }: { job: Row<'jobs'> }) {
             label: t('jobs.statusUpdate.title'),
             icon: Mail,
             onPress: () => go.navigate('StatusUpdate', { jobId: id }),
+          },
+          {
+            label: t('jobs.gantt'),
+            icon: ChartGantt,
+            onPress: () => go.navigate('Gantt', { jobId: id }),
           },
           {
             label: t('jobs.history'),

@@ -1,9 +1,10 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { jobStatuses } from '@jobwren/domain/jobs/records';
 import type { Row } from '@jobwren/domain/records/collections';
-import { ArchiveFooter, Chips, LongList, Page } from '../../components/common';
+import { ArchiveFooter, Chips, LongList, Page, RoundButton } from '../../components/common';
 import { JobRow } from '../../components/jobs/JobRow';
 import { useArchivedRecords } from '../../hooks/archivedRecords';
 import { useIsOffice } from '../../hooks/business';
@@ -53,7 +54,18 @@ export function JobsScreen() {
           action: { label: t('jobs.showAll'), onPress: () => setStatus('all') },
         };
   return (
-    <Page title={t('common.tabs.Jobs')} layout="fill">
+    <Page
+      title={t('common.tabs.Jobs')}
+      layout="fill"
+      actions={
+        <RoundButton
+          onBand
+          icon={CalendarDays}
+          label={t('jobs.calendar')}
+          onPress={() => go.navigate('Calendar')}
+        />
+      }
+    >
       <LongList
         items={rows}
         keyOf={({ job }) => job.id}
