@@ -37,7 +37,7 @@ async function seedLead(owner: Person, { daysAgo, fields, stage, call, quoteSell
 async function seedAccounts({ admin, office }: Firm): Promise<void> {
   const strata = await office.post('/accounts', {
     name: 'Bayline Strata',
-    phone: '02 5550 0163',
+    phone: '02 5550 4410',
     email: 'repairs@baylinestrata.example',
     address: 'Level 2, 70 Tram Street, Rozelle NSW 2039',
     updatedAt: at(-30, '10:00'),
@@ -47,16 +47,16 @@ async function seedAccounts({ admin, office }: Firm): Promise<void> {
     fields: {
       title: 'Car park LED upgrade',
       accountId: strata.id,
-      contactName: 'Helen Marsh',
+      contactName: 'Carol Whitby',
       phone: '0491 570 006',
-      email: 'helen@baylinestrata.example',
+      email: 'carol@baylinestrata.example',
       address: '18 Wharf Lane, Balmain NSW 2041',
       lat: -33.8581,
       lng: 151.1803,
       sharedWith: [admin.id],
       reminderAt: at(-1, '15:00'),
     },
-    call: 'The committee meets this week. Helen wants the payback figures in writing.',
+    call: 'The committee meets this week. Carol wants the payback figures in writing.',
     quoteSell: 11_280,
   });
   await seedLead(office, {
@@ -64,7 +64,7 @@ async function seedAccounts({ admin, office }: Firm): Promise<void> {
     fields: {
       title: 'Intercom replacement, 12 units',
       accountId: strata.id,
-      contactName: 'Helen Marsh',
+      contactName: 'Carol Whitby',
       address: '4 Figtree Court, Annandale NSW 2038',
       lat: -33.8813,
       lng: 151.1702,
@@ -76,7 +76,7 @@ async function seedAccounts({ admin, office }: Firm): Promise<void> {
 
   const builder = await admin.post('/accounts', {
     name: 'Okoro & Dale Builders',
-    phone: '02 5550 0188',
+    phone: '02 5550 4472',
     email: 'office@okorodale.example',
   });
   await seedLead(admin, {
@@ -103,9 +103,9 @@ const householdLeads: DemoLead[] = [
     daysAgo: 1,
     fields: {
       title: 'EV charger in garage',
-      contactName: 'Anika Rao',
+      contactName: 'Meera Rao',
       phone: '0491 570 156',
-      email: 'anika.rao@mail.example',
+      email: 'meera.rao@mail.example',
       address: '9 Myrtle Close, Dulwich Hill NSW 2203',
       lat: -33.9046,
       lng: 151.1391,
@@ -125,9 +125,9 @@ const householdLeads: DemoLead[] = [
     daysAgo: 9,
     fields: {
       title: 'Rewire 1920s semi',
-      contactName: 'Linh Tran',
+      contactName: 'Noor Haddad',
       phone: '0491 571 266',
-      email: 'linh.tran@mail.example',
+      email: 'noor.haddad@mail.example',
       address: '52 Signal Street, Petersham NSW 2049',
       lat: -33.8944,
       lng: 151.1549,

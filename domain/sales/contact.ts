@@ -21,12 +21,12 @@ const MIN_PHONE_DIGITS = 6;
 const COMPARED_PHONE_DIGITS = 8;
 
 export interface ContactDetails {
-  phone: string;
-  email: string;
+  phone?: string;
+  email?: string;
 }
 
 /** Two records that share one of these keys are likely duplicates. */
-export function getContactKeys({ phone, email }: ContactDetails): string[] {
+export function getContactKeys({ phone = '', email = '' }: ContactDetails): string[] {
   const phoneKey = normalizePhone(phone).slice(-COMPARED_PHONE_DIGITS);
   return compact([phoneKey.length >= MIN_PHONE_DIGITS && phoneKey, email.trim().toLowerCase()]);
 }

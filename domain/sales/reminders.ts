@@ -34,9 +34,13 @@ export async function scheduleReminders(ctx: Context, lead: Row<'leads'>): Promi
 
 // A reminder's notice and email use the reminder's id, which derives from its lead, user and time.
 
-/** Deletes a reminder, and withdraws its email if that is still queued or has failed. */
+/** Deletes a reminder, marks its notice as read, and withdraws its email unless that was sent. */
 async function cancelReminder(ctx: Context, { id }: Row<'reminders'>): Promise<void> {
   ctx.records.remove('reminders', id);
+  const notice = await ctx.records.get('notices', id);
+  if (notice && !notice.readAt) {
+    ctx.update('notices', notice, { readAt: ctx.at });
+  }
   const mail = await ctx.records.get('mails', id);
   if (mail && mail.status !== 'sent') {
     ctx.update('mails', mail, { status: 'superseded' });

@@ -4,8 +4,8 @@ import { expect, test } from 'vitest';
 import { buildEmailUrl, buildPhoneUrl, getContactKeys } from '@jobwren/domain/sales/contact';
 import { buildPipeline } from '@jobwren/domain/sales/pipeline';
 import { leadStages } from '@jobwren/domain/sales/records';
-
-const getKeys = contact => getContactKeys({ phone: '', email: '', ...contact });
+import { getReminderPresets } from '@jobwren/domain/sales/reminderPresets';
+import { formatsFor } from '@jobwren/domain/text/format';
 
 test.each([
   [{ phone: '0491 570 156' }, { phone: '+61 491 570 156' }, true],
@@ -16,7 +16,7 @@ test.each([
   [{ phone: 'none' }, { phone: 'none' }, false],
   [{}, {}, false],
 ])('%j and %j are likely duplicates: %s', (first, second, expected) => {
-  expect(intersection(getKeys(first), getKeys(second)).length > 0).toBe(expected);
+  expect(intersection(getContactKeys(first), getContactKeys(second)).length > 0).toBe(expected);
 });
 
 test.each([
@@ -47,4 +47,21 @@ test('the pipeline value is the exact sum of the open leads', () => {
       expect(buildPipeline(leads).openValue).toBe((expectedCents / 100).toFixed(2));
     }),
   );
+});
+
+test.each([
+  ['0.00', '$0'],
+  ['849.50', '$850'],
+  ['12408.00', '$12.4k'],
+  ['999960.00', '$1M'],
+])('a stage value of %s is abbreviated to %s', (value, expected) => {
+  const { compactMoney } = formatsFor({ locale: 'en-AU', currency: 'AUD', timeZone: 'UTC' });
+  expect(compactMoney(value)).toBe(expected);
+});
+
+test('the preset for tomorrow is 09:00 local time across the end of daylight saving', () => {
+  expect(getReminderPresets('2026-04-04T01:00:00Z', 'Australia/Sydney')).toContainEqual({
+    name: 'tomorrow',
+    at: '2026-04-04T23:00:00.000Z',
+  });
 });

@@ -39,7 +39,7 @@ test('a new lead points out a lead with the same phone number', async ({ openApp
   await app.tab('Sales');
   await app.tap('Add lead');
   await app.fill({ Phone: '0491570156' });
-  await app.see('This phone number or email is already on file');
+  await app.see('This number is already on file');
   await app.see('Shed power');
 });
 

@@ -8,8 +8,8 @@ import { ContactActions } from './ContactActions';
 interface ContactCardProps {
   contactName?: string;
   address?: string;
-  phone: string;
-  email: string;
+  phone?: string;
+  email?: string;
   onEdit(): void;
   children?: ReactNode;
 }

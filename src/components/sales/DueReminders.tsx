@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
 import { leadWrites } from '@jobwren/domain/sales/leads';
+import { flash, flashFailure } from '../../hooks/feedback';
 import { usePerform } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { useLeadsDueToday } from '../../hooks/reminders';
@@ -17,6 +18,14 @@ function DueReminderRow({ lead }: { lead: Row<'leads'> }) {
   const navigation = useGo();
   const perform = usePerform();
   const { id, title, reminderAt } = lead;
+
+  async function clearReminder() {
+    await perform(leadWrites.update, { id, reminderAt: null });
+    const restoreReminder = () =>
+      perform(leadWrites.update, { id, reminderAt }).catch(flashFailure);
+    flash(t('sales.reminder.cleared'), 'neutral', restoreReminder);
+  }
+
   return (
     <ItemRow
       title={title}
@@ -32,7 +41,7 @@ function DueReminderRow({ lead }: { lead: Row<'leads'> }) {
           <RoundButton
             icon={Check}
             label={t('sales.reminder.complete', { title })}
-            onPress={() => perform(leadWrites.update, { id, reminderAt: null })}
+            onPress={clearReminder}
           />
         </Inline>
       }

@@ -1,26 +1,24 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ContactDetails } from '@jobwren/domain/sales/contact';
-import { useDuplicates, type Duplicate } from '../../hooks/duplicates';
+import type { Duplicate } from '../../hooks/duplicates';
 import { useOpenRecord } from '../../hooks/openRecord';
 import { radius, size, space, tones } from '../../theme';
 import { ActionButton, Inline, ItemRow, Txt } from '../common';
 
 const MAX_VISIBLE_DUPLICATES = 3;
 
-interface DuplicateWarningProps extends ContactDetails {
-  /** The kinds of record to compare with, in display order. */
-  kinds: Duplicate['kind'][];
+interface DuplicateWarningProps {
+  title: string;
+  duplicates: Duplicate[];
   /** Adds a "Link" button to each matching client and account. */
   onLink?(duplicate: Duplicate): void;
 }
 
 /** Lists the records that have the same phone number or email. It never blocks saving. */
-export function DuplicateWarning({ kinds, onLink, ...contact }: DuplicateWarningProps) {
+export function DuplicateWarning({ title, duplicates, onLink }: DuplicateWarningProps) {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
-  const duplicates = useDuplicates(kinds, contact);
   if (duplicates.length === 0) {
     return null;
   }
@@ -29,7 +27,7 @@ export function DuplicateWarning({ kinds, onLink, ...contact }: DuplicateWarning
       <Inline role="status" aria-live="polite" style={styles.header}>
         <TriangleAlert size={size.icon} color={tones.warning.strong} />
         <Txt variant="label" color={tones.warning.strong} grow>
-          {t('sales.duplicates.title')}
+          {title}
         </Txt>
       </Inline>
       <View style={styles.rows}>

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { exact } from '@jobwren/domain/money/decimal';
 import type { Row } from '@jobwren/domain/records/collections';
 import { useFormats } from '../../hooks/business';
@@ -8,27 +7,23 @@ import { ItemRow } from '../common';
 import { leadPill } from '../records/statuses';
 import { ReminderLabel } from './ReminderLabel';
 
-interface LeadRowProps {
-  lead: Row<'leads'>;
-  card?: boolean;
-  hideStage?: boolean;
-  trailing?: ReactNode;
-}
-
-export function LeadRow({ lead, card, hideStage, trailing }: LeadRowProps) {
+/** The `ItemRow` props that a lead's list row and its pipeline card share. */
+export function useLeadRowProps(lead: Row<'leads'>) {
   const navigation = useGo();
   const { money, date } = useFormats();
   const account = useRecord('accounts', lead.accountId);
+  const client = useRecord('clients', lead.clientId);
+  return {
+    title: lead.title,
+    meta: [account?.name ?? client?.name ?? lead.contactName, date(lead.createdAt)],
+    value: !exact(lead.value).isZero() && money(lead.value),
+    onPress: () => navigation.push('Lead', { id: lead.id }),
+  };
+}
+
+export function LeadRow({ lead, card }: { lead: Row<'leads'>; card?: boolean }) {
   return (
-    <ItemRow
-      card={card}
-      title={lead.title}
-      meta={[account?.name ?? lead.contactName, date(lead.createdAt)]}
-      pill={!hideStage && leadPill(lead)}
-      value={!exact(lead.value).isZero() && money(lead.value)}
-      trailing={trailing}
-      onPress={() => navigation.push('Lead', { id: lead.id })}
-    >
+    <ItemRow {...useLeadRowProps(lead)} card={card} pill={leadPill(lead)}>
       {lead.reminderAt && <ReminderLabel at={lead.reminderAt} />}
     </ItemRow>
   );

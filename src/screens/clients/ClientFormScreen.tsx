@@ -3,7 +3,7 @@ import { clientWrites } from '@jobwren/domain/sales/clients';
 import { Surface } from '../../components/common';
 import { FormPage, TextField } from '../../components/form';
 import { PinField } from '../../components/map/PinField';
-import { DuplicateWarning } from '../../components/sales/DuplicateWarning';
+import { ContactFields } from '../../components/sales/ContactFields';
 import { useRecordForm } from '../../hooks/forms';
 import { useRecord } from '../../hooks/local';
 import type { ScreenProps } from '../../hooks/navigation';
@@ -32,20 +32,12 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
           hint={t('clients.contactHint')}
           kind="name"
         />
-        <TextField {...form.field('phone')} label={t('common.phone')} kind="phone" />
-        <TextField
-          {...form.field('email')}
-          label={t('common.email')}
-          hint={t('clients.emailHint')}
-          kind="email"
+        <ContactFields
+          phone={form.field('phone')}
+          email={form.field('email')}
+          duplicateKinds={record ? [] : ['clients']}
+          emailHint={t('clients.emailHint')}
         />
-        {!record && (
-          <DuplicateWarning
-            kinds={['clients']}
-            phone={form.watch('phone')}
-            email={form.watch('email')}
-          />
-        )}
       </Surface>
       <Surface>
         <TextField {...form.field('address')} label={t('common.address')} kind="wrapping" />

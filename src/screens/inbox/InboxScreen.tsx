@@ -3,12 +3,25 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { markNoticeRead } from '@jobwren/domain/messages/notices';
 import type { Row } from '@jobwren/domain/records/collections';
-import { Glyph, ItemRow, LongList, Page, RoundButton } from '../../components/common';
+import {
+  Glyph,
+  Inline,
+  LongList,
+  Page,
+  Pill,
+  RoundButton,
+  Stack,
+  Tappable,
+  Txt,
+} from '../../components/common';
+import { cardStyle } from '../../components/common/Surface';
 import { useFormats, useMe } from '../../hooks/business';
 import { useLocal, usePerform } from '../../hooks/local';
 import { useOpenRecord } from '../../hooks/openRecord';
+import { space } from '../../theme';
 
 function NoticeRow({ notice }: { notice: Row<'notices'> }) {
   const { t } = useTranslation();
@@ -25,14 +38,19 @@ function NoticeRow({ notice }: { notice: Row<'notices'> }) {
   }
 
   return (
-    <ItemRow
-      card
-      leading={isUnread ? <Glyph icon={BellRing} /> : <Glyph icon={Bell} tone="neutral" />}
-      title={notice.title}
-      meta={[notice.body, dayAndTime(notice.createdAt)]}
-      pill={isUnread && { label: t('inbox.unread'), tone: 'danger' }}
-      onPress={openNotice}
-    />
+    <Tappable onPress={openNotice} style={[cardStyle, styles.notice]}>
+      {isUnread ? <Glyph icon={BellRing} /> : <Glyph icon={Bell} tone="neutral" />}
+      <Stack gap="xs" grow>
+        <Txt variant="strong">{notice.title}</Txt>
+        {!!notice.body && <Txt>{notice.body}</Txt>}
+        <Inline>
+          <Txt variant="meta" grow>
+            {dayAndTime(notice.createdAt)}
+          </Txt>
+          {isUnread && <Pill label={t('inbox.unread')} tone="danger" />}
+        </Inline>
+      </Stack>
+    </Tappable>
   );
 }
 
@@ -68,3 +86,7 @@ export function InboxScreen() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: space.md, paddingVertical: space.md },
+});

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { accountWrites } from '@jobwren/domain/sales/accounts';
 import { Surface } from '../../components/common';
 import { FormPage, TextField } from '../../components/form';
-import { DuplicateWarning } from '../../components/sales/DuplicateWarning';
+import { ContactFields } from '../../components/sales/ContactFields';
 import { useRecordForm } from '../../hooks/forms';
 import { useRecord } from '../../hooks/local';
 import type { ScreenProps } from '../../hooks/navigation';
@@ -25,15 +25,11 @@ export function AccountFormScreen({ route, navigation }: ScreenProps<'AccountFor
           kind="name"
           autoFocus={!record}
         />
-        <TextField {...form.field('phone')} label={t('common.phone')} kind="phone" />
-        <TextField {...form.field('email')} label={t('common.email')} kind="email" />
-        {!record && (
-          <DuplicateWarning
-            kinds={['accounts', 'clients']}
-            phone={form.watch('phone')}
-            email={form.watch('email')}
-          />
-        )}
+        <ContactFields
+          phone={form.field('phone')}
+          email={form.field('email')}
+          duplicateKinds={record ? [] : ['accounts', 'clients']}
+        />
         <TextField {...form.field('address')} label={t('common.address')} kind="wrapping" />
       </Surface>
     </FormPage>

@@ -8,7 +8,6 @@ import { buildPipeline } from '@jobwren/domain/sales/pipeline';
 import {
   ActionButton,
   DeleteButton,
-  Facts,
   Inline,
   Page,
   RoundButton,
@@ -19,6 +18,7 @@ import {
 } from '../../components/common';
 import { HistoryTimeline } from '../../components/history/HistoryTimeline';
 import { ContactCard } from '../../components/sales/ContactCard';
+import { KeyFigure } from '../../components/sales/KeyFigure';
 import { LeadRow } from '../../components/sales/LeadRow';
 import { RelatedRecords } from '../../components/sales/RelatedRecords';
 import { useFormats } from '../../hooks/business';
@@ -59,11 +59,7 @@ function AccountDetail({ account }: { account: Row<'accounts'> }) {
         first={
           <>
             <Surface>
-              <Facts
-                facts={[
-                  { label: t('sales.account.openValue'), value: money(openValue), strong: true },
-                ]}
-              />
+              <KeyFigure label={t('sales.account.openValue')} value={money(openValue)} />
             </Surface>
             <ContactCard address={address} phone={phone} email={email} onEdit={editAccount} />
             {clientId && (

@@ -5,7 +5,7 @@ import { accountWrites } from '@jobwren/domain/sales/accounts';
 import { leadWrites } from '@jobwren/domain/sales/leads';
 import { ActionButton, Banner, Surface } from '../../components/common';
 import { ChoiceField, FormPage, TextField } from '../../components/form';
-import { DuplicateWarning } from '../../components/sales/DuplicateWarning';
+import { ContactFields } from '../../components/sales/ContactFields';
 import { useAccounts } from '../../hooks/clients';
 import type { Duplicate } from '../../hooks/duplicates';
 import { useRecordForm, type Binding } from '../../hooks/forms';
@@ -70,16 +70,14 @@ export function LeadFormScreen({ route, navigation }: ScreenProps<'LeadForm'>) {
           autoFocus={!record}
         />
         <TextField {...form.field('contactName')} label={t('sales.contact')} kind="name" />
-        <TextField {...form.field('phone')} label={t('common.phone')} kind="phone" />
-        <TextField {...form.field('email')} label={t('common.email')} kind="email" />
-        {!record && !linkedClient && !accountId && (
-          <DuplicateWarning
-            kinds={['clients', 'accounts', 'leads']}
-            phone={form.watch('phone')}
-            email={form.watch('email')}
-            onLink={linkDuplicate}
-          />
-        )}
+        <ContactFields
+          phone={form.field('phone')}
+          email={form.field('email')}
+          duplicateKinds={
+            record || linkedClient || accountId ? [] : ['clients', 'accounts', 'leads']
+          }
+          onLink={linkDuplicate}
+        />
         {!record && linkedClient && (
           <Banner
             text={t('sales.forClient', { name: linkedClient.name })}

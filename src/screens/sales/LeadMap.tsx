@@ -14,6 +14,8 @@ import { LeadRow } from '../../components/sales/LeadRow';
 import { useFormats } from '../../hooks/business';
 import { space } from '../../theme';
 
+const ADD_BUTTON_CLEARANCE = 84;
+
 function buildPins(leads: Row<'leads'>[]) {
   const getPill = memoize((stage: LeadStage) => leadPill({ stage }));
   return leads.flatMap(lead => {
@@ -65,5 +67,10 @@ export function LeadMap({ leads }: { leads: Row<'leads'>[] }) {
 
 const styles = StyleSheet.create({
   map: { flex: 1, gap: space.sm, marginTop: space.sm },
-  selectedLead: { position: 'absolute', top: 0, left: space.lg, right: space.lg },
+  selectedLead: {
+    position: 'absolute',
+    bottom: ADD_BUTTON_CLEARANCE,
+    left: space.lg,
+    right: space.lg,
+  },
 });

@@ -1,4 +1,3 @@
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,16 +12,15 @@ import {
   Inline,
   LongList,
   Pill,
-  RoundButton,
   Txt,
   useIsWide,
 } from '../../components/common';
 import { leadPill } from '../../components/records/statuses';
-import { LeadRow } from '../../components/sales/LeadRow';
 import { useFormats } from '../../hooks/business';
 import { usePerform } from '../../hooks/local';
 import { useRemembered } from '../../hooks/remembered';
 import { space } from '../../theme';
+import { PipelineCard } from './PipelineCard';
 import { StageTile } from './StageTile';
 import type { LeadResults } from './useLeadResults';
 
@@ -67,20 +65,7 @@ function StageColumn({ column, formattedCount, archive }: StageColumnProps) {
         keyOf={lead => lead.id}
         empty={{ icon: SquareKanban, title: t('sales.pipeline.emptyStage') }}
         footer={isOpenStage(column.stage) ? undefined : <ArchiveFooter archive={archive} />}
-        renderRow={lead => (
-          <LeadRow
-            card
-            hideStage
-            lead={lead}
-            trailing={
-              <RoundButton
-                icon={ArrowRightLeft}
-                label={t('sales.pipeline.move', { title: lead.title })}
-                onPress={() => setLeadToMove(lead)}
-              />
-            }
-          />
-        )}
+        renderRow={lead => <PipelineCard lead={lead} onMove={() => setLeadToMove(lead)} />}
       />
       {leadToMove && <MoveStageSheet lead={leadToMove} onClose={() => setLeadToMove(undefined)} />}
     </>
@@ -133,6 +118,6 @@ export function LeadPipeline({ results: { pipeline, archive } }: { results: Lead
 const styles = StyleSheet.create({
   tiles: { marginHorizontal: space.lg, marginTop: space.md },
   columnHeader: { marginHorizontal: space.lg, marginTop: space.md },
-  boardColumn: { width: 360, marginRight: -space.lg },
+  boardColumn: { width: 330, marginRight: -space.lg },
   singleColumn: { flex: 1 },
 });

@@ -9,19 +9,20 @@ import { leadWrites } from '@jobwren/domain/sales/leads';
 import {
   ActionButton,
   DeleteButton,
-  Facts,
   Inline,
   Page,
   RoundButton,
   Section,
   Surface,
   TwoColumns,
+  Txt,
   WithRecord,
 } from '../../components/common';
 import { FileGallery } from '../../components/files/FileGallery';
 import { HistoryTimeline } from '../../components/history/HistoryTimeline';
 import { QuoteRow } from '../../components/quotes/QuoteRow';
 import { ContactCard } from '../../components/sales/ContactCard';
+import { KeyFigure } from '../../components/sales/KeyFigure';
 import { RelatedRecords } from '../../components/sales/RelatedRecords';
 import { useFormats } from '../../hooks/business';
 import { usePerform, useRecord } from '../../hooks/local';
@@ -66,10 +67,12 @@ function LeadDetail({ lead }: LeadProps) {
   const perform = usePerform();
   const { money, date } = useFormats();
   const { id, accountId, clientId } = lead;
+  const account = useRecord('accounts', accountId);
+  const parent = useRecord('clients', clientId) ?? account;
   const editLead = () => navigation.push('LeadForm', { id });
   return (
     <Page
-      title={lead.title}
+      title={t('sales.recordKinds.leads')}
       subtitle={t('sales.added', { date: date(lead.createdAt) })}
       actions={<RoundButton onBand icon={Pencil} label={t('sales.editLead')} onPress={editLead} />}
       footer={<LeadActions lead={lead} />}
@@ -78,9 +81,10 @@ function LeadDetail({ lead }: LeadProps) {
         first={
           <>
             <Surface>
-              <Facts
-                facts={[{ label: t('sales.value'), value: money(lead.value), strong: true }]}
-              />
+              <Txt variant="heading" role="heading" selectable>
+                {lead.title}
+              </Txt>
+              <KeyFigure label={t('sales.value')} value={money(lead.value)} />
               <StageStepper
                 value={lead.stage}
                 onChange={stage => perform(leadWrites.update, { id, stage })}
@@ -88,8 +92,8 @@ function LeadDetail({ lead }: LeadProps) {
             </Surface>
             <ContactCard
               contactName={lead.contactName}
-              phone={lead.phone}
-              email={lead.email}
+              phone={lead.phone || parent?.phone}
+              email={lead.email || parent?.email}
               onEdit={editLead}
             />
             {(accountId || clientId) && (

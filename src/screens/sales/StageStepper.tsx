@@ -17,7 +17,7 @@ export function StageStepper({ value, onChange }: StageStepperProps) {
   const isReached = (stage: LeadStage) =>
     value === 'lost' ? stage === 'lost' : leadStages.indexOf(stage) <= leadStages.indexOf(value);
   return (
-    <Inline role="radiogroup" aria-label={t('sales.stage')} gap="xs" wrap>
+    <Inline role="radiogroup" aria-label={t('sales.stage')} gap="none">
       {leadStages.map(stage => (
         <Tappable
           key={stage}
@@ -28,7 +28,13 @@ export function StageStepper({ value, onChange }: StageStepperProps) {
         >
           <View style={[styles.bar, isReached(stage) && { backgroundColor: strong }]} />
           <View style={[styles.label, stage === value && { backgroundColor: tint }]}>
-            <Txt variant="caption" color={stage === value ? strong : colors.body} center>
+            <Txt
+              variant="caption"
+              color={stage === value ? strong : colors.body}
+              center
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {leadPill({ stage }).label}
             </Txt>
           </View>
@@ -39,7 +45,12 @@ export function StageStepper({ value, onChange }: StageStepperProps) {
 }
 
 const styles = StyleSheet.create({
-  step: { flexGrow: 1, minWidth: size.touch, minHeight: size.touch, gap: space.sm },
-  bar: { height: 6, borderRadius: radius.round, backgroundColor: colors.border },
+  step: { flexGrow: 1, flexShrink: 1, minHeight: size.touch, gap: space.sm },
+  bar: {
+    height: 6,
+    marginHorizontal: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.border,
+  },
   label: { paddingVertical: space.sm, borderRadius: radius.round },
 });
