@@ -1,8 +1,9 @@
-import { attempt, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { fileInput } from '@jobwren/domain/files/addFile';
 import type { Row } from '@jobwren/domain/records/collections';
 import type { FileDirectory, FileSystem } from '../device/files';
-import { Unreachable, type Api } from './api';
+import type { Api } from './api';
+import { downloadToDirectory } from './download';
 import { fetchRecordPage } from './records';
 import { uploadFile } from './upload';
 
@@ -46,14 +47,9 @@ interface FileDownload {
 export const downloadFile = (
   api: Api,
   directory: FileDirectory,
-  { id, variant, fileName, signal }: FileDownload,
+  { id, variant, ...download }: FileDownload,
 ) =>
-  api.transfer(async ({ baseUrl, headers }) => {
-    const url = `${baseUrl}/files/${id}${variant === 'thumbnail' ? '/thumbnail' : ''}`;
-    const { status, errorBody = '' } = await directory
-      .downloadFile(fileName, { url, headers, signal })
-      .catch(error => Promise.reject(new Unreachable(error.message)));
-    // A proxy's error page is not JSON.
-    const [, data] = attempt(() => JSON.parse(errorBody));
-    return { status, data };
+  downloadToDirectory(api, directory, {
+    ...download,
+    path: variant === 'thumbnail' ? `/files/${id}/thumbnail` : `/files/${id}`,
   });
