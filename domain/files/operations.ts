@@ -1,5 +1,6 @@
 import { everyone, type Actor } from '../access/roles';
 import { refuse, refuseField } from '../core/refusal';
+import { findCoordinates } from '../location/coordinates';
 import { recordOperations } from '../operations/recordOperations';
 import type { Row } from '../records/collections';
 
@@ -8,7 +9,8 @@ export const canEditFile = (actor: Actor, file: Row<'files'>) =>
   actor.role !== 'field' || file.uploaderId === actor.id;
 
 /** The position of a camera photo is evidence, so it cannot be changed once set. */
-export const canEditFileLocation = (file: Row<'files'>) => !file.fromCamera || file.lat === null;
+export const canEditFileLocation = (file: Row<'files'>) =>
+  !file.fromCamera || !findCoordinates(file);
 
 function checkCanEdit(actor: Actor, file: Row<'files'>): void {
   if (!canEditFile(actor, file)) {

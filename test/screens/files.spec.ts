@@ -4,6 +4,7 @@ import { expect, test } from '../support/screens';
 
 const SITE = { latitude: -33.8972, longitude: 151.1794 };
 const DEPOT = { latitude: -33.7, longitude: 151.1 };
+const NEW_PHOTO_NAME = /^Photo .*\d{4}/;
 const ON_SITE = { permissions: ['camera', 'geolocation'], geolocation: SITE };
 
 async function setUpJob(server) {
@@ -36,7 +37,7 @@ test('check 7: a photo taken offline is pending, then uploads and shows on the m
   await chooseFiles(app, 'Take photo', await createPhoto());
   await app.see('Pending');
   await app.see('1 unsent');
-  await app.tapRow('Photo,');
+  await app.tap(NEW_PHOTO_NAME);
   await app.seeFact('Where', '-33.89720, 151.17940');
 
   await app.context.setGeolocation(DEPOT);
@@ -51,7 +52,7 @@ test('check 7: a photo taken offline is pending, then uploads and shows on the m
 
   const office = await openApp(admin);
   await office.tab('Map');
-  await office.tapRow('Photo,');
+  await office.tap(NEW_PHOTO_NAME);
   await office.tap('Open photo');
   await office.seeFact('Taken by', 'Wes Worker');
   await office.seeFact('Where', '-33.89720, 151.17940');

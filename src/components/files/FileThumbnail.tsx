@@ -1,6 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { isPhoto } from '@jobwren/domain/files/fileTypes';
 import type { Row } from '@jobwren/domain/records/collections';
@@ -9,10 +10,17 @@ import { colors, radius, size as sizes } from '../../theme';
 
 function PhotoContent({ file }: { file: Row<'files'> }) {
   const { uri, error } = useFileUri(file, 'thumbnail');
-  const Placeholder = error ? ImageOff : ImageIcon;
+  const [undecodableUri, setUndecodableUri] = useState<string>();
+  const isUndecodable = !!uri && uri === undecodableUri;
+  const Placeholder = error || isUndecodable ? ImageOff : ImageIcon;
   // A queued photo has no thumbnail yet. `resize` makes Android decode it at the displayed size.
-  return uri ? (
-    <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+  return uri && !isUndecodable ? (
+    <Image
+      source={{ uri }}
+      resizeMethod="resize"
+      onError={() => setUndecodableUri(uri)}
+      style={StyleSheet.absoluteFill}
+    />
   ) : (
     <Placeholder size={sizes.icon} color={colors.quiet} />
   );

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { StyleSheet, View } from 'react-native';
+import { findCoordinates } from '@jobwren/domain/location/coordinates';
 import type { Row } from '@jobwren/domain/records/collections';
 import { useAccent } from '../../hooks/contexts';
 import { colors, radius, space } from '../../theme';
@@ -38,7 +39,7 @@ export function PhotoTile({ file, selected, disabled, onPress }: PhotoTileProps)
           {selected && <Check size={BADGE_ICON_SIZE} strokeWidth={3} color={colors.inverse} />}
         </View>
       )}
-      {!isCheckbox && file.lat !== null && (
+      {!isCheckbox && findCoordinates(file) && (
         <View style={styles.badge}>
           <MapPin size={BADGE_ICON_SIZE} color={colors.inverse} />
         </View>

@@ -21,10 +21,11 @@ export function useAddFiles(parent: FileParent) {
   const [errors, setErrors] = useState<string[]>([]);
 
   // Pickers name photos with random ids.
-  const withPhotoName = (file: LocalFile): LocalFile => ({
-    ...file,
-    name: t('files.photoName', { when: formats.dayAndTime(new Date().toISOString()) }),
-  });
+  function renamePhoto(file: LocalFile): LocalFile {
+    const now = new Date().toISOString();
+    const name = t('files.photoName', { date: formats.date(now), time: formats.time(now) });
+    return { ...file, name };
+  }
 
   /** One refused file does not stop the others. */
   async function addFiles(files: LocalFile[], options: Omit<AddFileOptions, 'parent'>) {
@@ -51,7 +52,7 @@ export function useAddFiles(parent: FileParent) {
     const result = await device.photoPicker.takePhoto();
     if (result.status === 'taken') {
       const location = getCurrentPosition().then(position => position ?? positionBefore);
-      await addFiles([withPhotoName(result.file)], { fromCamera: true, location });
+      await addFiles([renamePhoto(result.file)], { fromCamera: true, location });
     } else if (result.status !== 'cancelled') {
       setCameraError(result.status);
     }
@@ -59,14 +60,14 @@ export function useAddFiles(parent: FileParent) {
 
   async function pickPhotos() {
     const photos = await device.photoPicker.pickPhotos({ limit: MAX_PHOTOS_PER_PICK });
-    await addPickedFiles(photos.map(withPhotoName));
+    await addPickedFiles(photos.map(renamePhoto));
   }
 
   async function pickDocuments() {
     await addPickedFiles(await device.documentPicker.pickDocuments({ multiple: true }));
   }
 
-  const withErrorState = (action: () => Promise<void>) => async () => {
+  const captureErrors = (action: () => Promise<void>) => async () => {
     setCameraError(undefined);
     setErrors([]);
     try {
@@ -77,9 +78,9 @@ export function useAddFiles(parent: FileParent) {
   };
 
   return {
-    takePhoto: withErrorState(takePhoto),
-    pickPhotos: withErrorState(pickPhotos),
-    pickDocuments: withErrorState(pickDocuments),
+    takePhoto: captureErrors(takePhoto),
+    pickPhotos: captureErrors(pickPhotos),
+    pickDocuments: captureErrors(pickDocuments),
     cameraError,
     errors,
   };

@@ -22,13 +22,6 @@ export function DocumentDetails({ file }: { file: Row<'files'> }) {
   const { openFile, shareFile } = useExportFile();
   const isCached = useIsFileCached(file);
   const canEdit = canEditFile(useMe(), file);
-
-  async function deleteDocument() {
-    if (await deleteFile(file)) {
-      navigation.goBack();
-    }
-  }
-
   return (
     <Page
       title={t('files.document')}
@@ -71,7 +64,7 @@ export function DocumentDetails({ file }: { file: Row<'files'> }) {
           look="danger"
           icon={Trash}
           label={t('files.deleteDocument')}
-          onPress={deleteDocument}
+          onPress={() => deleteFile(file, navigation.goBack)}
         />
       )}
     </Page>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { Row } from '@jobwren/domain/records/collections';
+import { Unreachable } from '../../api/api';
 import { Banner } from '../../components/common';
 import { explain } from '../../hooks/feedback';
 import { useFileUri } from '../../hooks/files';
@@ -30,6 +31,7 @@ export function ZoomablePhoto({ photo, ...handlers }: ZoomablePhotoProps) {
               accessibilityLabel={photo.name}
               source={{ uri }}
               resizeMode="contain"
+              fadeDuration={0}
               // By default Android decodes a local file at the displayed size, which blurs a zoom.
               resizeMethod="scale"
               style={[StyleSheet.absoluteFill, { transform }]}
@@ -48,7 +50,7 @@ export function ZoomablePhoto({ photo, ...handlers }: ZoomablePhotoProps) {
         <View style={styles.error}>
           <Banner
             tone="warning"
-            text={uri ? t('files.previewOnly', { reason }) : reason}
+            text={uri && original.error instanceof Unreachable ? t('files.previewOnly') : reason}
             action={{ label: t('common.retry'), onPress: () => original.refetch() }}
           />
         </View>

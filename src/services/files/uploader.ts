@@ -1,6 +1,7 @@
 import { minBy, pick, pickBy } from 'es-toolkit';
 import { refuse, Refusal, type Problem } from '@jobwren/domain/core/refusal';
 import { fileWrites } from '@jobwren/domain/files/operations';
+import { getParentRef } from '@jobwren/domain/files/parent';
 import type { Row } from '@jobwren/domain/records/collections';
 import { deleteFile, postFile } from '../../api/files';
 import { Signal } from '../../utils/signal';
@@ -50,8 +51,9 @@ export class Uploader {
     if (problem || uploadedVersion || uploadQueue.isHeld(file.id)) {
       return false;
     }
-    const parentId = file.jobId ?? file.leadId ?? file.quoteId;
-    return !outbox.entries.some(entry => entry.makes.some(id => id === parentId));
+    const parentId = getParentRef(file).id;
+    const isParentUnsynced = outbox.entries.some(entry => entry.makes.includes(parentId));
+    return !isParentUnsynced;
   }
 
   private shouldRetry(id: string, { status }: Problem): boolean {
