@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
+import { request as httpRequest } from 'node:http';
 import { basename, join } from 'node:path';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -87,6 +89,22 @@ describe('upload', () => {
   ])('refuses %s, and leaves nothing on disk', async (_title, content, expectedCode) => {
     expect((await refusalOf(uploadToJob(content))).code).toBe(expectedCode);
     expect(await readdir(getDiskPath('staging'))).toEqual([]);
+  });
+
+  test('leaves nothing on disk when the connection drops', async () => {
+    const request = httpRequest(`${server.url}/files`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${admin.accessToken}`,
+        'content-type': 'multipart/form-data; boundary=part',
+      },
+    });
+    request.write(
+      '--part\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nhalf',
+    );
+    await expect.poll(() => readdir(getDiskPath('staging'))).toHaveLength(1);
+    await once(request.destroy(), 'error');
+    await expect.poll(() => readdir(getDiskPath('staging'))).toEqual([]);
   });
 
   test('refuses a request with no file', async () => {

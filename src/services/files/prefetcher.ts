@@ -29,12 +29,13 @@ export class Prefetcher {
     await this.downloadFiles(documents, 'original', signal);
   }
 
+  /** Smallest first, so that a brief connection downloads as many files as possible. */
   private listJobFiles(): Row<'files'>[] {
-    const { copy, phone } = this.dependencies;
-    return copy.records
+    const { replica, phone } = this.dependencies;
+    return replica.view
       .list('jobs', { crewIds: phone.user.id })
       .filter(job => job.status !== 'complete' && job.status !== 'invoiced')
-      .flatMap(job => copy.records.list('files', { jobId: job.id }))
+      .flatMap(job => replica.view.list('files', { jobId: job.id, uploadState: 'done' }))
       .sort((first, second) => first.size - second.size);
   }
 
