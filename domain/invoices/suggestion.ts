@@ -2,10 +2,10 @@ import type { z } from 'zod';
 import type { Actor } from '../access/roles';
 import { parse } from '../core/parse';
 import { cents, sum } from '../money/decimal';
+import { labourAmount } from '../money/pricing';
 import { totalsOf, type Totals } from '../money/totals';
 import { Context } from '../operations/context';
 import type { Source } from '../records/source';
-import { chargeFor } from './actualLines';
 import { draftInput, draftInvoice } from './draft';
 import type { JobBilling } from './jobBilling';
 
@@ -18,12 +18,15 @@ export interface SourceSelection {
 }
 
 export function selectUnbilledActuals({ unbilled }: JobBilling): SourceSelection {
-  const charges = [...unbilled.workRecords.map(chargeFor), ...unbilled.lines];
+  const amounts = [
+    ...unbilled.workRecords.map(record => labourAmount(record.roundedMinutes, record.chargeRate)),
+    ...unbilled.lines.map(line => line.amount),
+  ];
   return {
     quoteIds: [],
     workRecordIds: unbilled.workRecords.map(record => record.id),
     lineIds: unbilled.lines.map(line => line.id),
-    subtotal: cents(sum(charges.map(charge => charge.amount))),
+    subtotal: cents(sum(amounts)),
   };
 }
 

@@ -35,17 +35,18 @@ export function allocateTax<Line extends TaxedLine>(
   lines: Line[],
   documentRate: string,
 ): (Line & TaxedAmount)[] {
-  const runningSubtotals = new Map<string, string>();
+  const zero = { net: exact(0), tax: exact(0) };
+  const runningTotals = new Map<string, typeof zero>();
   return lines.map(line => {
     const rate = line.taxRate ?? documentRate;
     if (line.fixedTax) {
       return { ...line, rate, net: line.amount, tax: line.fixedTax };
     }
-    const before = runningSubtotals.get(rate) ?? '0';
-    const after = cents(exact(before).plus(line.amount));
-    runningSubtotals.set(rate, after);
-    const tax = cents(exact(calculateTax(after, rate)).minus(calculateTax(before, rate)));
-    return { ...line, rate, net: line.amount, tax };
+    const previous = runningTotals.get(rate) ?? zero;
+    const net = previous.net.plus(line.amount);
+    const tax = net.times(rate).div(100).toDecimalPlaces(2);
+    runningTotals.set(rate, { net, tax });
+    return { ...line, rate, net: line.amount, tax: cents(tax.minus(previous.tax)) };
   });
 }
 

@@ -1,15 +1,19 @@
-import { sortBy } from 'es-toolkit';
-import { getJobBilling, type JobBilling } from '@jobwren/domain/invoices/jobBilling';
+import { isEqual, sortBy } from 'es-toolkit';
+import {
+  getJobBilling,
+  type JobBilling,
+  type JobRecords,
+} from '@jobwren/domain/invoices/jobBilling';
 import { suggestSources } from '@jobwren/domain/invoices/suggestion';
 import type { Row } from '@jobwren/domain/records/collections';
 import type { Records } from '../services/recordStore';
 import { useLocal } from './local';
 
-/** The synchronous counterpart of `loadJobBilling`, for the phone's own records. */
-function readJobBilling(records: Records, job: Row<'jobs'>): JobBilling {
+/** Reads the same records as `loadJobBilling`, synchronously. */
+function readJobRecords(records: Records, job: Row<'jobs'>): JobRecords {
   const where = { jobId: job.id };
   const quotes = records.list('quotes', where);
-  return getJobBilling({
+  return {
     job,
     quotes,
     quoteLines: quotes.flatMap(quote => records.list('lineItems', { parentId: quote.id })),
@@ -17,13 +21,13 @@ function readJobBilling(records: Records, job: Row<'jobs'>): JobBilling {
     invoices: records.list('invoices', where),
     workRecords: records.list('workRecords', where),
     writeOffs: records.list('writeOffs', where),
-  });
+  };
 }
 
 export const useJobBilling = (jobId: string) =>
   useLocal(['jobBilling', jobId], records => {
     const job = records.get('jobs', jobId);
-    return job && readJobBilling(records, job);
+    return job && getJobBilling(readJobRecords(records, job));
   });
 
 export function summarizeUnbilled(billing: JobBilling) {
@@ -45,6 +49,19 @@ export function summarizeUnbilled(billing: JobBilling) {
 
 export type UnbilledSummary = ReturnType<typeof summarizeUnbilled>;
 
+const summaryCache = new WeakMap<Row<'jobs'>, { inputs: JobRecords; summary: UnbilledSummary }>();
+
+/** Any write rereads every open job, so only the jobs whose records changed are summed again. */
+function getCachedSummary(inputs: JobRecords): UnbilledSummary {
+  const cached = summaryCache.get(inputs.job);
+  if (cached && isEqual(cached.inputs, inputs)) {
+    return cached.summary;
+  }
+  const summary = summarizeUnbilled(getJobBilling(inputs));
+  summaryCache.set(inputs.job, { inputs, summary });
+  return summary;
+}
+
 /** Jobs with unbilled work or materials, and complete jobs with an unbilled quote. Complete first. */
 export const useUnbilledJobs = () =>
   useLocal(['unbilledJobs'], records => {
@@ -52,7 +69,7 @@ export const useUnbilledJobs = () =>
       .list('jobs')
       .filter(job => job.status !== 'invoiced')
       .map(job => ({
-        ...summarizeUnbilled(readJobBilling(records, job)),
+        ...getCachedSummary(readJobRecords(records, job)),
         clientName: records.get('clients', job.clientId)?.name,
       }))
       .filter(

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { hire, openJob, refusalOf, signUp } from '../support/firm';
 import { createDraft, createIssuedInvoice, createQuotedJob, parseCsv } from '../support/invoices';
@@ -65,9 +66,13 @@ describe('layouts', () => {
     },
   );
 
-  test('a formula stays text', async () => {
-    const { fetchRows } = await setUpInvoice({ client: { name: '=1+1' } });
-    expect(await fetchRows()).toMatchObject([{ Client: "'=1+1" }]);
+  test.each([
+    ['=1+1', "'=1+1"],
+    ['<b>x</b>', '<b>x</b>'],
+    ['Ngā "Kōwhai",\n李明', 'Ngā "Kōwhai",\n李明'],
+  ])('the client name %j stays text in one cell', async (name, expected) => {
+    const { fetchRows } = await setUpInvoice({ client: { name } });
+    expect(await fetchRows()).toMatchObject([{ Client: expected }]);
   });
 
   test('a credit note’s amounts stay negative numbers', async () => {
@@ -116,6 +121,17 @@ describe('selection', () => {
     const { invoice, fetchRows } = await setUpInvoice();
     expect(await fetchRows(`from=${invoice.issueDate}&to=${invoice.issueDate}`)).toHaveLength(1);
     expect(await fetchRows('to=2020-01-01')).toHaveLength(0);
+  });
+
+  test('an export of several files is served only by part', async () => {
+    const { admin, input, fetchRows } = await setUpInvoice();
+    await Promise.all(range(100).map(() => createIssuedInvoice(admin, input, [{ sell: '1' }])));
+    expect(await refusalOf(admin.get('/exports/invoices.csv?format=quickbooks'))).toMatchObject({
+      code: 'invoices.export.needsPart',
+    });
+    expect(await fetchRows('format=quickbooks&part=2')).toMatchObject([
+      { '*InvoiceNo': 'INV-0101' },
+    ]);
   });
 
   test('a listed file is refused once one of its invoices is void', async () => {

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { draftInvoice } from '@jobwren/domain/invoices/draft';
 import { voidInvoice } from '@jobwren/domain/invoices/invoices';
@@ -61,6 +62,15 @@ describe('the PDF', () => {
     expect(await readPdf(admin, path)).toContain(
       'Amount Materials 1 $42.50 $42.50 Labour 1 $90.00 $90.00 Subtotal $132.50',
     );
+  });
+
+  test('keeps non-Latin text and a 45-line description intact', async () => {
+    const rows = ['Ngā Kōwhai', 'Tủ điện', '李明', ...range(42).map(index => `Step ${index}.`)];
+    const { admin, path } = await setUpInvoice({
+      lines: [{ description: rows.join('\n'), sell: '1' }],
+    });
+    const text = await readPdf(admin, path);
+    expect(rows.filter(row => !text.includes(row))).toEqual([]);
   });
 
   test('keeps the client’s details as they were at issue', async () => {

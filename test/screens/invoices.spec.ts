@@ -1,6 +1,7 @@
 import { addDays } from '@jobwren/domain/time/zone';
 import { openJob, recordWork, signUp } from '../support/firm';
 import {
+  backdateRecords,
   createIssuedInvoice,
   createQuotedJob,
   createStaffedJob,
@@ -139,6 +140,47 @@ test('changing a sent invoice asks for re-sending and keeps the earlier PDF', as
   await app.see('The amounts have changed since this was sent.');
   const pdf = await app.download(/^Handed over/);
   expect(await pdfText(pdf.bytes)).toContain('Total $110.00');
+});
+
+test('a due date is unchanged by saving it from Auckland and Los Angeles', async ({
+  openApp,
+  server,
+}) => {
+  const admin = await signUp(server);
+  const { job } = await openJob(admin);
+  const { id } = await createIssuedInvoice(admin, { jobId: job.id }, [{ sell: '100' }]);
+  for (const timezoneId of ['Pacific/Auckland', 'America/Los_Angeles']) {
+    const app = await openApp(admin, { timezoneId });
+    await openMenuItem(app, 'Invoices');
+    await app.tapRow('Casey Client');
+    for (const attempt of [1, 2, 3]) {
+      await app.tap('Edit');
+      await app.pick('Due', '2027-04-30');
+      await app.submit({ 'Note to the client': `${timezoneId} ${attempt}` });
+    }
+    await app.seeFact('Due', '30 Apr 2027');
+    await expect
+      .poll(() => admin.get(`/invoices/${id}`))
+      .toMatchObject({ notes: `${timezoneId} 3`, dueDate: '2027-04-30' });
+  }
+});
+
+test('an invoice outside the working set is found by search and opens whole', async ({
+  openApp,
+  server,
+}) => {
+  const admin = await signUp(server);
+  const { job } = await openJob(admin);
+  const { id } = await createIssuedInvoice(admin, { jobId: job.id }, [{ sell: '100' }]);
+  await admin.post(`/invoices/${id}/pay`);
+  await admin.post(`/jobs/${job.id}/complete`);
+  await backdateRecords(server, admin, ['jobs', 'tasks', 'invoices', 'line_items', 'payments']);
+  const app = await openApp(admin);
+  await openMenuItem(app, 'Invoices');
+  await app.fill({ 'Search invoices': 'casey' });
+  await app.tapRow('Casey Client');
+  await app.see('Call-out');
+  await app.seeFact('Paid', '$110.00');
 });
 
 test('an export uses its settings, and is left out of the next one', async ({

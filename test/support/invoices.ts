@@ -44,4 +44,13 @@ export async function createIssuedInvoice(admin, input, lines = []) {
   return admin.post(`/invoices/${id}/issue`);
 }
 
+/** Makes the rows of `tables` and every family years old, so that closed ones leave the working set. */
+export async function backdateRecords(server, admin, tables) {
+  const selectRows = table => server.services.db(table).where({ business_id: admin.business.id });
+  await selectRows('families').update('changed_at', '2020-01-01');
+  for (const table of tables) {
+    await selectRows(table).update('updated_at', '2020-01-01');
+  }
+}
+
 export const parseCsv = text => Papa.parse(text, { header: true, skipEmptyLines: true }).data;
