@@ -71,7 +71,7 @@ async function seedTeamPosition({ apprentice }: Firm): Promise<void> {
     const clockIn = new Date(Date.now() - HOUR_MS).toISOString();
     await apprentice.post('/time-entries/clock-in', { at: clockIn });
   }
-  await apprentice.post('/positions', { lat: -33.8951, lng: 151.1418 });
+  await apprentice.post('/positions', { lat: -33.8884, lng: 151.1297 });
 }
 
 export async function seedFieldWork(firm: Firm): Promise<void> {

@@ -1,25 +1,46 @@
+import { isJobUnderWay } from '../jobs/status';
 import type { Row } from '../records/collections';
+import { inOrder } from '../records/order';
+import type { Source } from '../records/source';
 import { dayOf } from '../time/zone';
-import { getDistanceMetres, type Coordinates } from './coordinates';
+import { findCoordinates, getDistanceMetres } from './coordinates';
+import type { TeamPosition } from './positions';
+
+export interface WorkerPosition extends TeamPosition {
+  /** Radius of uncertainty, in metres. */
+  accuracy?: number;
+}
 
 /** An uncertainty up to this is accepted whatever the radius. Approximate location is far above it. */
 const ACCEPTED_ACCURACY_METRES = 200;
 
-/** False for a position too uncertain to show that the worker is inside the radius. */
-export function isWithinRadius(
-  position: Coordinates & { accuracy?: number },
-  center: Coordinates,
-  radiusMetres: number,
-): boolean {
+function isWithinAlertRadius(
+  business: Row<'business'>,
+  job: Row<'jobs'>,
+  position: WorkerPosition,
+) {
+  const center = findCoordinates(job);
+  const radiusMetres = job.alertRadius ?? business.clientAlertRadius;
   const isAccurate = (position.accuracy ?? 0) <= Math.max(radiusMetres, ACCEPTED_ACCURACY_METRES);
-  return isAccurate && getDistanceMetres(position, center) <= radiusMetres;
+  return !!center && isAccurate && getDistanceMetres(position, center) <= radiusMetres;
 }
 
-/** Whether a task's booking includes `day`. A task with no booking may be done on any day. */
-export function isWorkableOn(
-  { start, end }: Pick<Row<'tasks'>, 'start' | 'end'>,
-  day: string,
-  timeZone: string,
-): boolean {
-  return !start || (dayOf(start, timeZone) <= day && day <= dayOf(end ?? start, timeZone));
+const isBookedForAnotherDay = ({ start, end }: Row<'tasks'>, day: string, timeZone: string) =>
+  !!start && (day < dayOf(start, timeZone) || day > dayOf(end ?? start, timeZone));
+
+/** The tasks on `job` that the worker at `position` is arriving for. Empty if this is no arrival. */
+export async function listArrivalTasks(
+  records: Source,
+  business: Row<'business'>,
+  job: Row<'jobs'>,
+  position: WorkerPosition,
+): Promise<Row<'tasks'>[]> {
+  if (!isJobUnderWay(job) || !isWithinAlertRadius(business, job, position)) {
+    return [];
+  }
+  const day = dayOf(position.at, business.timeZone);
+  const tasks = await records.list('tasks', { jobId: job.id, assigneeIds: position.userId });
+  return inOrder(tasks).filter(
+    task => task.status !== 'done' && !isBookedForAnotherDay(task, day, business.timeZone),
+  );
 }

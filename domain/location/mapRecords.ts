@@ -1,3 +1,4 @@
+import { isJobFinished } from '../jobs/status';
 import type { Kind, Row } from '../records/collections';
 import type { Where } from '../records/source';
 import { isOpenStage } from '../sales/records';
@@ -15,8 +16,6 @@ export interface Located<T> {
   coordinates: Coordinates;
 }
 
-const isUnfinished = (job: Row<'jobs'>) => job.status !== 'complete' && job.status !== 'invoiced';
-
 function locateRecords<T extends OptionalCoordinates>(
   rows: T[],
   locate: (row: T) => Coordinates | null = row => findCoordinates(row),
@@ -32,7 +31,7 @@ export const findTaskCoordinates = (records: LocalRecords, task: Row<'tasks'>) =
   findCoordinates(task, records.get('jobs', task.jobId));
 
 export const locateJobs = (records: LocalRecords) =>
-  locateRecords(records.list('jobs').filter(isUnfinished));
+  locateRecords(records.list('jobs').filter(job => !isJobFinished(job)));
 
 /** With `omitAtSites`, leaves out each task that its job's pin already stands for. */
 export function locateTasks(records: LocalRecords, { omitAtSites }: { omitAtSites: boolean }) {
@@ -42,7 +41,7 @@ export function locateTasks(records: LocalRecords, { omitAtSites }: { omitAtSite
     }
     // A field worker holds unassigned tasks without their jobs.
     const job = records.get('jobs', task.jobId);
-    return !job || (isUnfinished(job) && (!omitAtSites || !!findCoordinates(task)));
+    return !job || (!isJobFinished(job) && (!omitAtSites || !!findCoordinates(task)));
   });
   return locateRecords(tasks, task => findTaskCoordinates(records, task));
 }

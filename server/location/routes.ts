@@ -15,12 +15,13 @@ export const createLocationRoutes = (services: Services): Route[] => [
     input: positionInput,
     output: teamPosition,
     async handle({ actor, input }) {
-      const position = { lat: input.lat, lng: input.lng, at: getMeasuredAt(input, Date.now()) };
+      const { lat, lng, accuracy } = input;
+      const position = { userId: actor.id, lat, lng, at: getMeasuredAt(input, Date.now()) };
       if (!(await savePosition(services.db, actor, position))) {
         refuse(409, 'location.notClockedIn');
       }
-      await queueClientAlerts(services, actor, { ...position, accuracy: input.accuracy });
-      return { userId: actor.id, ...position };
+      await queueClientAlerts(services, actor, { ...position, accuracy });
+      return position;
     },
   }),
   route({

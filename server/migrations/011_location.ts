@@ -35,6 +35,4 @@ export const up = (db: Knex) =>
       primary key (business_id, task_id, day),
       foreign key (business_id, task_id) references tasks on delete cascade
     );
-
-    create index unfinished_tasks_by_assignee on tasks using gin (assignee_ids) where status <> 'done';
   `);

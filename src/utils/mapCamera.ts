@@ -26,7 +26,7 @@ export const WORLD_CAMERA: Camera = { center: { lat: 0, lng: 0 }, zoom: 2 };
 
 const MAX_LATITUDE = 85;
 /** Keeps a whole marker in view around the outermost coordinates. */
-const FIT_PADDING = 72;
+const FIT_PADDING = 88;
 
 export const getWorldSize = (zoom: number) => TILE_SIZE * 2 ** zoom;
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { findFittingCaptions } from '../../src/components/map/captions';
 import { indexPins } from '../../src/components/map/clusters';
 import {
   fitCamera,
@@ -77,4 +78,13 @@ test('a cluster separates at its expansion zoom', () => {
 test('pins at the same spot have no expansion zoom', () => {
   const getClusters = indexPins([SITE, getPointNorthOfSite(5)]);
   expect(getClusters({ center: SITE, zoom: 16 }, SIZE)).toMatchObject([{ expansionZoom: null }]);
+});
+
+test.each([
+  ['both fit when far apart', { x: 200, y: 0 }, [true, true]],
+  ['the first wins when side by side', { x: 60, y: 0 }, [true, false]],
+  ['none covers the marker above it', { x: 0, y: -60 }, [false, true]],
+])('of two captions, %s', (_name, secondTip, expected) => {
+  const markers = [{ x: 0, y: 0 }, secondTip].map(tip => ({ tip, hasCaption: true }));
+  expect(findFittingCaptions(markers)).toEqual(expected);
 });

@@ -95,3 +95,23 @@ test('"Show all pins" undoes a pan', async ({ server, openApp }) => {
   await app.tap('Show all pins');
   await expect(app.button('Rewire kitchen')).toBeInViewport();
 });
+
+test('a tap on the map gives a task its own work position', async ({ server, openApp }) => {
+  const { admin, task } = await createPinnedJob(server);
+  const app = await openApp(admin);
+  await app.tab('Map');
+  await app.tap('Rewire kitchen');
+  await app.tapRow('Rough-in');
+  await app.tap('Edit task');
+  await app.tap('Place pin');
+  const map = app.page.getByRole('dialog').getByTestId('map');
+  const { width, height } = await map.boundingBox();
+  // The picker opens on the job, at about 2 metres to the pixel.
+  await map.click({ position: { x: width / 2, y: height / 2 - 100 } });
+  await app.tap('Use this pin');
+  await app.submit({});
+  const expected = getPointNorthOfSite(200);
+  await expect
+    .poll(() => admin.get(`/tasks/${task.id}`))
+    .toMatchObject({ lat: expect.closeTo(expected.lat, 4), lng: expect.closeTo(expected.lng, 4) });
+});

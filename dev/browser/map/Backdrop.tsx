@@ -36,4 +36,4 @@ export function Backdrop({ camera }: { camera: Camera }) {
   );
 }
 
-const styles = { canvas: { position: 'absolute', background: COLORS.land } } as const;
+const styles = { canvas: { position: 'absolute', inset: 0, background: COLORS.land } } as const;

@@ -2,20 +2,22 @@ import { useImperativeHandle, useMemo, useState, type ComponentType, type Ref } 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { Coordinates } from '@jobwren/domain/location/coordinates';
-import type { MapMarker, MapViewProps } from '../../device/mapView';
+import type { MapViewProps } from '../../device/mapView';
 import { useDevice } from '../../hooks/contexts';
 import { colors, space } from '../../theme';
-import { fitCamera, STREET_ZOOM, type Size } from '../../utils/mapCamera';
+import { fitCamera, type Size } from '../../utils/mapCamera';
 import { Banner, Sheet } from '../common';
-import { indexPins, MAX_EXPANSION_ZOOM, type Cluster } from './clusters';
-import { buildClusterMarker, buildOwnPositionMarker, buildPinMarker, type MapPin } from './markers';
+import { getOnlyPin, indexPins, isolatePin, MAX_EXPANSION_ZOOM, type Cluster } from './clusters';
+import { buildClusterMarkers, buildOwnPositionMarker, type MapPin } from './markers';
 import { PinList } from './PinList';
 import { useMapCamera } from './useMapCamera';
+
+const SITE_ZOOM = 17;
 
 export interface PinMapHandle {
   fitAll(): void;
   panTo(center: Coordinates): void;
-  /** Pans to `center`, and zooms in to street level if the map is further out. */
+  /** Pans to `center`, and zooms in to `SITE_ZOOM` if the map is further out. */
   zoomTo(center: Coordinates): void;
 }
 
@@ -60,28 +62,28 @@ function ClusteredMap<Pin extends MapPin>({
   useImperativeHandle(ref, () => ({
     fitAll,
     panTo: center => moveCamera({ center, zoom: camera.zoom }),
-    zoomTo: center => moveCamera({ center, zoom: Math.max(camera.zoom, STREET_ZOOM) }),
+    zoomTo: center => moveCamera({ center, zoom: Math.max(camera.zoom, SITE_ZOOM) }),
   }));
 
-  function expandCluster(cluster: Cluster<Pin>) {
-    if (cluster.expansionZoom === null) {
-      const members = new Set(cluster.pins);
-      setListedPins(pins.filter(pin => members.has(pin)));
+  function handleClusterPress(cluster: Cluster<Pin>) {
+    const pin = getOnlyPin(cluster);
+    if (pin) {
+      onPinPress?.(pin);
+    } else if (cluster.expansionZoom === null) {
+      setListedPins(cluster.pins);
     } else {
       const { center, zoom } = fitCamera(cluster.pins, size, MAX_EXPANSION_ZOOM);
       moveCamera({ center, zoom: Math.max(zoom, cluster.expansionZoom) });
     }
   }
 
-  function buildMarker(cluster: Cluster<Pin>): MapMarker {
-    const isSelected = cluster.pins.some(({ id }) => id === selectedId);
-    const [pin] = cluster.pins;
-    return pin && cluster.pins.length === 1
-      ? { ...buildPinMarker(pin, isSelected), onPress: onPinPress && (() => onPinPress(pin)) }
-      : { ...buildClusterMarker(cluster, isSelected), onPress: () => expandCluster(cluster) };
-  }
+  const selectedPin = pins.find(pin => pin.id === selectedId);
+  const markers = buildClusterMarkers(selectedPin ? isolatePin(clusters, selectedPin) : clusters, {
+    camera,
+    selectedId,
+    onPress: onPinPress && handleClusterPress,
+  });
 
-  const markers = clusters.map(buildMarker);
   return (
     <>
       <MapView

@@ -49,9 +49,8 @@ export function PinPickerSheet({
     map.current?.zoomTo(position);
   });
   const initialCenter = value ?? near;
-  const referenceCircle = near
-    ? { center: near, radiusMetres: REFERENCE_RADIUS_METRES }
-    : undefined;
+  const referenceCircle =
+    near && !radiusMetres ? { center: near, radiusMetres: REFERENCE_RADIUS_METRES } : undefined;
 
   function confirmPin() {
     onClose();
@@ -60,7 +59,10 @@ export function PinPickerSheet({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Txt variant="meta">{t(picked ? 'map.tapToMove' : 'map.tapToPlace')}</Txt>
+      <Txt variant="meta">
+        {t(picked ? 'map.tapToMove' : 'map.tapToPlace')}{' '}
+        {referenceCircle && t('map.circleMarksSite')}
+      </Txt>
       <View style={[styles.map, { height: useWindowDimensions().height }]}>
         <PinMap
           ref={map}

@@ -58,6 +58,7 @@ export const map = {
   useMyLocation: 'Use my location',
   tapToPlace: 'Tap the map to place the pin.',
   tapToMove: 'Tap the map to move the pin.',
+  circleMarksSite: 'The circle marks the site.',
   locateFailed: 'Your position could not be found. Check that location is on for Jobwren.',
 
   settings: 'Settings',
@@ -91,7 +92,7 @@ export const map = {
     },
     stored: {
       title: 'No trail is kept',
-      text: 'Only where you clocked in, and your latest position until you clock out.',
+      text: 'Just where you clock in or switch task, and your latest position until you clock out.',
     },
     next: 'Your phone asks next. Choose Precise, and “While using the app”.',
     nextOnIos: 'Your phone asks next. Choose “Allow While Using App”, then “Always”.',

@@ -104,6 +104,6 @@ export function LocationSharingScreen() {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center' },
+  hero: { alignItems: 'center', paddingVertical: space.sm },
   heroIcon: { padding: space.lg, borderRadius: radius.round },
 });

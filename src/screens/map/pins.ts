@@ -35,7 +35,12 @@ const buildSitePins = (records: Records) =>
     const client = records.get('clients', job.clientId);
     const { address } = records.get('sites', job.siteId) ?? client ?? {};
     const detail = dotted(job.number, client?.name, address);
-    return buildPin('sites', coordinates, { id: job.id, title: job.title, detail });
+    return buildPin('sites', coordinates, {
+      id: job.id,
+      title: job.title,
+      caption: job.title,
+      detail,
+    });
   });
 
 const buildTaskPins = (records: Records, layers: Layer[]) =>
@@ -44,6 +49,7 @@ const buildTaskPins = (records: Records, layers: Layer[]) =>
       buildPin('tasks', coordinates, {
         id: task.id,
         title: task.name,
+        caption: task.name,
         detail: dotted(
           records.get('jobs', task.jobId)?.title,
           task.assigneeIds.length === 0 && i18n.t('map.unassigned'),
@@ -81,6 +87,7 @@ const buildLeadPins = (records: Records) =>
     buildPin('leads', coordinates, {
       id: lead.id,
       title: lead.title,
+      caption: lead.title,
       detail: dotted(lead.contactName, lead.address),
     }),
   );
