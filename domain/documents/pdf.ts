@@ -1,5 +1,8 @@
-import { grayscale, ParseSpeeds, PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
+import type { PDFDocument } from '@cantoo/pdf-lib';
 import { PAGE } from './styles';
+
+// pdf-lib is large, so it is evaluated on first use and not at app start.
+const importPdfLib = () => import('@cantoo/pdf-lib');
 
 export const PDF_MIME = 'application/pdf';
 
@@ -11,8 +14,11 @@ export const isPdf = (file: { mime: string; name: string }) =>
 type PdfData = Uint8Array | string;
 
 /** The empty password opens files that only restrict editing, as many data sheets do. */
-export const loadPdf = (data: PdfData) =>
-  PDFDocument.load(data, { password: '', updateMetadata: false, parseSpeed: ParseSpeeds.Fast });
+export async function loadPdf(data: PdfData): Promise<PDFDocument> {
+  const pdfLib = await importPdfLib();
+  const parseSpeed = pdfLib.ParseSpeeds.Fast;
+  return pdfLib.PDFDocument.load(data, { password: '', updateMetadata: false, parseSpeed });
+}
 
 /** Appends all pages of `data`. Returns false if `data` is corrupt or needs a password. */
 export async function appendPdf(document: PDFDocument, data: PdfData): Promise<boolean> {
@@ -30,6 +36,7 @@ const PAGE_NUMBER_FONT_SIZE = 8;
 
 /** Draws "1 / 5" on every page, for renderers that lack CSS page margin boxes. */
 export async function drawPageNumbers(document: PDFDocument): Promise<void> {
+  const { grayscale, StandardFonts } = await importPdfLib();
   const font = await document.embedFont(StandardFonts.Helvetica);
   const pages = document.getPages();
   pages.forEach((page, index) => {

@@ -21,14 +21,24 @@ function followTyped(price: Price, given: Partial<Price>, defaultMargin: string)
   return keepsSell ? priceFromSell(cost, sell) : priceFromMargin(cost, marginPct ?? defaultMargin);
 }
 
-/** A new line with no money on it takes its supplier's price, or waits for the office. */
+const isOtherProduct = (line: Line, before: Line) =>
+  line.code !== before.code || line.supplierId !== before.supplierId;
+
+/** A line with no money on it takes its supplier's price, or waits for the office. */
 async function fromPriceList(ctx: Context, line: Line, defaultMargin: string): Promise<Line> {
   const item = await ctx.server?.findPrice(line);
   if (!item) {
     return { ...line, needsPrice: line.parentType === 'job' };
   }
   const { id: priceItemId, supplierId, code } = item;
-  return { ...line, priceItemId, supplierId, code, ...priceFromMargin(item.cost, defaultMargin) };
+  return {
+    ...line,
+    priceItemId,
+    supplierId,
+    code,
+    ...priceFromMargin(item.cost, defaultMargin),
+    needsPrice: false,
+  };
 }
 
 /** The margin that a new line starts with. `quote` is its parent, if that is a quote. */
@@ -47,7 +57,7 @@ export async function priceLine(
   let line = row;
   if (setsMoney(given)) {
     line = { ...row, ...followTyped(row, given, defaultMargin), needsPrice: false };
-  } else if (!before) {
+  } else if (!before || (ctx.actor.role === 'field' && isOtherProduct(row, before))) {
     line = await fromPriceList(ctx, row, defaultMargin);
   }
   const amount = lineAmount(line.qty, line.sell);

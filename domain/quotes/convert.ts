@@ -7,7 +7,7 @@ import { lineAmount } from '../money/pricing';
 import { derivedId, type Context } from '../operations/context';
 import { byId, operation } from '../operations/operation';
 import type { Row } from '../records/collections';
-import { clientOfLead } from '../sales/clients';
+import { ensureLeadClient } from '../sales/conversion';
 import { moveLead } from '../sales/leads';
 import { say } from '../text/say';
 import { checkUnconverted } from './quotes';
@@ -28,7 +28,7 @@ async function winClient(ctx: Context, quote: Row<'quotes'>): Promise<Row<'clien
   const lead = await ctx.records.get('leads', quote.leadId);
   const won = lead && moveLead(ctx, lead, 'won');
   if (won && (!quote.clientId || quote.clientId === won.clientId)) {
-    return clientOfLead(ctx, won);
+    return ensureLeadClient(ctx, won);
   }
   return quote.clientId
     ? ctx.related('clients', quote.clientId, 'clientId')

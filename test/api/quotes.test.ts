@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays, dayOf } from '@jobwren/domain/time/zone';
-import { refusalOf, signUp } from '../support/firm';
-import { addLine, createQuote, listLines } from '../support/quotes';
+import { hire, openJob, refusalOf, signUp } from '../support/firm';
+import { addLine, createCableSupplier, createQuote, listLines } from '../support/quotes';
 import { setUpServerFixture } from '../support/serverFixture';
 
 const server = setUpServerFixture();
@@ -32,6 +32,21 @@ describe('pricing', () => {
     const line = await addLine(admin, quote, { description: 'Item', cost: '1234.56', sell: 2000 });
     const edited = await admin.patch(`/line-items/${line.id}`, { qty: '3' });
     expect(edited).toMatchObject({ sell: '2000.00', amount: '6000.00' });
+  });
+
+  test('a line is repriced when a field worker changes its product', async () => {
+    const admin = await signUp(server);
+    const [supplier, worker] = [await createCableSupplier(admin), await hire(server, admin)];
+    const { job } = await openJob(admin, [worker.id]);
+    const line = await worker.post('/line-items', {
+      parentType: 'job',
+      parentId: job.id,
+      description: 'Cable',
+      supplierId: supplier.id,
+      code: 'TE25',
+    });
+    await worker.patch(`/line-items/${line.id}`, { code: 'CL10', priceItemId: null });
+    expect(await listLines(admin, job)).toMatchObject([{ cost: '8.00', needsPrice: false }]);
   });
 
   test('8,180.00 at 9.975% has 815.96 tax', async () => {

@@ -2,6 +2,7 @@ import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { extractText } from 'unpdf';
 import { downloadContent, uploadContent } from './files';
 import { newEmail } from './firm';
+import { addSupplier, importPriceRows } from './purchasing';
 
 /** Creates a client and a quote for it. Returns the quote with its totals. */
 export async function createQuote(
@@ -61,4 +62,11 @@ export async function createPdfFile(text, security) {
   }
   const buffer = Buffer.from(await document.save());
   return { name: 'Data sheet.pdf', mimeType: 'application/pdf', buffer };
+}
+
+/** Creates a supplier whose price list has the codes TE25 and CL10. */
+export async function createCableSupplier(office) {
+  const supplier = await addSupplier(office);
+  await importPriceRows(office, supplier, ['TE25,Twin and earth cable,m,1.84', 'CL10,Clips,box,8']);
+  return supplier;
 }

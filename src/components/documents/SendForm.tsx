@@ -4,10 +4,11 @@ import type { z } from 'zod';
 import type { sendInput } from '@jobwren/domain/documents/shownTotal';
 import type { Operation } from '@jobwren/domain/operations/operation';
 import type { Row } from '@jobwren/domain/records/collections';
+import { useFormats } from '../../hooks/business';
 import { useEntryForm } from '../../hooks/forms';
 import { usePerform } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
-import { Surface } from '../common';
+import { dotted, Surface } from '../common';
 import { FormPage, TextField } from '../form';
 import { Sums } from './Sums';
 
@@ -23,7 +24,7 @@ interface SendFormProps {
 /** Emails a document. The total shown here goes with the write, and the server holds it to that. */
 export function SendForm({ operation, document, recipient, extraInput, children }: SendFormProps) {
   const { t } = useTranslation();
-  const [perform, go] = [usePerform(), useGo()];
+  const [perform, go, { money }] = [usePerform(), useGo(), useFormats()];
   const form = useEntryForm({
     initial: { to: recipient?.email ?? '', message: '' },
     draftKey: `send/${document.id}`,
@@ -39,7 +40,7 @@ export function SendForm({ operation, document, recipient, extraInput, children 
     <FormPage
       form={form}
       title={operation.title}
-      subtitle={recipient?.name}
+      subtitle={dotted(money(document.total), recipient?.name)}
       submitLabel={t('documents.send')}
     >
       <Surface>
@@ -51,10 +52,10 @@ export function SendForm({ operation, document, recipient, extraInput, children 
           kind="long"
         />
       </Surface>
+      {children}
       <Surface>
         <Sums document={document} />
       </Surface>
-      {children}
     </FormPage>
   );
 }

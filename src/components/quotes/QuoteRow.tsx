@@ -34,11 +34,12 @@ export function QuoteRow({ quote, card }: QuoteRowProps) {
   const [go, { money, date }] = [useGo(), useFormats()];
   const { pill, expiryText } = useQuoteStatus(quote);
   const recipient = useRecipient(quote);
+  const dateText = expiryText || date(quote.createdAt);
   return (
     <ItemRow
       card={card}
       title={quote.title || t('quotes.untitled')}
-      meta={[quote.number, card && recipient.name, expiryText || date(quote.createdAt)]}
+      meta={[quote.number, card ? `${recipient.name}\n${dateText}` : dateText]}
       pill={pill}
       value={money(quote.total)}
       onPress={() => go.navigate('Quote', { id: quote.id })}

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import Copy from 'lucide-react-native/icons/copy';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Send from 'lucide-react-native/icons/send';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Target from 'lucide-react-native/icons/target';
@@ -49,6 +50,11 @@ export function QuoteActions({ quote }: { quote: Row<'quotes'> }) {
       icon: Copy,
       title: t('quotes.duplicate'),
       onPress: () => go.navigate('QuoteForm', { copyOfId: id }),
+    },
+    {
+      icon: FileDown,
+      title: t('invoices.actions.export'),
+      onPress: () => go.navigate('AccountingExport', { kind: 'quotes', id }),
     },
     (status === 'draft' || status === 'accepted') && {
       icon: ThumbsDown,

@@ -29,7 +29,7 @@ export function QuoteDetails({ quote, editable }: { quote: Row<'quotes'>; editab
   return (
     <>
       <Surface
-        title={quote.title || t('quotes.untitled')}
+        title={t('quotes.summary')}
         action={
           editable && {
             label: t('common.edit'),

@@ -1,8 +1,10 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { getDefaultExpiryDate, isExpired } from '@jobwren/domain/quotes/expiry';
 import { quoteWrites } from '@jobwren/domain/quotes/quotes';
 import type { Row } from '@jobwren/domain/records/collections';
-import { Banner, ItemRow } from '../../components/common';
+import { Banner, Glyph, ItemRow } from '../../components/common';
 import { Delivery } from '../../components/documents/Delivery';
 import { useQuoteStatus } from '../../components/quotes/QuoteRow';
 import { useBusiness, useFormats } from '../../hooks/business';
@@ -27,7 +29,8 @@ export function QuoteSummary({ quote, editable }: { quote: Row<'quotes'>; editab
       <ItemRow
         card
         title={quote.title || t('quotes.untitled')}
-        meta={[expiryText]}
+        meta={[expiryText, editable && !quote.specification && t('quotes.addSpecification')]}
+        leading={<Glyph icon={editable ? Pencil : Lock} />}
         pill={pill}
         onPress={editable ? () => go.navigate('QuoteForm', { id }) : undefined}
       />

@@ -63,18 +63,15 @@ function SendQuote({ quote }: { quote: Row<'quotes'> }) {
             onPress={sharePdf}
           />
         </Inline>
-      </Surface>
-      {editable && (
-        <Surface>
-          <Txt variant="meta">{t('quotes.handOverHint')}</Txt>
+        {editable && (
           <ActionButton
             look="tinted"
             icon={Handshake}
             label={t('quotes.handOver')}
             onPress={handOver}
           />
-        </Surface>
-      )}
+        )}
+      </Surface>
     </SendForm>
   );
 }

@@ -4,17 +4,15 @@ import { lineWrites } from '@jobwren/domain/lines/operations';
 import { lineKinds } from '@jobwren/domain/lines/records';
 import type { Row } from '@jobwren/domain/records/collections';
 import { DeleteButton, Inline, Surface } from '../../../components/common';
-import { FigureStrip } from '../../../components/documents/FigureStrip';
 import { ChipsField, FormPage, TextField } from '../../../components/form';
 import { SupplierField } from '../../../components/purchasing/SupplierField';
-import { useBusiness, useIsOffice } from '../../../hooks/business';
-import { flash } from '../../../hooks/feedback';
+import { useIsOffice } from '../../../hooks/business';
 import { useRecord } from '../../../hooks/local';
 import { useGo, type ScreenProps } from '../../../hooks/navigation';
 import { DescriptionFields } from './DescriptionFields';
+import { LineTotals } from './LineTotals';
 import { PriceFields } from './PriceFields';
-import { getLineTotals } from './typedPrice';
-import { useLineForm, type LineForm, type LineParent } from './useLineForm';
+import { canHaveSupplier, useLineForm, type LineParent } from './useLineForm';
 
 type Line = Row<'lineItems'>;
 
@@ -24,34 +22,18 @@ const KINDS_BY_PARENT = {
   invoice: lineKinds,
 } as const;
 
-function LineTotals({ form }: { form: LineForm }) {
-  const { t } = useTranslation();
-  const totals = getLineTotals({
-    qty: form.watch('qty'),
-    cost: form.watch('cost'),
-    marginPct: form.watch('marginPct'),
-    sell: form.watch('sell'),
-  });
-  return (
-    <FigureStrip
-      figures={[
-        { label: t('documents.profit'), amount: totals?.profit ?? '0', isProfit: true },
-        { label: t('documents.amount'), amount: totals?.amount ?? '0', strong: true },
-      ]}
-    />
-  );
-}
-
 interface LineEditorProps {
   parent: LineParent;
   line?: Line;
   initialKind: Line['kind'];
+  /** The number of lines added since the screen opened. */
+  addedCount: number;
   onAddAnother(kind: Line['kind']): void;
 }
 
-function LineEditor({ onAddAnother, ...options }: LineEditorProps) {
+function LineEditor({ addedCount, onAddAnother, ...options }: LineEditorProps) {
   const { t } = useTranslation();
-  const [go, seesMoney, { taxLabel }] = [useGo(), useIsOffice(), useBusiness()];
+  const [go, seesMoney] = [useGo(), useIsOffice()];
   const { parent, line } = options;
   const addsAnother = useRef(false);
   const form = useLineForm({
@@ -62,7 +44,6 @@ function LineEditor({ onAddAnother, ...options }: LineEditorProps) {
       }
       // The next form must not restore this one's draft.
       form.startOver();
-      flash(t('documents.lineAdded'));
       onAddAnother(kind);
     },
   });
@@ -70,13 +51,15 @@ function LineEditor({ onAddAnother, ...options }: LineEditorProps) {
     addsAnother.current = addAnother;
     return form.submit();
   };
-  const hasSupplier = ['material', 'sundry'].includes(form.watch('kind'));
-  const addTitle = parent.parentType === 'job' ? 'documents.onJob.add' : 'documents.addLine';
+  const clearPriceItem = () => form.set({ priceItemId: null });
+  const hasSupplier = canHaveSupplier(form.watch('kind'));
+  const addTitle = parent.parentType === 'job' ? 'documents.addMaterial' : 'documents.addLine';
 
   return (
     <FormPage
       form={{ ...form, submit: createSubmitHandler(false) }}
       title={t(line ? 'documents.editLine' : addTitle)}
+      subtitle={addedCount > 0 ? t('documents.addedCount', { count: addedCount }) : undefined}
       footer={seesMoney && <LineTotals form={form} />}
       secondaryAction={
         !line && { label: t('documents.saveAndAdd'), onPress: createSubmitHandler(true) }
@@ -104,31 +87,15 @@ function LineEditor({ onAddAnother, ...options }: LineEditorProps) {
         </Inline>
         {seesMoney && <PriceFields form={form} />}
       </Surface>
-      {(hasSupplier || seesMoney) && (
+      {hasSupplier && (
         <Surface>
-          {hasSupplier && (
-            <>
-              <SupplierField
-                {...form.field('supplierId')}
-                onChosen={() => form.set({ priceItemId: null })}
-              />
-              <TextField
-                {...form.field('code')}
-                label={t('documents.code')}
-                kind="code"
-                onTyped={() => form.set({ priceItemId: null })}
-              />
-            </>
-          )}
-          {seesMoney && (
-            <TextField
-              {...form.field('taxRate')}
-              label={t('documents.lineTaxRate', { taxLabel })}
-              hint={t('documents.lineTaxRateHint')}
-              kind="decimal"
-              unit="%"
-            />
-          )}
+          <SupplierField {...form.field('supplierId')} onChosen={clearPriceItem} />
+          <TextField
+            {...form.field('code')}
+            label={t('documents.code')}
+            kind="code"
+            onTyped={clearPriceItem}
+          />
         </Surface>
       )}
       {line && <DeleteButton operation={lineWrites.remove} id={line.id} />}
@@ -138,7 +105,8 @@ function LineEditor({ onAddAnother, ...options }: LineEditorProps) {
 
 export function LineFormScreen({ route }: ScreenProps<'LineForm'>) {
   const { id, ...parent } = route.params;
-  const line = useRecord('lineItems', id);
+  // A snapshot, so that the form does not become an add form if the line is deleted meanwhile.
+  const [line] = useState(useRecord('lineItems', id));
   const [addedCount, setAddedCount] = useState(0);
   const [kind, setKind] = useState<Line['kind']>(
     line?.kind ?? (parent.parentType === 'invoice' ? 'manual' : 'material'),
@@ -153,6 +121,7 @@ export function LineFormScreen({ route }: ScreenProps<'LineForm'>) {
       parent={parent}
       line={line}
       initialKind={kind}
+      addedCount={addedCount}
       onAddAnother={startNextLine}
     />
   );

@@ -1,12 +1,10 @@
-import History from 'lucide-react-native/icons/rotate-ccw';
-import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
-import { Glyph, ItemRow, Section } from '../../../components/common';
+import { ItemRow, Section } from '../../../components/common';
 import { useFormats } from '../../../hooks/business';
 import { usePriceSearch, useSuppliers } from '../../../hooks/prices';
 import { useRecentTypedLines } from '../../../hooks/quotes';
 import { matchesWords } from '../../../utils/search';
-import type { LineForm } from './useLineForm';
+import { useLineValue, type LineForm } from './useLineForm';
 
 const MAX_SUGGESTIONS = 3;
 const MIN_SEARCH_LENGTH = 2;
@@ -22,7 +20,8 @@ export function LineSuggestions({ form, includePriceItems, onApplied }: LineSugg
   const { t } = useTranslation();
   const { unitPrice } = useFormats();
   const suppliers = useSuppliers();
-  const [kind, description] = [form.watch('kind'), form.watch('description').trim()];
+  const kind = useLineValue(form, 'kind');
+  const description = useLineValue(form, 'description').trim();
   const hasSearchText = description.length >= MIN_SEARCH_LENGTH;
   const searchesPrices = includePriceItems && hasSearchText;
   const { data: priceItems = [] } = usePriceSearch(searchesPrices ? description : '');
@@ -36,7 +35,6 @@ export function LineSuggestions({ form, includePriceItems, onApplied }: LineSugg
     .map(line => (
       <ItemRow
         key={line.id}
-        leading={<Glyph icon={History} tone="neutral" />}
         title={line.description}
         meta={[t('documents.lastQuoted', { price: unitPrice(line.sell) })]}
         onPress={() => {
@@ -48,7 +46,6 @@ export function LineSuggestions({ form, includePriceItems, onApplied }: LineSugg
   const priceRows = priceItems.slice(0, searchesPrices ? MAX_SUGGESTIONS : 0).map(item => (
     <ItemRow
       key={item.id}
-      leading={<Glyph icon={Tag} />}
       title={item.description}
       meta={[item.code, suppliers.find(({ id }) => id === item.supplierId)?.name]}
       value={item.cost !== null && unitPrice(item.cost)}
@@ -58,6 +55,7 @@ export function LineSuggestions({ form, includePriceItems, onApplied }: LineSugg
       }}
     />
   ));
+  // Price list items outrank all recent lines but the first.
   const rows = [...recentRows.slice(0, 1), ...priceRows, ...recentRows.slice(1)];
   return rows.length > 0 && <Section>{rows.slice(0, MAX_SUGGESTIONS)}</Section>;
 }

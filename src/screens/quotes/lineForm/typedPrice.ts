@@ -43,7 +43,7 @@ export function getPriceInput(price: TypedPrice): Partial<Price> {
 }
 
 /** The line's amount and profit, or null while the input is incomplete. */
-export function getLineTotals(values: Price & { qty: string }) {
+export function getLineTotals(values: { qty: string; cost: string; sell: string }) {
   const [qty, sell] = [parseField('qty', values.qty), parseField('sell', values.sell)];
   const cost = parseCost(values);
   if (!qty || !sell || !cost) {

@@ -1,5 +1,5 @@
 import { omit, pick } from 'es-toolkit';
-import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { lineWrites } from '@jobwren/domain/lines/operations';
@@ -27,6 +27,8 @@ const DETAIL_FIELDS = ['kind', ...Object.keys(BLANK_DETAILS)] as DetailField[];
 type DetailField = 'kind' | keyof typeof BLANK_DETAILS;
 type LineValues = Pick<Line, DetailField> & TypedPrice;
 
+export const canHaveSupplier = (kind: Line['kind']) => kind === 'material' || kind === 'sundry';
+
 /** Labour is sold at a rate, so its sell price stays when its cost changes. */
 const getTypedPrice = (line: Line): TypedPrice => ({
   ...pick(line, PRICE_FIELDS),
@@ -45,7 +47,6 @@ export function useLineForm({ parent, line, initialKind, onSaved }: LineFormOpti
   const { t } = useTranslation();
   const [perform, business, seesMoney] = [usePerform(), useBusiness(), useIsOffice()];
   const quote = useRecord('quotes', parent.parentId);
-  const [seenVersion] = useState(line?.version);
   const getDefaultUnit = (kind: string) => (kind === 'labour' ? t('common.hourUnit') : '');
   const defaultMargin = getDefaultMargin(initialKind, business, quote);
 
@@ -67,7 +68,7 @@ export function useLineForm({ parent, line, initialKind, onSaved }: LineFormOpti
       };
       const required = pick(values, ['kind', 'description', 'unit']);
       await (line
-        ? perform(lineWrites.update, { ...input, id: line.id }, seenVersion)
+        ? perform(lineWrites.update, { ...input, id: line.id }, line.version)
         : perform(lineWrites.create, { ...required, ...input, ...parent, id: uuid() }));
       onSaved(values.kind);
     },
@@ -81,6 +82,9 @@ export function useLineForm({ parent, line, initialKind, onSaved }: LineFormOpti
     const { kind, unit, sell } = form.values();
     if (unit === '' || unit === t('common.hourUnit')) {
       form.set({ unit: getDefaultUnit(kind) });
+    }
+    if (!canHaveSupplier(kind)) {
+      form.set({ supplierId: null, code: '', priceItemId: null });
     }
     if (seesMoney && sell === '') {
       form.set({ marginPct: getDefaultMargin(kind, business, quote) });
@@ -110,3 +114,11 @@ export function useLineForm({ parent, line, initialKind, onSaved }: LineFormOpti
 }
 
 export type LineForm = ReturnType<typeof useLineForm>;
+
+/** Unlike `form.watch`, this re-renders only the calling component on a keystroke. */
+export function useLineValue<Name extends keyof LineValues>(
+  form: LineForm,
+  name: Name,
+): LineValues[Name] {
+  return useWatch(form.field(name));
+}
