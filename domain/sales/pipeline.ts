@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { cents, sum } from '../money/decimal';
+import { cents, exact, sum } from '../money/decimal';
 import type { Row } from '../records/collections';
 import { isOpenStage, leadStages, type LeadStage } from './records';
 
@@ -9,11 +9,17 @@ export interface PipelineColumn {
   value: string;
 }
 
+/** Adds whole cents as integers, which is exact, and much faster than a Decimal for each lead. */
+function sumLeadValues(leads: Row<'leads'>[]): string {
+  const totalCents = sumBy(leads, lead => Math.round(Number(lead.value) * 100));
+  return cents(exact(totalCents).div(100));
+}
+
 /** Groups leads by stage, in their given order. The pipeline's totals cover the open stages only. */
 export function buildPipeline(leads: Row<'leads'>[]) {
   const columns = leadStages.map((stage): PipelineColumn => {
     const stageLeads = leads.filter(lead => lead.stage === stage);
-    return { stage, leads: stageLeads, value: cents(sum(stageLeads.map(lead => lead.value))) };
+    return { stage, leads: stageLeads, value: sumLeadValues(stageLeads) };
   });
   const openColumns = columns.filter(column => isOpenStage(column.stage));
   return {

@@ -1,5 +1,5 @@
 import type { Row } from '@jobwren/domain/records/collections';
-import { sortByText } from '../utils/sortByText';
+import { sortByText } from '../utils/sort';
 import { useLocal } from './local';
 
 export const useClients = () =>

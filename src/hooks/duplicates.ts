@@ -1,7 +1,7 @@
-import { sortBy, uniq } from 'es-toolkit';
-import type { Ref } from '@jobwren/domain/records/collections';
+import type { Ref, Row } from '@jobwren/domain/records/collections';
 import { getContactKeys, type ContactDetails } from '@jobwren/domain/sales/contact';
-import type { Records } from '../services/recordStore';
+import { memoizeByRow } from '../utils/memoizeByRow';
+import { getContactNames } from './contactSearch';
 import { useLocal } from './local';
 
 export interface Duplicate extends Ref<'clients' | 'accounts' | 'leads'> {
@@ -9,34 +9,18 @@ export interface Duplicate extends Ref<'clients' | 'accounts' | 'leads'> {
   contactName: string;
 }
 
-function buildContactIndex(records: Records, kinds: Duplicate['kind'][]) {
-  const index = new Map<string, Duplicate[]>();
-  for (const kind of kinds) {
-    for (const row of records.list(kind)) {
-      const duplicate = {
-        kind,
-        id: row.id,
-        title: 'title' in row ? row.title : row.name,
-        contactName: 'contactName' in row ? row.contactName : '',
-      };
-      for (const key of getContactKeys(row)) {
-        const duplicates = index.get(key) ?? [];
-        duplicates.push(duplicate);
-        index.set(key, duplicates);
-      }
-    }
-  }
-  return index;
-}
+const getCachedContactKeys = memoizeByRow<Row<Duplicate['kind']>, string[]>(getContactKeys);
 
 /** The local records of `kinds` that have the phone number or the email of `contact`. */
 export function useDuplicates(kinds: Duplicate['kind'][], contact: ContactDetails): Duplicate[] {
   const keys = getContactKeys(contact);
-  // The index is built when the first key is typed, so it does not delay the opening of a form.
-  const indexedKinds = keys.length > 0 ? kinds : [];
-  const index = useLocal(['contactIndex', indexedKinds], records =>
-    buildContactIndex(records, indexedKinds),
+  const searchedKinds = keys.length > 0 ? kinds : [];
+  return useLocal(['duplicates', searchedKinds, keys], records =>
+    searchedKinds.flatMap(kind =>
+      records
+        .list(kind)
+        .filter(row => getCachedContactKeys(row).some(key => keys.includes(key)))
+        .map(row => ({ kind, id: row.id, ...getContactNames(row) })),
+    ),
   );
-  const duplicates = uniq(keys.flatMap(key => index.get(key) ?? []));
-  return sortBy(duplicates, [({ kind }) => kinds.indexOf(kind)]);
 }

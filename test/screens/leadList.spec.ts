@@ -94,7 +94,7 @@ test('a pin in the map view leads to its lead', async ({ openApp, server }) => {
   await app.chip('Map view');
   await app.see('2 leads have no pin');
   await app.tap('Charger');
-  await app.tapRow('Charger ');
+  await app.tap('Open lead');
   await app.seeFact('Value, tax included', '$900.00');
 });
 

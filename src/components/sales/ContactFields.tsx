@@ -1,5 +1,6 @@
-import { difference } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { useDebouncedValue } from '../../hooks/debouncedValue';
 import { useDuplicates, type Duplicate } from '../../hooks/duplicates';
 import type { Binding } from '../../hooks/forms';
 import { TextField } from '../form';
@@ -24,8 +25,10 @@ export function ContactFields({
   onLink,
 }: ContactFieldsProps) {
   const { t } = useTranslation();
-  const phoneMatches = useDuplicates(duplicateKinds, { phone: useField<string>(phone).value });
-  const emailMatches = useDuplicates(duplicateKinds, { email: useField<string>(email).value });
+  const phoneText = useDebouncedValue(useField<string>(phone).value);
+  const emailText = useDebouncedValue(useField<string>(email).value);
+  const phoneMatches = useDuplicates(duplicateKinds, { phone: phoneText });
+  const emailMatches = useDuplicates(duplicateKinds, { email: emailText });
   return (
     <>
       <TextField {...phone} label={t('common.phone')} kind="phone" />
@@ -37,7 +40,7 @@ export function ContactFields({
       <TextField {...email} label={t('common.email')} hint={emailHint} kind="email" />
       <DuplicateWarning
         title={t('sales.duplicates.email')}
-        duplicates={difference(emailMatches, phoneMatches)}
+        duplicates={differenceBy(emailMatches, phoneMatches, match => match.id)}
         onLink={onLink}
       />
     </>

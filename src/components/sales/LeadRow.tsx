@@ -10,20 +10,22 @@ import { ReminderLabel } from './ReminderLabel';
 /** The `ItemRow` props that a lead's list row and its pipeline card share. */
 export function useLeadRowProps(lead: Row<'leads'>) {
   const navigation = useGo();
-  const { money, date } = useFormats();
+  const { money } = useFormats();
   const account = useRecord('accounts', lead.accountId);
   const client = useRecord('clients', lead.clientId);
   return {
     title: lead.title,
-    meta: [account?.name ?? client?.name ?? lead.contactName, date(lead.createdAt)],
+    meta: [account?.name ?? client?.name ?? lead.contactName],
     value: !exact(lead.value).isZero() && money(lead.value),
     onPress: () => navigation.push('Lead', { id: lead.id }),
   };
 }
 
 export function LeadRow({ lead, card }: { lead: Row<'leads'>; card?: boolean }) {
+  const { date } = useFormats();
+  const { meta, ...rowProps } = useLeadRowProps(lead);
   return (
-    <ItemRow {...useLeadRowProps(lead)} card={card} pill={leadPill(lead)}>
+    <ItemRow {...rowProps} meta={[...meta, date(lead.createdAt)]} card={card} pill={leadPill(lead)}>
       {lead.reminderAt && <ReminderLabel at={lead.reminderAt} />}
     </ItemRow>
   );

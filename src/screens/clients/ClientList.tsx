@@ -1,18 +1,19 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, mapValues } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Upload from 'lucide-react-native/icons/upload';
 import Users from 'lucide-react-native/icons/users';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { exact } from '@jobwren/domain/money/decimal';
+import type { Row } from '@jobwren/domain/records/collections';
 import { getBalanceOwing } from '@jobwren/domain/sales/clients';
-import { normalizePhone } from '@jobwren/domain/sales/contact';
 import { Chips, Initials, ItemRow, LongList } from '../../components/common';
 import { useFormats } from '../../hooks/business';
 import { useClients } from '../../hooks/clients';
+import { useContactSearch } from '../../hooks/contactSearch';
 import { useLocal } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
-import { matchesWords } from '../../utils/search';
+import { normalizeText } from '../../utils/search';
 
 /** The balance of each client that owes money, by client id. */
 const useBalancesOwing = () =>
@@ -24,19 +25,15 @@ const useBalancesOwing = () =>
     return new Map(balances.filter(([, balance]) => exact(balance).gt(0)));
   });
 
-function useClientSearch(searchText: string) {
-  const clients = useClients();
-  const sitesByClientId = useLocal(['sitesByClientId'], records =>
-    groupBy(records.list('sites'), site => site.clientId),
+/** Returns a function that gives the normalized names and addresses of a client's sites. */
+function useGetSiteText() {
+  const textsByClientId = useLocal(['siteTextsByClientId'], records =>
+    mapValues(
+      groupBy(records.list('sites'), site => site.clientId),
+      sites => normalizeText(sites.map(site => `${site.name} ${site.address}`).join(' ')),
+    ),
   );
-  const deferredSearchText = useDeferredValue(searchText);
-  return useMemo(() => {
-    const matches = matchesWords(deferredSearchText);
-    return clients.filter(({ id, name, contactName, phone, email, address }) => {
-      const siteTexts = sitesByClientId[id]?.flatMap(site => [site.name, site.address]) ?? [];
-      return matches(name, contactName, phone, normalizePhone(phone), email, address, ...siteTexts);
-    });
-  }, [clients, sitesByClientId, deferredSearchText]);
+  return useCallback(({ id }: Row<'clients'>) => textsByClientId[id] ?? '', [textsByClientId]);
 }
 
 export function useClientImportAction() {
@@ -55,7 +52,7 @@ export function ClientList() {
   const { money } = useFormats();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<'all' | 'owing'>('all');
-  const clients = useClientSearch(searchText);
+  const clients = useContactSearch(useClients(), searchText, useGetSiteText());
   const balances = useBalancesOwing();
   const importAction = useClientImportAction();
   return (

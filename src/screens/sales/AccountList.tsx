@@ -2,14 +2,13 @@ import Building from 'lucide-react-native/icons/building';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
-import { normalizePhone } from '@jobwren/domain/sales/contact';
 import { buildPipeline } from '@jobwren/domain/sales/pipeline';
 import { Glyph, ItemRow, LongList } from '../../components/common';
 import { useFormats } from '../../hooks/business';
 import { useAccounts } from '../../hooks/clients';
+import { useContactSearch } from '../../hooks/contactSearch';
 import { useRecords } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
-import { matchesWords } from '../../utils/search';
 
 function AccountRow({ account }: { account: Row<'accounts'> }) {
   const { t } = useTranslation();
@@ -33,10 +32,7 @@ export function AccountList() {
   const { t } = useTranslation();
   const navigation = useGo();
   const [searchText, setSearchText] = useState('');
-  const matches = matchesWords(searchText);
-  const accounts = useAccounts().filter(({ name, phone, email, address }) =>
-    matches(name, phone, normalizePhone(phone), email, address),
-  );
+  const accounts = useContactSearch(useAccounts(), searchText);
   return (
     <LongList
       items={accounts}

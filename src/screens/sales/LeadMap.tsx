@@ -7,14 +7,19 @@ import { StyleSheet, View } from 'react-native';
 import { findCoordinates } from '@jobwren/domain/location/coordinates';
 import type { Row } from '@jobwren/domain/records/collections';
 import type { LeadStage } from '@jobwren/domain/sales/records';
-import { Blank, Txt } from '../../components/common';
+import {
+  Blank,
+  FloatingAddButton,
+  Stack,
+  Txt,
+  useIsWide,
+  type Action,
+} from '../../components/common';
 import { PinMap } from '../../components/map/PinMap';
 import { leadPill } from '../../components/records/statuses';
-import { LeadRow } from '../../components/sales/LeadRow';
 import { useFormats } from '../../hooks/business';
 import { space } from '../../theme';
-
-const ADD_BUTTON_CLEARANCE = 84;
+import { LeadCard } from '../map/cards/LeadCard';
 
 function buildPins(leads: Row<'leads'>[]) {
   const getPill = memoize((stage: LeadStage) => leadPill({ stage }));
@@ -27,50 +32,52 @@ function buildPins(leads: Row<'leads'>[]) {
   });
 }
 
-export function LeadMap({ leads }: { leads: Row<'leads'>[] }) {
+export function LeadMap({ leads, addAction }: { leads: Row<'leads'>[]; addAction: Action }) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const isWide = useIsWide();
   const [selectedId, setSelectedId] = useState<string>();
   const pins = useMemo(() => buildPins(leads), [leads]);
-  const selectedLead = leads.find(lead => lead.id === selectedId);
+  const selectedPin = pins.find(pin => pin.id === selectedId);
   const unpinnedCount = leads.length - pins.length;
+  const clearSelection = () => setSelectedId(undefined);
   if (pins.length === 0) {
     return (
-      <Blank icon={MapPinOff} title={t('sales.map.noPins')} hint={t('sales.map.noPinsHint')} />
+      <>
+        <Blank icon={MapPinOff} title={t('sales.map.noPins')} hint={t('sales.map.noPinsHint')} />
+        <FloatingAddButton {...addAction} />
+      </>
     );
   }
   return (
-    <View style={styles.map}>
-      {unpinnedCount > 0 && (
-        <Txt variant="meta" center>
-          {t('sales.map.unpinned', {
-            count: unpinnedCount,
-            formattedCount: formats.number(unpinnedCount),
-          })}
-        </Txt>
-      )}
-      <PinMap
-        pins={pins}
-        selectedId={selectedId}
-        fitKey={String(pins.length)}
-        onPinPress={pin => setSelectedId(pin.id)}
-        onMapPress={() => setSelectedId(undefined)}
-      />
-      {selectedLead && (
-        <View style={styles.selectedLead}>
-          <LeadRow card lead={selectedLead} />
-        </View>
+    <View style={[styles.container, isWide && styles.sideBySide]}>
+      <Stack gap="sm" grow>
+        {unpinnedCount > 0 && (
+          <Txt variant="meta" center>
+            {t('sales.map.unpinned', {
+              count: unpinnedCount,
+              formattedCount: formats.number(unpinnedCount),
+            })}
+          </Txt>
+        )}
+        <PinMap
+          pins={pins}
+          selectedId={selectedId}
+          fitKey={String(pins.length)}
+          onPinPress={pin => setSelectedId(pin.id)}
+          onMapPress={clearSelection}
+        />
+      </Stack>
+      {selectedPin ? (
+        <LeadCard id={selectedPin.id} onClose={clearSelection} />
+      ) : (
+        <FloatingAddButton {...addAction} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, gap: space.sm, marginTop: space.sm },
-  selectedLead: {
-    position: 'absolute',
-    bottom: ADD_BUTTON_CLEARANCE,
-    left: space.lg,
-    right: space.lg,
-  },
+  container: { flex: 1, marginTop: space.sm },
+  sideBySide: { flexDirection: 'row' },
 });

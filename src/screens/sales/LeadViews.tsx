@@ -48,6 +48,10 @@ export function LeadViews() {
   const [sort, setSort] = useRemembered<LeadSort>('leads/sort', 'created');
   const [scope, setScope] = useRemembered<LeadScope>('leads/scope', 'all');
   const results = useLeadResults(searchText, scope, sort);
+  const addAction = {
+    label: t('sales.addLead'),
+    onPress: () => navigation.navigate('LeadForm', {}),
+  };
   return (
     <View style={styles.content}>
       <ListControls
@@ -72,12 +76,9 @@ export function LeadViews() {
           <LeadList results={results} isFiltered={scope !== 'all' || !!searchText.trim()} />
         )}
         {view === 'pipeline' && <LeadPipeline results={results} />}
-        {view === 'map' && <LeadMap leads={results.leads} />}
+        {view === 'map' && <LeadMap leads={results.leads} addAction={addAction} />}
       </Fragment>
-      <FloatingAddButton
-        label={t('sales.addLead')}
-        onPress={() => navigation.navigate('LeadForm', {})}
-      />
+      {view !== 'map' && <FloatingAddButton {...addAction} />}
     </View>
   );
 }

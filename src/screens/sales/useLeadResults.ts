@@ -1,12 +1,13 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
+import type { Row } from '@jobwren/domain/records/collections';
 import { matcher, type Where } from '@jobwren/domain/records/source';
-import { normalizePhone } from '@jobwren/domain/sales/contact';
 import { buildPipeline } from '@jobwren/domain/sales/pipeline';
 import { useArchivedRecords } from '../../hooks/archivedRecords';
 import { useMe } from '../../hooks/business';
+import { useContactSearch } from '../../hooks/contactSearch';
 import { useLocal, useRecords } from '../../hooks/local';
-import { matchesWords } from '../../utils/search';
-import { leadSorters, type LeadSort } from './leadSorts';
+import { normalizeText } from '../../utils/search';
+import { sortLeads, type LeadSort } from './leadSorts';
 
 export const leadScopes = ['all', 'mine', 'shared'] as const;
 export type LeadScope = (typeof leadScopes)[number];
@@ -14,44 +15,37 @@ export type LeadScope = (typeof leadScopes)[number];
 const getScopeFilter = (scope: LeadScope, userId: string): Where<'leads'> =>
   ({ all: {}, mine: { ownerId: userId }, shared: { sharedWith: userId } })[scope];
 
-const useAccountAndClientNames = () =>
-  useLocal(['accountAndClientNames'], records => {
+/** Returns a function that gives the normalized names of a lead's account and client. */
+function useGetParentNames() {
+  const namesById = useLocal(['accountAndClientNames'], records => {
     const rows = [...records.list('accounts'), ...records.list('clients')];
-    return new Map<string | null, string>(rows.map(({ id, name }) => [id, name]));
+    return new Map<string | null, string>(rows.map(({ id, name }) => [id, normalizeText(name)]));
   });
+  return useCallback(
+    ({ accountId, clientId }: Row<'leads'>) =>
+      `${namesById.get(accountId) ?? ''} ${namesById.get(clientId) ?? ''}`,
+    [namesById],
+  );
+}
 
 /** The local and archived leads that match, in order, with their pipeline totals. */
 export function useLeadResults(searchText: string, scope: LeadScope, sort: LeadSort) {
   const userId = useMe().id;
-  const namesById = useAccountAndClientNames();
   const where = useMemo(() => getScopeFilter(scope, userId), [scope, userId]);
   const archive = useArchivedRecords('leads', { where, searchText });
-  // Deferred, so that a keystroke or a save renders before a long list is filtered and sorted again.
+  // Deferred, so that a saved lead's own screen renders before a long list is sorted again.
   const localLeads = useDeferredValue(useRecords('leads'));
-  const deferredSearchText = useDeferredValue(searchText.trim());
 
   const sortedLeads = useMemo(
-    () => leadSorters[sort]([...localLeads.filter(matcher(where)), ...archive.rows]),
-    [localLeads, archive.rows, where, sort],
+    () => sortLeads(localLeads.filter(matcher(where)), sort),
+    [localLeads, where, sort],
   );
-  const leads = useMemo(() => {
-    if (!deferredSearchText) {
-      return sortedLeads;
-    }
-    const matches = matchesWords(deferredSearchText);
-    return sortedLeads.filter(lead =>
-      matches(
-        lead.title,
-        lead.contactName,
-        lead.email,
-        lead.address,
-        lead.phone,
-        normalizePhone(lead.phone),
-        namesById.get(lead.accountId),
-        namesById.get(lead.clientId),
-      ),
-    );
-  }, [sortedLeads, deferredSearchText, namesById]);
+  const localMatches = useContactSearch(sortedLeads, searchText, useGetParentNames());
+  const leads = useMemo(
+    () =>
+      archive.rows.length > 0 ? sortLeads([...localMatches, ...archive.rows], sort) : localMatches,
+    [localMatches, archive.rows, sort],
+  );
   const pipeline = useMemo(() => buildPipeline(leads), [leads]);
 
   return { leads, pipeline, archive };

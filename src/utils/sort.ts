@@ -1,0 +1,13 @@
+import { normalizeText } from './search';
+
+/** A stable ascending sort that calls `getKey` once for each item, not once for each comparison. */
+export function sortByKey<Item>(items: Item[], getKey: (item: Item) => string | number): Item[] {
+  return items
+    .map(item => ({ item, key: getKey(item) }))
+    .sort((first, second) => (first.key < second.key ? -1 : first.key > second.key ? 1 : 0))
+    .map(({ item }) => item);
+}
+
+/** Sorts alphabetically, ignoring case and accents. */
+export const sortByText = <Item>(items: Item[], getText: (item: Item) => string) =>
+  sortByKey(items, item => normalizeText(getText(item)));
