@@ -78,7 +78,11 @@ test('a budget of 0 gives a finite budget ratio', () => {
 
 test.each([
   ['android', { lat: -33.9, lng: 151.2 }, 'geo:0,0?q=-33.9,151.2'],
-  ['ios', { lat: -33.9, lng: 151.2 }, 'https://maps.apple.com/?q=-33.9,151.2'],
+  [
+    'ios',
+    { lat: -33.9, lng: 151.2 },
+    'https://maps.apple.com/?ll=-33.9,151.2&q=%233%20A%26B%20Road',
+  ],
   ['android', null, 'geo:0,0?q=%233%20A%26B%20Road'],
 ])('buildMapsUrl on %s with coordinates %j', (platform, coordinates, expected) => {
   expect(buildMapsUrl(platform, coordinates, '#3 A&B Road')).toBe(expected);

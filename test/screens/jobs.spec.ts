@@ -151,3 +151,21 @@ test('a ready status update with a chosen photo reaches the client', async ({
   expect(mail.text).toContain('Still to do: Rough-in.');
   expect(mail.attachments).toHaveLength(1);
 });
+
+test('a job outside the working set is listed, and opens with its tasks', async ({
+  openApp,
+  server,
+}) => {
+  const admin = await signUp(server);
+  await openJob(admin);
+  const lastYear = new Date(Date.now() - 365 * 24 * 3600_000);
+  const updateRows = (table, values) =>
+    server.services.db(table).where('business_id', admin.business.id).update(values);
+  await updateRows('jobs', { status: 'invoiced', is_open: false, updated_at: lastYear });
+  await updateRows('tasks', { updated_at: lastYear });
+  await updateRows('families', { is_open: false, changed_at: lastYear });
+  expect(await admin.list('/jobs?archived=true')).toHaveLength(1);
+
+  const app = await openJobScreen(await openApp(admin));
+  await app.see('Rough-in');
+});

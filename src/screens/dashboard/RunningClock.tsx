@@ -141,7 +141,7 @@ export function RunningClock({ entry, onBreak }: { entry: Row<'timeEntries'>; on
         />
         <ActionButton grow icon={CircleStop} label={t('dashboard.clockOut')} onPress={stopClock} />
       </Inline>
-      {entry.jobId && <JobShortcuts jobId={entry.jobId} taskId={task?.id} />}
+      {entry.jobId && (task || job) && <JobShortcuts jobId={entry.jobId} taskId={task?.id} />}
     </Surface>
   );
 }

@@ -17,6 +17,7 @@ import {
   WithRecord,
 } from '../../components/common';
 import { Budget, HoursMeter } from '../../components/jobs/Budget';
+import { usePagedRows } from '../../components/jobs/usePagedRows';
 import { useFormats, useIsOffice, useMe, useNames } from '../../hooks/business';
 import { useLines } from '../../hooks/documents';
 import { useLocal } from '../../hooks/local';
@@ -52,9 +53,10 @@ function UsageByTask({ activity }: { activity: JobActivity }) {
   const go = useGo();
   const { money } = useFormats();
   const isAdmin = useMe().role === 'admin';
+  const { visibleRows, showMoreButton } = usePagedRows(activity.tasks, 20);
   return (
     <Section title={t('jobs.budget.byTask')} empty={t('jobs.noTasks')}>
-      {activity.tasks.map(task => (
+      {visibleRows.map(task => (
         <ItemRow
           key={task.id}
           title={task.name}
@@ -68,6 +70,7 @@ function UsageByTask({ activity }: { activity: JobActivity }) {
           />
         </ItemRow>
       ))}
+      {showMoreButton}
     </Section>
   );
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { taskWrites } from '@jobwren/domain/jobs/tasks';
-import { withDefaults } from '@jobwren/domain/records/collections';
+import { withDefaults, type Row } from '@jobwren/domain/records/collections';
 import { inOrder } from '@jobwren/domain/records/order';
 import { getMovedSpan } from '@jobwren/domain/schedule/bookings';
-import { DeleteButton, Surface } from '../../components/common';
+import { DeleteButton, Surface, WithRecord } from '../../components/common';
 import { ChoiceField, DateField, FormPage, TextField } from '../../components/form';
 import { PinField } from '../../components/map/PinField';
 import { useBusiness } from '../../hooks/business';
@@ -27,11 +27,14 @@ function useDependencyOptions({ jobId, quoteId }: TaskParent, taskId?: string) {
     .map(sibling => ({ value: sibling.id, label: sibling.name }));
 }
 
-export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>) {
+function TaskForm({
+  route,
+  navigation,
+  record,
+}: ScreenProps<'TaskForm'> & { record?: Row<'tasks'> }) {
   const { t } = useTranslation();
   const { id, start = null, end = null, assigneeIds = [] } = route.params;
   const business = useBusiness();
-  const record = useRecord('tasks', id);
   const { jobId = null, quoteId = null } = record ?? route.params;
   const job = useRecord('jobs', jobId);
   const isEvent = !jobId && !quoteId;
@@ -135,5 +138,16 @@ export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>) {
         />
       )}
     </FormPage>
+  );
+}
+
+export function TaskFormScreen(props: ScreenProps<'TaskForm'>) {
+  const { id } = props.route.params;
+  return id ? (
+    <WithRecord kind="tasks" id={id}>
+      {task => <TaskForm {...props} record={task} />}
+    </WithRecord>
+  ) : (
+    <TaskForm {...props} />
   );
 }
