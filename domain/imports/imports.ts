@@ -1,7 +1,12 @@
+import { refuse } from '../core/refusal';
 import type { TextKey } from '../text/say';
 
-export const MAX_IMPORT_MEGABYTES = 150;
+const MAX_IMPORT_MEGABYTES = 150;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
+
+export function refuseOversizedImport(): never {
+  refuse(413, 'imports.fileTooLarge', { limit: MAX_IMPORT_MEGABYTES });
+}
 
 export const importFields = {
   prices: ['code', 'description', 'unit', 'cost'],
@@ -24,14 +29,14 @@ export const importFields = {
 export type ImportKind = keyof typeof importFields;
 export type ImportField<Kind extends ImportKind = ImportKind> = (typeof importFields)[Kind][number];
 
-/** Maps a field to the header of its column. */
+/** Maps a field to the header of its column. An empty header is the choice of no column. */
 export type ColumnMapping = Partial<Record<ImportField, string>>;
 
 export const decimalSeparators = ['point', 'comma'] as const;
 export type DecimalSeparator = (typeof decimalSeparators)[number];
 
 export interface ImportOptions {
-  /** Overrides the suggested mapping. An empty header unmaps its field. */
+  /** Overrides the suggested mapping. */
   columns?: ColumnMapping;
   /** Detected from the cost column when omitted. */
   decimalSeparator?: DecimalSeparator;

@@ -11,7 +11,7 @@ type Order = Row<'purchaseOrders'>;
 
 function addOrderHistory(ctx: Context, order: Order, key: TextKey): void {
   const text = say(key, { number: order.number ?? '', supplier: order.parties?.to.name ?? '' });
-  addHistory(ctx, { parentType: 'job', parentId: order.jobId, kind: 'quote', text });
+  addHistory(ctx, { parentType: 'job', parentId: order.jobId, kind: 'order', text });
 }
 
 /** Uses the supplier's current email address, so that a retry picks up a corrected one. */

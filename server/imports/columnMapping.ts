@@ -1,4 +1,3 @@
-import { pickBy } from 'es-toolkit';
 import { refuseField } from '@jobwren/domain/core/refusal';
 import {
   getFieldLabelKey,
@@ -25,27 +24,23 @@ const findHeader = (headers: string[], name: string) =>
   headers.find(header => header === name) ??
   headers.find(header => header.toLowerCase() === name.trim().toLowerCase());
 
-/** Returns `savedMapping` if the file has all its columns, or else each field's only candidate. */
+/** Each field's choice in `savedMapping` if it still applies, or else its only candidate. */
 export function suggestMapping(
   kind: ImportKind,
   headers: string[],
-  savedMapping?: ColumnMapping,
+  savedMapping: ColumnMapping = {},
 ): ColumnMapping {
-  const isSavedUsable =
-    savedMapping && Object.values(savedMapping).every(name => findHeader(headers, name));
   const mapping: ColumnMapping = {};
   for (const field of importFields[kind]) {
+    const savedName = savedMapping[field];
+    const savedHeader = savedName && findHeader(headers, savedName);
     const candidates = findCandidates(kind, field, headers);
-    if (isSavedUsable) {
-      mapping[field] = findHeader(headers, savedMapping[field] ?? '');
-    } else if (candidates.length === 1) {
-      mapping[field] = candidates[0];
-    }
+    mapping[field] = savedHeader ?? (candidates.length === 1 ? candidates[0] : undefined);
   }
-  return pickBy(mapping, Boolean);
+  return mapping;
 }
 
-/** Applies `overrides` to `suggested`. An empty header in `overrides` unmaps its field. */
+/** Applies `overrides` to `suggested`, and checks that each header exists. */
 export function applyOverrides(
   kind: ImportKind,
   headers: string[],
@@ -55,7 +50,9 @@ export function applyOverrides(
   const mapping: ColumnMapping = {};
   for (const field of importFields[kind]) {
     const name = overrides[field] ?? suggested[field];
-    if (name) {
+    if (name === '') {
+      mapping[field] = '';
+    } else if (name) {
       const header =
         findHeader(headers, name) ??
         refuseField(`columns.${field}`, 'imports.unknownColumn', { header: name });

@@ -34,7 +34,6 @@ export const columnRules: { [Kind in ImportKind]: Record<ImportField<Kind>, RegE
     ],
     unit: [/^(units?|uom|u o m|u m|units? of measure(ment)?|(price|sales|order) unit)$/, /^per$/],
     cost: [
-      /^cost$/,
       buildCostPattern(
         '(.*\\bcost\\b|.*\\b(trade|buy|buying|nett?|purchases?|your|wholesale|contract) ?(unit )?price\\b|(trade|nett?|buy)( ex\\w*( \\w+)?)?$)',
       ),

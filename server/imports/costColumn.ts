@@ -4,6 +4,7 @@ import { exact, withPlaces } from '@jobwren/domain/money/decimal';
 
 const COST_DECIMALS = 6;
 const MAX_CELL_LENGTH = 60;
+const FULL_WIDTH_FORMS = /[\uff01-\uff5e]+/g;
 const CURRENCY =
   '(?:[A-Z]{0,3} ?[$£€¥₹]|\\$ ?(?:AUD?|NZD?|USD?|CAD?)|£GB|AUD|NZD|USD|CAD|GBP|EUR|ZAR|SGD|CHF|SEK|NOK|DKK|INR|kr\\.?)';
 const CURRENCY_AFFIX = new RegExp(`^${CURRENCY}|${CURRENCY}$`, 'giu');
@@ -21,7 +22,12 @@ const numberPatterns = {
 const stripAffixes = (cell: string) =>
   cell.length > MAX_CELL_LENGTH
     ? ''
-    : cell.replace(/\s/g, ' ').replace(/^['+]/, '').replace(CURRENCY_AFFIX, '').trim();
+    : cell
+        .replace(FULL_WIDTH_FORMS, text => text.normalize('NFKC'))
+        .replace(/\s/g, ' ')
+        .replace(/^['+]/, '')
+        .replace(CURRENCY_AFFIX, '')
+        .trim();
 
 /** The non-negative cost in `cell` with 2 to 6 decimals, or undefined if it is not a number. */
 export function parseCost(cell: string, separator: DecimalSeparator): string | undefined {

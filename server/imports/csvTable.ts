@@ -43,6 +43,12 @@ function findMode(values: number[]): number {
   return Number(maxBy(counts, ([, count]) => count)?.[0] ?? 0);
 }
 
+/** A title row such as "Account code, 4471" counts as 0. */
+function countHeaderFields(kind: ImportKind, cells: string[]): number {
+  const fieldCount = countRecognizedFields(kind, cells);
+  return fieldCount === 1 && cells.some(cell => DATA_CELL.test(cell)) ? 0 : fieldCount;
+}
+
 /** Where the table starts if `delimiter` is the right one, with a `score` to compare delimiters. */
 function locateTable(kind: ImportKind, text: string, delimiter: string) {
   const rows = parseLeadingRows(text, delimiter, LEADING_ROW_COUNT).map(cells =>
@@ -51,11 +57,7 @@ function locateTable(kind: ImportKind, text: string, delimiter: string) {
       .map(cell => collapseWhitespace(cleanCell(cell)).slice(0, MAX_HEADER_LENGTH)),
   );
   const tableWidth = findMode(compact(rows.map(countFilledCells)));
-  const fieldCounts = rows.map(cells =>
-    cells.some(cell => DATA_CELL.test(cell)) && countRecognizedFields(kind, cells) < 2
-      ? 0
-      : countRecognizedFields(kind, cells),
-  );
+  const fieldCounts = rows.map(cells => countHeaderFields(kind, cells));
   const fieldCount = Math.max(0, ...fieldCounts);
   const startIndex =
     fieldCount > 0

@@ -9,6 +9,8 @@ import {
   type ImportResult,
 } from '@jobwren/domain/imports/imports';
 import { derivedId } from '@jobwren/domain/operations/context';
+import type { Row } from '@jobwren/domain/records/collections';
+import { getContactKeys } from '@jobwren/domain/sales/contact';
 import { clients } from '@jobwren/domain/sales/records';
 import { say } from '@jobwren/domain/text/say';
 import type { Services } from '../services';
@@ -62,13 +64,23 @@ function explainInvalidClient(error: unknown): SkipReason {
   return { key: 'imports.row.invalidField', values: { field, detail: fieldError.detail } };
 }
 
-/** Clients with the same name and first contact detail share an id, so a repeated import adds none. */
-const deriveClientId = ({ name, email, phone, address }: ClientValues) =>
-  derivedId(
-    'imported client',
-    name.toLowerCase(),
-    email || phone.replace(/\D/g, '') || address.toLowerCase(),
+/** Two clients are the same if they share one of these keys. */
+function getIdentityKeys(client: ClientValues): string[] {
+  const contactKeys = getContactKeys(client);
+  const details = contactKeys.length > 0 ? contactKeys : [client.address];
+  return details.map(detail => `${client.name}/${detail}`.toLowerCase());
+}
+
+/** Deterministic, so that concurrent or repeated imports of one row write one record. */
+const deriveClientId = (client: ClientValues) =>
+  derivedId('imported client', ...getIdentityKeys(client));
+
+function excludeExisting(candidates: Map<string, ClientValues>, existing: Row<'clients'>[]) {
+  const existingKeys = new Set(existing.flatMap(client => [client.id, ...getIdentityKeys(client)]));
+  return [...candidates].filter(
+    ([id, client]) => ![id, ...getIdentityKeys(client)].some(key => existingKeys.has(key)),
   );
+}
 
 export async function importClients(
   { ledger }: Services,
@@ -95,9 +107,7 @@ export async function importClients(
     refuseWithoutValidRows(errors);
   }
 
-  const existingClients = await ledger.recordsOf(actor).list('clients');
-  const existingIds = new Set(existingClients.flatMap(row => [row.id, deriveClientId(row)]));
-  const newClients = [...clientsById].filter(([id]) => !existingIds.has(id));
+  const newClients = excludeExisting(clientsById, await ledger.recordsOf(actor).list('clients'));
   const batches = preview ? [] : chunk(newClients, INSERT_BATCH_SIZE);
   for (const [batchIndex, batch] of batches.entries()) {
     await ledger.write(actor, ctx => {

@@ -1,6 +1,10 @@
-import { omit } from 'es-toolkit';
+import { difference, omit } from 'es-toolkit';
 import type { Knex } from 'knex';
-import { SAMPLE_COUNT, type ImportResult } from '@jobwren/domain/imports/imports';
+import {
+  SAMPLE_COUNT,
+  type ColumnMapping,
+  type ImportResult,
+} from '@jobwren/domain/imports/imports';
 import type { Row } from '@jobwren/domain/records/collections';
 import {
   findSavedMapping,
@@ -17,6 +21,18 @@ const COMPARE_BATCH_SIZE = 10_000;
 const COMPARED_FIELDS = ['description', 'unit', 'cost'] as const;
 /** The share of the progress bar for parsing. The rest is for loading. */
 const PARSE_SHARE = 0.4;
+
+function checkRequiredFields(mapping: ColumnMapping, headers: string[]): void {
+  for (const field of ['code', 'cost'] as const) {
+    if (!mapping[field]) {
+      refuseUnmappedField('prices', field, headers);
+    }
+  }
+  const hasUnusedColumns = difference(headers, Object.values(mapping)).length > 0;
+  if (mapping.description === undefined && hasUnusedColumns) {
+    refuseUnmappedField('prices', 'description', headers);
+  }
+}
 
 async function countChanges(
   db: Knex,
@@ -53,14 +69,7 @@ export async function importPrices(
     await findSavedMapping(services.db, supplier),
   );
   const mapping = applyOverrides('prices', headers, suggested, columns);
-  const hasUnmappedColumns = Object.keys(mapping).length < headers.length;
-  for (const field of ['code', 'cost', 'description'] as const) {
-    // Without a description column, the code is the description.
-    const isOptional = field === 'description' && (!hasUnmappedColumns || columns?.[field] === '');
-    if (!mapping[field] && !isOptional) {
-      refuseUnmappedField('prices', field, headers);
-    }
-  }
+  checkRequiredFields(mapping, headers);
 
   const { items, errors, errorCount } = await readPriceRows(table, mapping, {
     decimalSeparator,

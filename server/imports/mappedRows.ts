@@ -17,6 +17,8 @@ export interface SkipReason {
   values?: TextValues;
 }
 
+// A row without one is empty or a divider.
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const REPLACEMENT_CHARACTER = '\ufffd';
 
 /**
@@ -50,11 +52,13 @@ export async function readMappedRows(
   maxRows: number,
   acceptRow: (values: RowValues, rowNumber: number) => SkipReason | void,
 ) {
-  const columns = Object.entries(mapping).map(([field, header]) => ({
-    field: field as ImportField,
-    header,
-    index: table.headers.indexOf(header),
-  }));
+  const columns = Object.entries(mapping)
+    .filter(([, header]) => header)
+    .map(([field, header]) => ({
+      field: field as ImportField,
+      header,
+      index: table.headers.indexOf(header),
+    }));
   const errors: RowError[] = [];
   let errorCount = 0;
   let rowCount = 0;
@@ -76,7 +80,10 @@ export async function readMappedRows(
   }
 
   await forEachCsvRow(table.text, table.delimiter, row => {
-    if (row.rowNumber < table.firstRowNumber || !row.cells.some(cleanCell)) {
+    if (
+      row.rowNumber < table.firstRowNumber ||
+      !row.cells.some(cell => LETTER_OR_DIGIT.test(cell))
+    ) {
       return;
     }
     if (++rowCount > maxRows) {

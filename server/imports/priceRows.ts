@@ -5,7 +5,7 @@ import { DecimalSeparatorDetector, isNegativeNumber, parseCost } from './costCol
 import { collapseWhitespace, type CsvTable } from './csvTable';
 import { readMappedRows, refuseWithoutValidRows, type SkipReason } from './mappedRows';
 
-export const MAX_PRICE_ROWS = 1_200_000;
+const MAX_PRICE_ROWS = 1_200_000;
 const MAX_LENGTHS = [
   ['code', 100],
   ['description', 2000],
@@ -13,8 +13,9 @@ const MAX_LENGTHS = [
 ] as const;
 // Spreadsheets save a long numeric code such as 9300000000011 as 9.3E+12.
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d{2}$/;
+const TOTAL_LABEL = /^(grand |sub-? ?)?totals?:?$/i;
 
-export interface PriceRow {
+interface PriceRow {
   rowNumber: number;
   code: string;
   description: string;
@@ -25,6 +26,9 @@ export interface PriceRow {
 function validateCode(code: string): SkipReason | undefined {
   if (!code) {
     return { key: 'imports.row.noCode' };
+  }
+  if (TOTAL_LABEL.test(code)) {
+    return { key: 'imports.row.total' };
   }
   return SCIENTIFIC_NOTATION.test(code)
     ? { key: 'imports.row.damagedCode', values: { code } }

@@ -1,14 +1,16 @@
-import { everyone, officeStaff } from '@jobwren/domain/access/roles';
+import { everyone } from '@jobwren/domain/access/roles';
 import * as field from '@jobwren/domain/core/fields';
 import { refuse } from '@jobwren/domain/core/refusal';
 import { byId } from '@jobwren/domain/operations/operation';
 import { buildOrderDocument } from '@jobwren/domain/purchasing/orderDocument';
 import { route, type Route } from '../http/route';
+import { createPrintableRoute } from '../pdf/routes';
 import type { Services } from '../services';
 import { readEditionPage } from './editionPages';
 import { priceSearchInput, searchPriceItems } from './priceSearch';
 
-export function createPurchasingRoutes({ db, ledger, printer }: Services): Route[] {
+export function createPurchasingRoutes(services: Services): Route[] {
+  const { db } = services;
   return [
     route({
       route: 'GET /price-items',
@@ -34,16 +36,6 @@ export function createPurchasingRoutes({ db, ledger, printer }: Services): Route
       input: byId.extend({ startIndex: field.whole(0, 100_000_000).default(0) }),
       handle: ({ actor, input }) => readEditionPage(db, actor, input.id, input.startIndex),
     }),
-    route({
-      route: 'GET /purchase-orders/:id/pdf',
-      title: 'The purchase order as a PDF',
-      roles: officeStaff,
-      input: byId,
-      async handle({ actor, input, response }) {
-        const { fileName, html } = await buildOrderDocument(ledger.recordsOf(actor), input.id);
-        const pdf = await printer.print(html);
-        response.attachment(fileName).send(pdf);
-      },
-    }),
+    createPrintableRoute(services, 'purchaseOrders', buildOrderDocument),
   ];
 }

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit';
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { v4 as uuid } from 'uuid';
 import { supplierWrites } from '@jobwren/domain/purchasing/suppliers';
 import { isComplete } from '../services/prices/editionStore';
@@ -36,8 +36,17 @@ export function usePendingSuppliers() {
   return useSuppliers().filter(({ editionId }) => editionId && !editionIds.includes(editionId));
 }
 
+/** Reads the price lists into memory while the user starts to type. */
+export function usePricePreload() {
+  const { priceEditions } = useWorkspace();
+  useEffect(() => {
+    priceEditions.preloadPages();
+  }, [priceEditions]);
+}
+
 export function usePriceSearch(searchText: string, supplierId?: string) {
   const { priceEditions } = useWorkspace();
+  usePricePreload();
   return useQuery({
     queryKey: ['priceSearch', searchText, supplierId, useCompleteEditions()],
     queryFn: ({ signal }) => searchPrices(priceEditions, searchText, { supplierId, signal }),

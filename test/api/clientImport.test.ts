@@ -61,6 +61,12 @@ test('existing clients are not added again', async () => {
   expect(await importRows(...rows)).toMatchObject({ imported: 0, unchanged: 2 });
 });
 
+test('an existing client is recognised by name and phone number', async () => {
+  await admin.post('/clients', { name: 'Lee', phone: '(02) 5550 0101' });
+  const result = await importRows('Name,Email,Phone', 'Lee,lee@example.com,+61 2 5550 0101');
+  expect(result).toMatchObject({ imported: 0, unchanged: 1 });
+});
+
 test('a preview adds nobody', async () => {
   const preview = await postCsv(admin, '/clients/import?preview=true', 'Name\nLee');
   expect(preview.added).toBe(1);

@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, test } from 'vitest';
+import { deleteExpiredCsvUploads } from '../../server/imports/csvUploads';
 import { hire, openJob, refusalOf, signUp } from '../support/firm';
 import {
   addMaterial,
@@ -68,6 +69,8 @@ describe('a list saved another way gives the same items', () => {
       'empty rows': CLEAN_FILE.replaceAll('\n', '\n\n,,,\n'),
       'padded cells': CLEAN_FILE.replaceAll(',', ' ,\u00a0'),
       'trailing delimiters': [PRICE_HEADER, ...CLEAN_ROWS.map(row => `${row},`)].join('\n'),
+      'a divider row': CLEAN_FILE.replace('\n', '\n----,----,----,----\n'),
+      'full-width digits': CLEAN_FILE.replace('3.40', '３．４０'),
       'a repeated header': CLEAN_FILE.replace('\nCL-6', `\n${PRICE_HEADER}\nCL-6`),
       'a code wrapped as text': CLEAN_FILE.replace('00720', '="00720"'),
       'currency signs': replaceCosts(CLEAN_FILE, ['NZ$ 3.4', '"$1,480"', '.0315 AUD']),
@@ -97,6 +100,7 @@ describe('rows', () => {
     ['B,Pump,each,1000000000', 'too large'],
     ['B,Pump,each,"4,5"', 'unlike the other costs'],
     ['B,Pump,each,1,480.00', 'more cells than the headings'],
+    ['Total,,,1483.43', 'a total, not an item'],
     [',Pump,each,4.00', 'no code'],
     ['9.3E+12,Pump,each,4.00', 'shortened the code'],
     [`B,Pump,${'x'.repeat(41)},4.00`, 'Unit: Use at most 40'],
@@ -138,6 +142,11 @@ describe('files that cannot be read safely', () => {
       'in row 2 is not closed',
     ],
     ['two cost columns', 'Code,Description,Price 1,Price 2\nA,Tap,4,3', '“Price 1” or “Price 2”'],
+    [
+      'a cost and a net price',
+      'Code,Description,Cost,Net Price\nA,Tap,4,3',
+      '“Cost” or “Net Price”',
+    ],
     ['only a retail price', 'Code,Description,Retail Price\nA,Tap,4', 'Which column is the cost?'],
     [
       'only a tax-inclusive price',
@@ -168,6 +177,12 @@ describe('files that cannot be read safely', () => {
       cost: 'Column 4',
     };
     expect((await importFile(CLEAN_ROWS.join('\n'), { columns })).items).toEqual(EXPECTED_ITEMS);
+  });
+
+  test('a column that the previous file lacked is still suggested', async () => {
+    const { supplier } = await importFile('code,cost\nA,4');
+    await postCsv(admin, getPath(supplier), CLEAN_FILE);
+    expect(await listItems(supplier)).toEqual(EXPECTED_ITEMS);
   });
 
   test('a chosen mapping is remembered for the supplier', async () => {
@@ -215,6 +230,17 @@ describe('replacing a list', () => {
       server.services.db('price_items').where('supplier_id', supplier.id).pluck('code');
     const [[currentCode]] = await listItems(supplier);
     await expect.poll(listStoredCodes, { timeout: 20_000 }).toEqual([currentCode]);
+  });
+
+  test('an upload expires after a day', async () => {
+    const path = getPath(await addSupplier(admin));
+    const { uploadId } = await postCsv(admin, `${path}/upload`, CLEAN_FILE);
+    await server.services
+      .db('csv_uploads')
+      .where('id', uploadId)
+      .update({ created_at: new Date(0) });
+    await deleteExpiredCsvUploads(server.services);
+    expect((await refusalOf(admin.post(path, { uploadId }))).code).toBe('imports.uploadExpired');
   });
 
   test('a field user cannot import', async () => {

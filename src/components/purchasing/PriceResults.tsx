@@ -28,6 +28,9 @@ export function PriceResults({ searchText, supplierId, onSelect }: PriceResultsP
     .join(', ');
   const { data: items, error, refetch } = usePriceSearch(searchText, supplierId);
 
+  const formatCost = (cost: string, unit: string) =>
+    unit ? t('purchasing.search.costPerUnit', { cost: unitPrice(cost), unit }) : unitPrice(cost);
+
   if (!suppliers.some(supplier => supplier.editionId)) {
     const hint = t(isOffice ? 'purchasing.search.noListsHint' : 'purchasing.search.askOffice');
     return <Blank icon={Tags} title={t('purchasing.search.noLists')} hint={hint} />;
@@ -51,16 +54,17 @@ export function PriceResults({ searchText, supplierId, onSelect }: PriceResultsP
       )}
       {items.length > 0 && (
         <Section>
-          {items.map(item => (
+          {/* Keyed by index, so that each keystroke updates the rows instead of remounting them. */}
+          {items.map((item, index) => (
             <ItemRow
-              key={item.id}
+              key={index}
               title={item.description}
               meta={[
                 item.code,
                 !supplierId && suppliers.find(({ id }) => id === item.supplierId)?.name,
-                item.unit,
+                item.cost === null && item.unit,
               ]}
-              value={item.cost !== null && unitPrice(item.cost)}
+              value={item.cost !== null && formatCost(item.cost, item.unit)}
               onPress={onSelect && (() => onSelect(item))}
             />
           ))}

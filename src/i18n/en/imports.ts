@@ -12,6 +12,8 @@ export const imports = {
   decimalSeparators: { point: '1,234.50', comma: '1.234,50' },
   preview: 'Preview',
   changeColumns: 'Change columns',
+  mostlyDropped:
+    'Most of the current list is not in this file. Check that it is this supplier’s whole list.',
   firstRows: 'First rows',
   counts: {
     added: 'New',

@@ -42,6 +42,9 @@ export function PreviewStep({ kind, heading, csvImport, preview }: PreviewStepPr
   return (
     <Page {...heading} layout="form" footer={footer}>
       <StepHeader step="preview" csvImport={csvImport} />
+      {result.dropped > result.changed + result.unchanged && (
+        <Banner tone="warning" text={t('imports.mostlyDropped')} />
+      )}
       <Surface>
         <ChangeCounts kind={kind} result={result} />
         <Txt variant="meta">{t(`imports.${kind}.effect`)}</Txt>

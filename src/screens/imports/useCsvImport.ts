@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { refuse } from '@jobwren/domain/core/refusal';
 import {
   MAX_IMPORT_BYTES,
-  MAX_IMPORT_MEGABYTES,
+  refuseOversizedImport,
   type CsvUpload,
   type ImportOptions,
 } from '@jobwren/domain/imports/imports';
@@ -25,7 +24,7 @@ export function useCsvImport(path: string) {
     networkMode: 'always',
     mutationFn(file: LocalFile) {
       if (file.size > MAX_IMPORT_BYTES) {
-        refuse(413, 'imports.fileTooLarge', { limit: MAX_IMPORT_MEGABYTES });
+        refuseOversizedImport();
       }
       const request = { path: `${path}/upload`, file, onUploadProgress: setUploadFraction };
       return uploadFile<CsvUpload>(api, fileSystem, request);

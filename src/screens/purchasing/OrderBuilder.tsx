@@ -1,9 +1,11 @@
 import { sortBy, xor } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { cents, sum } from '@jobwren/domain/money/decimal';
 import { orderJobMaterials } from '@jobwren/domain/purchasing/orders';
 import { splitBySupplier, sumGroupTotals } from '@jobwren/domain/purchasing/orderSplit';
 import type { Row } from '@jobwren/domain/records/collections';
-import { Chips, Facts, Surface } from '../../components/common';
+import { say } from '@jobwren/domain/text/say';
+import { ActionButton, Chips, Facts, Inline, Surface, Txt } from '../../components/common';
 import { DateField, FormPage, TextField } from '../../components/form';
 import { useBusiness, useFormats } from '../../hooks/business';
 import { useEntryForm } from '../../hooks/forms';
@@ -54,6 +56,8 @@ export function OrderBuilder({ job, lines, onOrdered }: OrderBuilderProps) {
 
   const excludedIds = form.watch('excludedIds');
   const selections = splitSelection(excludedIds);
+  const selectedCount = selections.flatMap(selection => selection.lines).length;
+  const isAllSelected = selectedCount === lines.length;
   const orderCount = selections.filter(selection => selection.supplierId).length;
   const groups = sortBy(splitBySupplier(lines, business.taxRate), [group => !!group.supplierId]);
   const addressOptions = [
@@ -63,26 +67,53 @@ export function OrderBuilder({ job, lines, onOrdered }: OrderBuilderProps) {
       : []),
     { value: '', label: t('purchasing.builder.pickUp') },
   ];
+  const subtotal = {
+    label: say('common.document.subtotal'),
+    value: money(cents(sum(selections.map(selection => selection.subtotal)))),
+  };
   const total = {
     label: t('purchasing.builder.total', { taxLabel: business.taxLabel }),
     value: money(sumGroupTotals(selections)),
     strong: true,
   };
 
+  function setExcludedIds(ids: string[]) {
+    form.clearFailure();
+    form.set({ excludedIds: ids });
+  }
+
   return (
     <FormPage
       form={form}
       title={t('purchasing.orderMaterials')}
       subtitle={job.title}
-      footer={<Facts facts={[total]} />}
+      footer={<Facts facts={[subtotal, total]} />}
       submitLabel={t('purchasing.builder.send', { count: Math.max(orderCount, 1) })}
     >
+      {lines.length > 1 && (
+        <Inline>
+          <Txt variant="label" grow>
+            {t('purchasing.builder.selectedCount', {
+              selected: selectedCount,
+              total: lines.length,
+            })}
+          </Txt>
+          <ActionButton
+            look="plain"
+            label={t(
+              isAllSelected ? 'purchasing.builder.selectNone' : 'purchasing.builder.selectAll',
+            )}
+            onPress={() => setExcludedIds(isAllSelected ? lines.map(line => line.id) : [])}
+          />
+        </Inline>
+      )}
       {groups.map(group => (
         <SupplierGroupCard
           key={group.supplierId ?? 'none'}
           group={group}
           selection={selections.find(({ supplierId }) => supplierId === group.supplierId)}
-          onToggleLine={lineId => form.set({ excludedIds: xor(excludedIds, [lineId]) })}
+          onToggleLine={lineId => setExcludedIds(xor(excludedIds, [lineId]))}
+          onEdit={form.clearFailure}
         />
       ))}
       <Surface title={t('purchasing.delivery')}>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Blank, Initials, ItemRow, Page, SearchBox } from '../../components/common';
 import { PriceResults } from '../../components/purchasing/PriceResults';
 import type { ScreenProps } from '../../hooks/navigation';
-import { useSuppliers } from '../../hooks/prices';
+import { usePricePreload, useSuppliers } from '../../hooks/prices';
 import { usePriceListSummary } from './usePriceListSummary';
 
 export function PriceListsScreen({ navigation }: ScreenProps<'PriceLists'>) {
@@ -14,6 +14,7 @@ export function PriceListsScreen({ navigation }: ScreenProps<'PriceLists'>) {
   const summarizePriceList = usePriceListSummary();
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
+  usePricePreload();
 
   const footer = !isSearching && (
     <ActionButton

@@ -17,6 +17,7 @@ import {
   Page,
   Section,
   Surface,
+  useConfirm,
   WithRecord,
 } from '../../components/common';
 import { Delivery } from '../../components/documents/Delivery';
@@ -37,6 +38,19 @@ function FailureRemedies({ order }: OrderProps) {
   const navigation = useGo();
   const perform = usePerform();
   const supplier = useRecord('suppliers', order.supplierId);
+  const confirm = useConfirm();
+
+  async function markAsSent() {
+    const isConfirmed = await confirm({
+      title: t('common.question', { action: markOrderSent.title }),
+      text: t('purchasing.markSentWarning'),
+      yes: markOrderSent.title,
+    });
+    if (isConfirmed) {
+      await perform(markOrderSent, { id: order.id });
+    }
+  }
+
   return (
     <Section>
       <ItemRow
@@ -49,7 +63,7 @@ function FailureRemedies({ order }: OrderProps) {
         leading={<Glyph icon={Check} />}
         title={markOrderSent.title}
         meta={[t('purchasing.markSentHint')]}
-        onPress={() => perform(markOrderSent, { id: order.id })}
+        onPress={markAsSent}
       />
     </Section>
   );

@@ -28,6 +28,8 @@ interface SupplierGroupCardProps {
   /** The selected part of `group`, if any. */
   selection?: SupplierGroup;
   onToggleLine(lineId: string): void;
+  /** Called when the user starts to change a line's supplier or a supplier's email address. */
+  onEdit(): void;
 }
 
 function AssignSupplierSheet({ lines, onClose }: { lines: Line[]; onClose(): void }) {
@@ -54,12 +56,27 @@ function AssignSupplierSheet({ lines, onClose }: { lines: Line[]; onClose(): voi
 }
 
 /** The preview of one order, with the means to fix what blocks it. */
-export function SupplierGroupCard({ group, selection, onToggleLine }: SupplierGroupCardProps) {
+export function SupplierGroupCard({
+  group,
+  selection,
+  onToggleLine,
+  onEdit,
+}: SupplierGroupCardProps) {
   const { t } = useTranslation();
   const navigation = useGo();
   const formats = useFormats();
   const supplier = useRecord('suppliers', group.supplierId);
   const [linesToAssign, setLinesToAssign] = useState<Line[]>();
+
+  function openSupplierSheet(lines: Line[]) {
+    onEdit();
+    setLinesToAssign(lines);
+  }
+
+  function openSupplierForm() {
+    onEdit();
+    navigation.navigate('SupplierForm', { id: supplier?.id });
+  }
 
   return (
     <Stack gap="sm">
@@ -67,7 +84,7 @@ export function SupplierGroupCard({ group, selection, onToggleLine }: SupplierGr
         <Banner
           tone="warning"
           text={t('purchasing.builder.needsSupplier', { count: selection.lines.length })}
-          action={{ label: t('common.choose'), onPress: () => setLinesToAssign(selection.lines) }}
+          action={{ label: t('common.choose'), onPress: () => openSupplierSheet(selection.lines) }}
         />
       )}
       {selection && supplier?.email === '' && (
@@ -76,7 +93,7 @@ export function SupplierGroupCard({ group, selection, onToggleLine }: SupplierGr
           text={t('purchasing.builder.needsEmail', { name: supplier.name })}
           action={{
             label: t('purchasing.builder.addEmail'),
-            onPress: () => navigation.navigate('SupplierForm', { id: supplier.id }),
+            onPress: openSupplierForm,
           }}
         />
       )}
@@ -101,7 +118,7 @@ export function SupplierGroupCard({ group, selection, onToggleLine }: SupplierGr
             <RoundButton
               icon={Truck}
               label={t('purchasing.builder.chooseSupplierFor', { name: line.description })}
-              onPress={() => setLinesToAssign([line])}
+              onPress={() => openSupplierSheet([line])}
             />
           </Inline>
         ))}

@@ -22,15 +22,14 @@ import { usePriceListSummary } from './usePriceListSummary';
 function SupplierDetails({ supplier }: { supplier: Row<'suppliers'> }) {
   const { t } = useTranslation();
   const facts = [
-    { label: t('common.email'), value: supplier.email },
-    { label: t('common.phone'), value: supplier.phone },
     { label: t('common.address'), value: supplier.address },
     { label: t('purchasing.accountNumber'), value: supplier.accountNumber },
   ];
+  const hasFacts = facts.some(fact => fact.value);
   return (
-    facts.some(fact => fact.value) && (
+    !!(hasFacts || supplier.phone || supplier.email) && (
       <Surface>
-        <Facts facts={facts} />
+        {hasFacts && <Facts facts={facts} />}
         <ContactActions phone={supplier.phone} email={supplier.email} />
       </Surface>
     )

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import type { EditionPage } from '@jobwren/domain/purchasing/priceItems';
 import type { Storage } from '../../device/device';
 import { Signal } from '../../utils/signal';
@@ -16,6 +16,7 @@ export interface StoredEdition {
 
 const MANIFEST_KEY = 'priceEditions';
 const PAGE_KEY_PREFIX = 'pricePages/';
+const PRELOAD_CONCURRENCY = 4;
 
 const getEditionKey = ({ editionId, hasCosts }: StoredEdition) => `${editionId}/${hasCosts}`;
 const getPageKey = (edition: StoredEdition, pageIndex: number) =>
@@ -25,11 +26,11 @@ const listPageKeys = (edition: StoredEdition) =>
 
 export const isComplete = (edition: StoredEdition) => edition.nextIndex === null;
 
-/** The price list editions on this phone. Pages are read on the first search, never at start-up. */
+/** The price list editions on this phone. Pages are read when a search opens, never at start-up. */
 export class EditionStore {
   editions: StoredEdition[] = [];
   readonly changed = new Signal();
-  private readonly pageCache = new Map<string, SearchablePage>();
+  private readonly pageCache = new Map<string, Promise<SearchablePage | undefined>>();
   // Initially true: the previous run may have been killed before it removed them.
   private mayHaveOrphanedPages = true;
 
@@ -39,15 +40,21 @@ export class EditionStore {
     this.editions = (await readJson(this.storage, MANIFEST_KEY)) ?? [];
   }
 
-  async loadPage(edition: StoredEdition, pageIndex: number): Promise<SearchablePage | undefined> {
+  /** Resolves to undefined if the edition has been deleted meanwhile. */
+  loadPage(edition: StoredEdition, pageIndex: number): Promise<SearchablePage | undefined> {
     const key = getPageKey(edition, pageIndex);
-    if (!this.pageCache.has(key)) {
-      const page = await readJson<EditionPage>(this.storage, key);
-      if (page) {
-        this.pageCache.set(key, new SearchablePage(edition, page));
+    const page = this.pageCache.get(key) ?? this.readPage(edition, key);
+    this.pageCache.set(key, page);
+    return page;
+  }
+
+  async preloadPages(): Promise<void> {
+    for (const edition of this.editions.filter(isComplete)) {
+      for (const pageIndexes of chunk(range(edition.pageCount), PRELOAD_CONCURRENCY)) {
+        // A failed read is repeated, and reported, by the search that needs the page.
+        await Promise.allSettled(pageIndexes.map(pageIndex => this.loadPage(edition, pageIndex)));
       }
     }
-    return this.pageCache.get(key);
   }
 
   /** Writes the page before the manifest, so a kill in between only repeats one download. */
@@ -68,6 +75,16 @@ export class EditionStore {
     if (this.mayHaveOrphanedPages) {
       await this.removeOrphanedPages();
       this.mayHaveOrphanedPages = false;
+    }
+  }
+
+  private async readPage(edition: StoredEdition, key: string) {
+    try {
+      const page = await readJson<EditionPage>(this.storage, key);
+      return page && new SearchablePage(edition, page);
+    } catch (error) {
+      this.pageCache.delete(key);
+      throw error;
     }
   }
 

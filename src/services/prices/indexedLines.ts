@@ -1,3 +1,5 @@
+import sortedIndex from 'es-toolkit/compat/sortedIndex';
+
 /** Random access to newline-prefixed lines without allocating a string per line. */
 export class IndexedLines {
   /** The offset of each line's leading newline, followed by the text's length. */
@@ -14,23 +16,30 @@ export class IndexedLines {
     return this.text.slice(this.getOffset(lineIndex) + 1, this.getOffset(lineIndex + 1));
   }
 
-  /** The index of the first line from `startIndex` that contains `needle`, or -1. */
-  findLine(needle: string, startIndex: number): number {
-    const matchOffset = this.text.indexOf(needle, this.getOffset(startIndex));
-    if (matchOffset < 0) {
-      return -1;
-    }
-    let low = startIndex;
-    let high = this.offsets.length - 1;
-    while (high - low > 1) {
-      const middle = Math.floor((low + high) / 2);
-      if (this.getOffset(middle) <= matchOffset) {
-        low = middle;
-      } else {
-        high = middle;
+  /**
+   * The indexes of the first `limit` lines that contain every needle. Each needle in turn advances
+   * `lineOffset` to the next line that contains it, until all agree on one line.
+   */
+  findLines(needles: string[], limit: number): number[] {
+    const lineIndexes: number[] = [];
+    let lineOffset = 0;
+    let matchedCount = 0;
+    for (let turn = 0; lineIndexes.length < limit; turn++) {
+      const matchOffset = this.text.indexOf(needles[turn % needles.length] ?? '\n', lineOffset);
+      if (matchOffset < 0) {
+        break;
+      }
+      const matchLineOffset = this.text.lastIndexOf('\n', matchOffset);
+      matchedCount = matchLineOffset === lineOffset ? matchedCount + 1 : 1;
+      lineOffset = matchLineOffset;
+      if (matchedCount >= needles.length) {
+        const lineIndex = sortedIndex(this.offsets, lineOffset);
+        lineIndexes.push(lineIndex);
+        lineOffset = this.getOffset(lineIndex + 1);
+        matchedCount = 0;
       }
     }
-    return low;
+    return lineIndexes;
   }
 
   private getOffset(lineIndex: number): number {

@@ -24,8 +24,7 @@ export async function searchPrices(
 ): Promise<PriceSearchResult[]> {
   const words = parseSearchWords(searchText);
   const query = {
-    // Every line contains its leading newline.
-    words: words.length > 0 ? words : ['\n'],
+    words,
     codePrefix: parseCodePrefix(searchText),
     limit: MAX_SEARCH_RESULTS,
   };

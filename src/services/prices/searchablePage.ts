@@ -45,10 +45,13 @@ export class SearchablePage {
   }
 
   findMatches(query: PriceQuery): PriceMatch[] {
-    let lineIndexes = this.findLines(query.words, query.limit);
+    let lineIndexes = this.searchLines.findLines(query.words, query.limit);
     if (lineIndexes.length === query.limit) {
       // The scan stopped at `limit`, and a code match may lie beyond it.
-      lineIndexes = union(lineIndexes, this.findLines([`\n${query.codePrefix} `], query.limit));
+      lineIndexes = union(
+        lineIndexes,
+        this.searchLines.findLines([`\n${query.codePrefix} `], query.limit),
+      );
     }
     return lineIndexes.map(lineIndex => {
       const text = this.searchLines.getLine(lineIndex);
@@ -63,27 +66,5 @@ export class SearchablePage {
     const { editionId, supplierId } = this.edition;
     const id = buildPriceItemId(editionId, this.startIndex + lineIndex);
     return { id, supplierId, code, description, unit, cost: cost ?? null };
-  }
-
-  /** Leapfrog intersection: each needle in turn advances `lineIndex`, until all agree on a line. */
-  private findLines(needles: string[], limit: number): number[] {
-    const lineIndexes: number[] = [];
-    let lineIndex = 0;
-    let matchedCount = 0;
-    while (lineIndexes.length < limit) {
-      for (const needle of needles) {
-        const foundIndex = this.searchLines.findLine(needle, lineIndex);
-        if (foundIndex < 0) {
-          return lineIndexes;
-        }
-        matchedCount = foundIndex === lineIndex ? matchedCount + 1 : 1;
-        lineIndex = foundIndex;
-        if (matchedCount === needles.length) {
-          lineIndexes.push(lineIndex++);
-          matchedCount = 0;
-        }
-      }
-    }
-    return lineIndexes;
   }
 }
