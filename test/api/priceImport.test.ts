@@ -144,8 +144,8 @@ describe('files that cannot be read safely', () => {
     ['two cost columns', 'Code,Description,Price 1,Price 2\nA,Tap,4,3', '“Price 1” or “Price 2”'],
     [
       'a cost and a net price',
-      'Code,Description,Cost,Net Price\nA,Tap,4,3',
-      '“Cost” or “Net Price”',
+      'Code,Description,Unit Cost,Net Price\nA,Tap,4,3',
+      '“Unit Cost” or “Net Price”',
     ],
     ['only a retail price', 'Code,Description,Retail Price\nA,Tap,4', 'Which column is the cost?'],
     [

@@ -166,6 +166,11 @@ test("deleting a supplier keeps its lines' prices", async () => {
   });
 });
 
+test("orders are searched by their supplier's name", async () => {
+  await orderMaterials();
+  expect(await admin.list('/purchase-orders?q=lumen')).toMatchObject([{ supplierId: lumen.id }]);
+});
+
 test('a field user cannot order', async () => {
   const worker = await hire(server, admin);
   expect((await refusalOf(worker.post(`/jobs/${job.id}/order`))).status).toBe(403);

@@ -78,8 +78,6 @@ export class EditionDownloader {
         current?.hasCosts === stored.hasCosts && isComplete(stored) && !isComplete(current);
       return stored === current || isFallback;
     });
-    if (retained.length < this.store.editions.length) {
-      await this.store.retainEditions(retained);
-    }
+    await this.store.retainEditions(retained);
   }
 }
