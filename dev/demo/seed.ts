@@ -3,6 +3,7 @@ import { seedFieldWork } from './fieldWork';
 import { demoStaff, foundFirm, type DemoServer } from './firm';
 import { seedInvoices } from './invoices';
 import { seedJobs } from './jobs';
+import { seedPurchasing } from './purchasing';
 import { seedQuotes } from './quotes';
 import { seedSchedule } from './schedule';
 import { seedSales } from './sales';
@@ -20,6 +21,7 @@ export async function seedDemo(server: DemoServer): Promise<void> {
   await seedWonWork(firm);
   await seedFiles(firm);
   await seedJobs(firm);
+  await seedPurchasing(firm);
   await seedFieldWork(firm);
   await seedSchedule(firm);
 }

@@ -1,5 +1,6 @@
 import { deleteExpiredCredentials } from '../auth/expiredCredentials';
 import { removeAbandonedUploads } from '../files/storage';
+import { deleteExpiredCsvUploads } from '../imports/csvUploads';
 import type { Services } from '../services';
 import { releaseStaleLocks } from './staleLocks';
 
@@ -12,5 +13,6 @@ interface PeriodicTask {
 export const periodicTasks: Record<string, PeriodicTask> = {
   releaseStaleLocks: { schedule: '* * * * *', run: releaseStaleLocks },
   deleteExpiredCredentials: { schedule: '17 3 * * *', run: deleteExpiredCredentials },
+  deleteExpiredCsvUploads: { schedule: '41 * * * *', run: deleteExpiredCsvUploads },
   removeAbandonedUploads: { schedule: '23 3 * * *', run: removeAbandonedUploads },
 };

@@ -4,7 +4,12 @@ import { selectRows, sqlName } from '../db/tables';
 import type { PageQuery } from '../sync/ledger';
 import { IN_WORKING_SET } from '../sync/workingSet';
 
-/** Requires `word` in one of `fields`, or in the name of the row's client. */
+const SEARCHED_RELATIONS = [
+  ['clientId', 'clients'],
+  ['supplierId', 'suppliers'],
+] as const;
+
+/** Requires `word` in one of `fields`, or in the name of the row's client or supplier. */
 function addWordFilter(
   query: Knex.QueryBuilder,
   businessId: string,
@@ -13,13 +18,13 @@ function addWordFilter(
   word: string,
 ): void {
   const columns = fields.map(field => `"${sqlName(field)}"`).join(', ') || "''";
+  const relations = SEARCHED_RELATIONS.filter(([field]) => field in collections[kind].shape);
   query.where(match => {
     match.whereRaw(`strpos(lower(concat_ws(' ', ${columns})), lower(?)) > 0`, [word]);
-    if ('clientId' in collections[kind].shape) {
+    for (const [field, table] of relations) {
       match.orWhereRaw(
-        `client_id in (
-           select id from clients where business_id = ? and strpos(lower(name), lower(?)) > 0)`,
-        [businessId, word],
+        '?? in (select id from ?? where business_id = ? and strpos(lower(name), lower(?)) > 0)',
+        [sqlName(field), table, businessId, word],
       );
     }
   });

@@ -97,6 +97,7 @@ export function useEntryForm<Values extends FieldValues>({
       form.clearErrors(Object.keys(values));
     },
     failure,
+    clearFailure: () => setFailure(undefined),
     restored: !!draft,
     startOver() {
       form.reset(opened);
