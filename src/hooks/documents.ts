@@ -7,12 +7,12 @@ import { useLocal } from './local';
 export const useLines = (parentId: string) =>
   useLocal(['lines', parentId], records => inOrder(records.list('lineItems', { parentId })));
 
-/** Prints a document from the phone's own records, and offers the PDF to other apps. */
-export function useSharePdf() {
+/** Prints a document from the phone's own records, then shares the PDF or opens it. */
+export function useSharePdf(method: 'share' | 'open' = 'share') {
   const { printer, sharing } = useDevice();
   const { replica } = useWorkspace();
   return async (documentOf: (records: Source, id: string) => Promise<Printable>, id: string) => {
     const { fileName, html } = await documentOf(replica.view, id);
-    await sharing.share({ fileName, mime: 'application/pdf', uri: await printer.toPdf(html) });
+    await sharing[method]({ fileName, mime: 'application/pdf', uri: await printer.toPdf(html) });
   };
 }
