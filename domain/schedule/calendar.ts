@@ -4,6 +4,7 @@ import type { DateRange } from '../time/dateRange';
 import { addDays, dayOf, instantAt } from '../time/zone';
 import { getBookedSpan, splitIntoSegments, type Segment } from './bookings';
 import type { WorkingHours } from './workingHours';
+import type { TimeSpan } from './workingTime';
 
 type Task = Row<'tasks'>;
 
@@ -25,6 +26,10 @@ function isDoubleBooked(item: CalendarItem, other: CalendarItem): boolean {
   return item !== other && !!item.userId && areUnfinished && shareTime;
 }
 
+/** A cheap test on the stored dates, which spares most tasks the time zone arithmetic. */
+const mayOverlap = ({ start, end }: Task, span: TimeSpan) =>
+  !!start && start < span.end && (!end || end === start || end > span.start);
+
 function listTaskItems(task: Task, range: DateRange, hours: WorkingHours): CalendarItem[] {
   const span = getBookedSpan(task, hours);
   const userIds = task.assigneeIds.length > 0 ? task.assigneeIds : [null];
@@ -42,7 +47,7 @@ export function buildCalendarItems(
   const rangeStart = instantAt(range.from, '00:00', hours.timeZone);
   const rangeEnd = instantAt(addDays(range.to, 1), '00:00', hours.timeZone);
   const items = tasks
-    .filter(({ start, end }) => !!start && start < rangeEnd && (!end || end >= rangeStart))
+    .filter(task => mayOverlap(task, { start: rangeStart, end: rangeEnd }))
     .flatMap(task => listTaskItems(task, range, hours));
   const markedItems = Object.values(groupBy(items, getCellKey)).flatMap(cellItems =>
     cellItems.map(item => ({
@@ -60,7 +65,10 @@ export function findConflicts(task: Task, tasks: Task[], hours: WorkingHours): T
     return [];
   }
   const candidates = tasks.filter(
-    other => other.id !== task.id && other.assigneeIds.some(id => task.assigneeIds.includes(id)),
+    other =>
+      other.id !== task.id &&
+      mayOverlap(other, span) &&
+      other.assigneeIds.some(id => task.assigneeIds.includes(id)),
   );
   const range = { from: dayOf(span.start, hours.timeZone), to: dayOf(span.end, hours.timeZone) };
   const items = buildCalendarItems([task, ...candidates], range, hours);

@@ -4,6 +4,7 @@ import * as field from '../core/fields';
 import { refuse } from '../core/refusal';
 import type { Context } from '../operations/context';
 import { byId, operation } from '../operations/operation';
+import type { Row } from '../records/collections';
 import { say } from '../text/say';
 import { addTimeNote } from '../time/entries';
 import { detectOverlap } from '../time/flags';
@@ -16,6 +17,15 @@ const entryIdsInput = z.strictObject({ entryIds: z.array(field.id).min(1).max(MA
 const findEntries = (ctx: Context, entryIds: string[]) =>
   Promise.all(entryIds.map(id => ctx.find('timeEntries', id, 'entryIds')));
 
+/** Whether another device changed the entry's times after the version that the admin saw. */
+function hasUnseenEdit(ctx: Context, { stamps }: Row<'timeEntries'>): boolean {
+  const { seenVersion = Infinity } = ctx.write;
+  return [stamps?.clockIn, stamps?.clockOut].some(
+    stamp => stamp && stamp.version > seenVersion && stamp.deviceId !== ctx.deviceId,
+  );
+}
+
+/** Approves each entry, except one with an unseen edit, which stays pending. */
 export const approveTime = operation({
   route: 'POST /timesheets/approve',
   title: say('timesheets.approve'),
@@ -23,7 +33,8 @@ export const approveTime = operation({
   roles: adminOnly,
   input: entryIdsInput,
   async run(ctx, { entryIds }) {
-    for (const entry of await findEntries(ctx, entryIds)) {
+    const entries = await findEntries(ctx, entryIds);
+    for (const entry of entries.filter(found => !hasUnseenEdit(ctx, found))) {
       if (!entry.clockOut) {
         refuse(409, 'timesheets.stillOpen');
       }

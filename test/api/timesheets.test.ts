@@ -1,8 +1,11 @@
 import { range } from 'es-toolkit';
 import Papa from 'papaparse';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { workRecordWrites } from '@jobwren/domain/time/workRecords';
 import { addMinutes } from '@jobwren/domain/time/zone';
+import { approveTime } from '@jobwren/domain/timesheets/operations';
 import { hire, onMonday, openJob, refusalOf, signUp } from '../support/firm';
+import { openPhone } from '../support/phone';
 import { setUpServerFixture } from '../support/serverFixture';
 
 const server = setUpServerFixture();
@@ -126,11 +129,31 @@ describe('the 16-hour flag', () => {
   });
 });
 
+test('the admin accepts work that was recorded offline on a reassigned task', async () => {
+  const { task } = await openJob(admin, [worker.id]);
+  const phone = await openPhone(server, worker);
+  await admin.patch(`/tasks/${task.id}`, { assigneeIds: [] });
+  const span = { start: onMonday('08:00'), end: onMonday('09:00') };
+  await phone.perform(workRecordWrites.create, { taskId: task.id, ...span });
+  await phone.sync();
+  const [flagged] = await admin.list('/work-records?flag=reassigned');
+  expect((await admin.post(`/work-records/${flagged.id}/accept`)).flag).toBeNull();
+});
+
 describe('approval', () => {
   test('a worker cannot edit approved time', async () => {
     const entry = await approveEntry(await addEntry('08:00', '12:00'));
     const edit = worker.patch(`/time-entries/${entry.id}`, { clockOut: onMonday('13:00') });
     expect((await refusalOf(edit)).code).toBe('jobs.timeApproved');
+  });
+
+  test('an approval made offline does not cover a worker’s later edit', async () => {
+    const entry = await addEntry('08:00', '12:00');
+    const phone = await openPhone(server, admin);
+    await phone.perform(approveTime, { entryIds: [entry.id] });
+    await worker.patch(`/time-entries/${entry.id}`, { clockOut: onMonday('18:00') });
+    await phone.sync();
+    expect((await getEntry(entry)).approved).toBe(false);
   });
 
   test('reopened time is pending again', async () => {

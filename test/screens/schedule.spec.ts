@@ -91,6 +91,22 @@ test('a finger drags an unscheduled task from the tray onto a day of the week', 
   await expectTask(task, { assigneeIds: [ben.id], ...buildSpan(2, '08:00', '11:00') });
 });
 
+test('a drag held at the edge scrolls to a column that was out of view', async ({
+  openCalendar,
+  server,
+  scenario: { admin, task, expectTask },
+}) => {
+  await hire(server, admin, 'office');
+  const app = await openCalendar(admin);
+  const { y } = await getCenter(findCard(app, 'Rough-in'));
+  await app.page.mouse.down();
+  await waitForDragStart(app);
+  await app.page.mouse.move(app.page.viewportSize().width - 4, y, { steps: 4 });
+  await app.see('Unassigned · Mon');
+  await app.page.mouse.up();
+  await expectTask(task, { assigneeIds: [], ...buildSpan(0, '09:00', '11:00') });
+});
+
 test('a double booking is shown, and is resolved without dragging', async ({
   openCalendar,
   scenario: { admin, ana, expectTask },

@@ -39,7 +39,7 @@ export function DaySection({ timesheetDay, jobTitles }: DaySectionProps) {
       ))}
       <ItemRow
         title={t('timesheets.dayTotal')}
-        meta={[t('timesheets.roundedFrom', { duration: formatDuration(rawMinutes) })]}
+        meta={[t('timesheets.clocked', { duration: formatDuration(rawMinutes) })]}
         pill={(status === 'approved' || status === 'pending') && getStatusPill(status)}
         value={formatDuration(roundedMinutes)}
       />

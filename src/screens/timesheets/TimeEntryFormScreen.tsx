@@ -1,15 +1,10 @@
-import { orderBy, pickBy } from 'es-toolkit';
-import { useState } from 'react';
+import { orderBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { v4 as uuid } from 'uuid';
-import type { Row } from '@jobwren/domain/records/collections';
 import { inOrder } from '@jobwren/domain/records/order';
-import { getWorkday } from '@jobwren/domain/schedule/workingTime';
 import { entryWrites } from '@jobwren/domain/time/entries';
 import { areOverlapping } from '@jobwren/domain/time/flags';
 import { minutesBetween, roundMinutes } from '@jobwren/domain/time/rounding';
 import { dayOf } from '@jobwren/domain/time/zone';
-import { convertToClockTimes, convertToShiftTimes } from '@jobwren/domain/timesheets/shiftTimes';
 import {
   Banner,
   DeleteButton,
@@ -22,58 +17,11 @@ import {
 import { ChoiceField, DateField, FormPage } from '../../components/form';
 import { TimeField } from '../../components/schedule/TimeField';
 import { useBusiness, useFormats, useNames } from '../../hooks/business';
-import { useEntryForm } from '../../hooks/forms';
-import { useLocal, usePerform, useRecords } from '../../hooks/local';
-import { useGo, type ScreenProps } from '../../hooks/navigation';
+import { useLocal, useRecords } from '../../hooks/local';
+import type { ScreenProps } from '../../hooks/navigation';
 import { useNow } from '../../hooks/time';
 import { formatDuration } from './labels';
-
-interface TimeEntryFormProps {
-  userId: string;
-  day: string;
-  entry?: Row<'timeEntries'>;
-}
-
-function useTimeEntryForm({ userId, day, entry }: TimeEntryFormProps) {
-  const navigation = useGo();
-  const perform = usePerform();
-  const business = useBusiness();
-  const workday = getWorkday(day, business);
-  // Edits are compared with the entry as it was opened, so a clock-out that syncs meanwhile is kept.
-  const [original] = useState(
-    entry ?? {
-      clockIn: workday.start,
-      clockOut: workday.end,
-      jobId: null,
-      taskId: null,
-      version: undefined,
-    },
-  );
-  const form = useEntryForm({
-    initial: {
-      ...convertToShiftTimes(original, business.timeZone),
-      jobId: original.jobId,
-      taskId: original.taskId,
-    },
-    draftKey: `timeEntries/${entry?.id ?? `${userId}/${day}`}`,
-    async submit({ jobId, taskId, ...shift }) {
-      const values = { jobId, taskId, ...convertToClockTimes(shift, business.timeZone, original) };
-      if (entry) {
-        const edits = pickBy(values, (value, name) => value !== original[name]);
-        await perform(entryWrites.update, { ...edits, id: entry.id }, original.version);
-      } else {
-        await perform(entryWrites.create, { ...values, userId, id: uuid() });
-      }
-      navigation.goBack();
-    },
-  });
-  const shift = {
-    day: form.watch('day'),
-    start: form.watch('start'),
-    finish: form.watch('finish'),
-  };
-  return { form, times: convertToClockTimes(shift, business.timeZone, original) };
-}
+import { useTimeEntryForm, type TimeEntryFormProps } from './useTimeEntryForm';
 
 function useJobOptions(selectedJobId: string | null) {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,8 +80,10 @@ function FlaggedEntry({ entry }: { entry: Row<'timeEntries'> }) {
         }}
         onAccept={clockOut ? () => perform(acceptFlaggedEntry, { id }) : undefined}
       >
-        {[entry, ...overlapped].map(row => (
-          <EntryRow key={row.id} entry={row} />
+        <EntryRow entry={entry} />
+        {overlapped.length > 0 && <Txt variant="caption">{t('timesheets.otherTime')}</Txt>}
+        {sortBy(overlapped, ['clockIn']).map(other => (
+          <EntryRow key={other.id} entry={other} />
         ))}
       </ReviewCard>
     )

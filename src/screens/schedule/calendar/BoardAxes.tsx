@@ -1,7 +1,7 @@
+import { sumBy } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sumBy } from 'es-toolkit';
 import { minutesBetween } from '@jobwren/domain/time/rounding';
 import { dayOf, getMinuteOfDay } from '@jobwren/domain/time/zone';
 import { Txt } from '../../../components/common';

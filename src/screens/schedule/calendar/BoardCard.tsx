@@ -10,6 +10,8 @@ import type { DragHandlers } from '../grid/useGridDrag';
 import type { BoardTask } from './boardLayout';
 import { BookingCard } from './BookingCard';
 
+const MIN_WIDTH_FOR_END_TIME = 160;
+
 interface BoardCardProps {
   item: CalendarItem;
   frame: Frame;
@@ -40,7 +42,11 @@ export const BoardCard = memo(({ item, frame, handlers, isLifted, onSelect }: Bo
     >
       <BookingCard
         task={task}
-        timeText={formats.time(start)}
+        timeText={
+          frame.width >= MIN_WIDTH_FOR_END_TIME
+            ? `${formats.time(start)} – ${formats.time(end)}`
+            : formats.time(start)
+        }
         height={frame.height}
         isDoubleBooked={isDoubleBooked}
       />

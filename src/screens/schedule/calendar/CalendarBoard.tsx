@@ -12,6 +12,7 @@ import { useAccent } from '../../../hooks/contexts';
 import { colors, radius, shadows, space } from '../../../theme';
 import { ScrollGrid } from '../grid/ScrollGrid';
 import { MoveSnackbar } from '../MoveSnackbar';
+import { areIntersecting, useDrawnRegion } from '../grid/useDrawnRegion';
 import { ColumnHeaders, DayLabels, GridLines, HourLabels, NowLine } from './BoardAxes';
 import { BoardCard } from './BoardCard';
 import type { BoardLayout, BoardTask } from './boardLayout';
@@ -44,7 +45,8 @@ function useBoardLayout(view: CalendarView, day: string): BoardLayout {
 }
 
 function DropOutline({ layout, target }: { layout: BoardLayout; target: DropTarget }) {
-  const { strong: borderColor } = useAccent();
+  const accent = useAccent();
+  const borderColor = target.isDoubleBooked ? colors.danger : accent.strong;
   const { left, width } = target.column;
   const extents = compact(splitIntoSegments(target, useBusiness()).map(layout.getSegmentExtent));
   return extents.map(({ top, height }) => (
@@ -66,11 +68,22 @@ export function CalendarBoard({ view, day, onSelect }: CalendarBoardProps) {
   const layout = useBoardLayout(view, day);
   const { grid, drag, handlers, viewportPointer } = useBoardDrag(layout);
   const target = drag?.target;
+  const contentSize = {
+    width: sumBy(layout.columns, column => column.width),
+    height: sumBy(layout.rows, row => row.height),
+  };
+  const initialOffset = { x: 0, y: layout.initialScrollY };
+  const { region, followScroll } = useDrawnRegion(contentSize, initialOffset);
+  // The dragged card owns the gesture, so it stays mounted when it scrolls out of the region.
+  const drawnCards = layout.cards.filter(
+    ({ item, frame }) => item.task.id === drag?.item.task.id || areIntersecting(frame, region),
+  );
 
   const dragText = target
     ? dotted(
         getNames(...target.assigneeIds) || t('schedule.unassigned'),
         formats.span(target.start, target.end),
+        target.isDoubleBooked && t('schedule.doubleBooked'),
       )
     : t('schedule.dropHint');
 
@@ -79,20 +92,18 @@ export function CalendarBoard({ view, day, onSelect }: CalendarBoardProps) {
       <View style={styles.board}>
         <ScrollGrid
           controller={grid}
-          contentSize={{
-            width: sumBy(layout.columns, column => column.width),
-            height: sumBy(layout.rows, row => row.height),
-          }}
-          initialOffset={{ x: 0, y: layout.initialScrollY }}
+          contentSize={contentSize}
+          initialOffset={initialOffset}
           header={<ColumnHeaders layout={layout} />}
           headerHeight={HEADER_HEIGHT}
           gutter={view === 'day' ? <HourLabels layout={layout} /> : <DayLabels layout={layout} />}
           gutterWidth={GUTTER_WIDTH}
           scrollEnabled={!drag}
+          onScroll={followScroll}
         >
           <GridLines layout={layout} />
           {view === 'day' && <NowLine day={day} />}
-          {layout.cards.map(({ item, frame }) => (
+          {drawnCards.map(({ item, frame }) => (
             <BoardCard
               key={`${item.task.id}/${getCellKey(item)}`}
               item={item}

@@ -20,7 +20,7 @@ import {
 } from './boardLayout';
 
 export const HOUR_HEIGHT = 56;
-const MIN_LANE_WIDTH = 84;
+const MIN_LANE_WIDTH = 92;
 const SNAP_MINUTES = 15;
 const MINUTES_PER_DAY = 24 * 60;
 

@@ -1,6 +1,6 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, uniq } from 'es-toolkit';
 import { getMovedSpan } from '@jobwren/domain/schedule/bookings';
-import { replaceAssignee } from '@jobwren/domain/schedule/calendar';
+import { findConflicts, replaceAssignee } from '@jobwren/domain/schedule/calendar';
 import type { TimeSpan } from '@jobwren/domain/schedule/workingTime';
 import { useBusiness } from '../../../hooks/business';
 import { useGridDrag } from '../grid/useGridDrag';
@@ -10,6 +10,7 @@ import { findColumnAt, type BoardColumn, type BoardLayout, type BoardTask } from
 export interface DropTarget extends TimeSpan {
   column: BoardColumn;
   assigneeIds: string[];
+  isDoubleBooked: boolean;
 }
 
 /** Dragging on the calendar: the column gives the assignee, and `layout` gives the start. */
@@ -26,7 +27,10 @@ export function useBoardDrag(layout: BoardLayout) {
       }
       const start = layout.getDropStart(dragged, position);
       const assigneeIds = replaceAssignee(task.assigneeIds, item?.userId ?? null, column.userId);
-      return { column, assigneeIds, ...getMovedSpan({ ...task, assigneeIds }, start, business) };
+      const span = getMovedSpan({ ...task, assigneeIds }, start, business);
+      const shownTasks = uniq(layout.cards.map(card => card.item.task));
+      const conflicts = findConflicts({ ...task, ...span, assigneeIds }, shownTasks, business);
+      return { ...span, column, assigneeIds, isDoubleBooked: conflicts.length > 0 };
     },
     async onDrop({ task }, { start, end, assigneeIds }) {
       const isReassigned = !isEqual(assigneeIds, task.assigneeIds);

@@ -20,6 +20,8 @@ import {
 
 const CARD_HEIGHT = 62;
 const ROW_PADDING = 2;
+/** The week opens at Monday unless the selected day starts below this y. */
+const MIN_SCROLLED_TOP = 360;
 
 /** The booking's start if the day that `item` shows moves to `day`, at the same wall time. */
 function getShiftedStart(item: CalendarItem, day: string, hours: WorkingHours): string {
@@ -58,6 +60,7 @@ export function buildWeekLayout(input: LayoutInput): BoardLayout {
     return row;
   });
   const findRow = (day: string) => rows.find(row => row.day === day);
+  const selectedTop = findRow(selectedDay)?.top ?? 0;
 
   return {
     columns,
@@ -76,7 +79,7 @@ export function buildWeekLayout(input: LayoutInput): BoardLayout {
       ),
     ),
     offHours: rows.filter(row => !isWorkingDay(row.day, hours)),
-    initialScrollY: findRow(selectedDay)?.top ?? 0,
+    initialScrollY: selectedTop > MIN_SCROLLED_TOP ? selectedTop : 0,
     getDropStart({ item }, { pointer }) {
       const day = rows.find(row => pointer.y < row.top + row.height)?.day ?? range.to;
       return item

@@ -57,7 +57,7 @@ function DateLabel({ axis, index }: { axis: TimeAxis; index: number }) {
   const startsWeek = (days[index - 1] ?? day) < getWeekRange(day).from;
   return (
     (zoom === 'days' || startsWeek) && (
-      <View style={[styles.date, { left, width: zoom === 'days' ? dayWidth : LABEL_WIDTH }]}>
+      <View style={[styles.date, { left, width: LABEL_WIDTH }]}>
         <Txt {...textProps}>{formats.weekday(day)}</Txt>
         <Txt {...textProps} color={color}>
           {formats.dayAndMonth(day)}

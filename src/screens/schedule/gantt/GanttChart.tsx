@@ -1,7 +1,7 @@
-import { clamp, isEqual, keyBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   findLastPredecessor,
   planTasks,
@@ -21,8 +21,9 @@ import { useBusiness, useFormats, useIsOffice } from '../../../hooks/business';
 import { useNow } from '../../../hooks/time';
 import { size, space } from '../../../theme';
 import { Draggable } from '../grid/Draggable';
-import type { Frame, Point, Size } from '../grid/gridController';
+import type { Frame } from '../grid/gridController';
 import { ScrollGrid } from '../grid/ScrollGrid';
+import { useDrawnRegion } from '../grid/useDrawnRegion';
 import { useGridDrag } from '../grid/useGridDrag';
 import { MoveSnackbar } from '../MoveSnackbar';
 import { useMoveBooking } from '../useBookingMove';
@@ -34,26 +35,6 @@ import { buildTimeAxis, getAxisX, getDraggedSpan, type Zoom } from './timeAxis';
 const GUTTER_WIDTH = 124;
 const HEADER_HEIGHT = 44;
 const LEADING_DAYS = 7;
-const REGION_STEP = 100;
-
-/** The part of the content near the viewport. It changes once per `REGION_STEP` of scrolling. */
-function useDrawnRegion(content: Size) {
-  const screen = useWindowDimensions();
-  const [origin, setOrigin] = useState<Point>({ x: 0, y: 0 });
-  const region = useMemo((): Frame => {
-    const width = Math.min(content.width, screen.width + 4 * REGION_STEP);
-    const height = Math.min(content.height, screen.height + 2 * REGION_STEP);
-    const left = clamp(origin.x, 0, content.width - width);
-    return { left, top: clamp(origin.y, 0, content.height - height), width, height };
-  }, [origin, screen, content.width, content.height]);
-
-  function followScroll(offset: Point) {
-    const snapToStep = (value: number) => (Math.round(value / REGION_STEP) - 2) * REGION_STEP;
-    const next = { x: snapToStep(offset.x), y: snapToStep(offset.y) };
-    setOrigin(previous => (isEqual(previous, next) ? previous : next));
-  }
-  return { region, followScroll };
-}
 
 /** The plan as it would be if `moved` were dropped, with its dependents pushed. */
 function previewMove(
@@ -82,6 +63,15 @@ function getTouchFrame({ left, width, centerY }: Bar): Frame {
   };
 }
 
+/** Opens the chart just before the day on which the first unfinished task starts. */
+function getInitialScrollX(bars: Bar[], dayWidth: number): number {
+  const unfinishedBars = bars.filter(bar => bar.task.status !== 'done');
+  const left = Math.min(
+    ...(unfinishedBars.length > 0 ? unfinishedBars : bars).map(bar => bar.left),
+  );
+  return Math.max(0, Math.floor(left / dayWidth) * dayWidth - space.sm);
+}
+
 interface GanttChartProps {
   plan: PlannedTask[];
   /** The instant from which `plan` places unbooked tasks. */
@@ -108,8 +98,14 @@ export function GanttChart({ plan, planStart, zoom, onSelect }: GanttChartProps)
     [plan, zoom, hours, firstDay],
   );
   const bars = useMemo(() => layOutBars(plan, axis), [plan, axis]);
-  const contentSize = { width: axis.days.length * axis.dayWidth, height: plan.length * ROW_HEIGHT };
-  const { region, followScroll } = useDrawnRegion(contentSize);
+  const [chartHeight, setChartHeight] = useState(0);
+  const contentSize = {
+    width: axis.days.length * axis.dayWidth,
+    // One spare row lets the last task scroll clear of the snackbar.
+    height: Math.max((plan.length + 1) * ROW_HEIGHT, chartHeight - HEADER_HEIGHT),
+  };
+  const initialOffset = { x: getInitialScrollX(bars, axis.dayWidth), y: 0 };
+  const { region, followScroll } = useDrawnRegion(contentSize, initialOffset);
 
   const { grid, drag, handlers } = useGridDrag<PlannedTask, TimeSpan>({
     scrollsVertically: false,
@@ -128,14 +124,16 @@ export function GanttChart({ plan, planStart, zoom, onSelect }: GanttChartProps)
   });
   const moved = drag?.target && { task: drag.item.task, ...drag.target };
   const todayX = getAxisX(axis, now);
-  const focusedBar = bars.find(bar => bar.task.status !== 'done') ?? bars[0];
+  const touchableBars = bars.filter(
+    bar => bar.task.id === drag?.item.task.id || areIntersecting(getTouchFrame(bar), region),
+  );
 
   return (
-    <View style={styles.chart}>
+    <View style={styles.chart} onLayout={event => setChartHeight(event.nativeEvent.layout.height)}>
       <ScrollGrid
         controller={grid}
         contentSize={contentSize}
-        initialOffset={{ x: Math.max(0, (focusedBar?.left ?? 0) - size.touch - space.sm), y: 0 }}
+        initialOffset={initialOffset}
         header={<DateLabels axis={axis} region={region} />}
         headerHeight={HEADER_HEIGHT}
         gutter={<TaskLabels plan={plan} onSelect={onSelect} />}
@@ -149,7 +147,7 @@ export function GanttChart({ plan, planStart, zoom, onSelect }: GanttChartProps)
           dayWidth={axis.dayWidth}
           todayX={todayX > 0 && todayX < contentSize.width ? todayX : undefined}
         />
-        {bars.map(bar => (
+        {touchableBars.map(bar => (
           <Draggable<PlannedTask>
             key={bar.task.id}
             item={bar}

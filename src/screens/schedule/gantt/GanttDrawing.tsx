@@ -7,7 +7,7 @@ import { BAR_HEIGHT, getBarTone, getProgress, isOutOfOrder, ROW_HEIGHT, type Bar
 
 const CORNER_RADIUS = 6;
 const ARROW_SIZE = 4;
-const ARROW_INSET = 8;
+const ARROW_CLEARANCE = 12;
 
 function TaskBar({ bar: { task, left, width, centerY } }: { bar: Bar }) {
   const { strong, tint } = tones[getBarTone(task)];
@@ -27,26 +27,24 @@ function TaskBar({ bar: { task, left, width, centerY } }: { bar: Bar }) {
   );
 }
 
-/** Runs from the end of `from` down onto the start of `to`, which is always on a lower row. */
+/** Runs from the end of `from` to the start of `to`, which is always on a lower row. */
 function DependencyArrow({ from, to }: { from: Bar; to: Bar }) {
   const color = isOutOfOrder(from, to) ? colors.danger : colors.quiet;
   const startX = from.left + from.width;
-  const tipX = to.left + Math.min(ARROW_INSET, to.width / 2);
-  const tipY = to.centerY - BAR_HEIGHT / 2 - 1;
-  // Where `to` starts first, the line doubles back between the two rows.
-  const detour =
-    tipX > startX ? '' : `h${ARROW_INSET} V${from.centerY + ROW_HEIGHT / 2 - ARROW_SIZE}`;
+  const turnX = to.left - ARROW_CLEARANCE;
+  // With no room between the bars, the line doubles back along the foot of the first row.
+  const detour = turnX > startX ? '' : `h${ARROW_CLEARANCE / 2} V${from.centerY + ROW_HEIGHT / 2}`;
   return (
     <G>
       <Path
-        d={`M${startX} ${from.centerY} ${detour} H${tipX} V${tipY - ARROW_SIZE}`}
+        d={`M${startX} ${from.centerY} ${detour} H${turnX} V${to.centerY} H${to.left - ARROW_SIZE}`}
         fill="none"
         stroke={color}
         strokeWidth={1.5}
         strokeLinejoin="round"
       />
       <Path
-        d={`M${tipX} ${tipY} l${-ARROW_SIZE} ${-1.5 * ARROW_SIZE} h${2 * ARROW_SIZE} z`}
+        d={`M${to.left} ${to.centerY} l${-1.5 * ARROW_SIZE} ${-ARROW_SIZE} v${2 * ARROW_SIZE} z`}
         fill={color}
       />
     </G>

@@ -22,8 +22,8 @@ import {
 export const zoomLevels = ['hours', 'days', 'weeks'] as const;
 export type Zoom = (typeof zoomLevels)[number];
 
-export const HOUR_WIDTH = 28;
-export const DAY_WIDTH = 56;
+const HOUR_WIDTH = 28;
+export const DAY_WIDTH = 52;
 const DAY_WIDTH_IN_WEEKS = 18;
 const SNAP_MINUTES = 30;
 /** Calendar days after the last task, which leave room to drag a bar later. */
