@@ -26,7 +26,7 @@ export interface Segment extends TimeSpan {
 const DEFAULT_DURATION_MINUTES = 60;
 
 /** `estHours` is labour, so the assignees share it. A task with no estimate takes an hour. */
-export function getEstimatedMinutes({ estHours, assigneeIds }: Task): number {
+function getEstimatedMinutes({ estHours, assigneeIds }: Task): number {
   const minutes = Math.round((Number(estHours) * 60) / Math.max(assigneeIds.length, 1));
   return minutes || DEFAULT_DURATION_MINUTES;
 }

@@ -5,6 +5,8 @@ export const timesheets = {
   acceptWork: 'Accept flagged work',
   stillOpen: 'This clock is still running. Set its finish time first.',
   reviewFirst: 'Some of this time is flagged. Review it before you approve it.',
+  overlapsOtherDay:
+    'This overlaps a shift of another day, and would be paid twice. Edit one of them.',
   rangeTooLong: 'Choose at most {{days}} days.',
   entryAdded: 'Shift added: {{span}}',
   entryDeleted: 'Time deleted: {{span}}',

@@ -1,6 +1,6 @@
 import { everyone } from '../access/roles';
 import { refuse, refuseField } from '../core/refusal';
-import { checkMayWorkOn } from '../jobs/crews';
+import { checkMayWorkOn, checkMayWorkOnTask } from '../jobs/crews';
 import { addHistory } from '../messages/history';
 import type { Context } from '../operations/context';
 import { recordOperations, type Saving } from '../operations/recordOperations';
@@ -21,8 +21,8 @@ function checkMayChange(ctx: Context, entry: Entry): void {
   }
 }
 
-/** A task brings its job with it. */
-async function placeOnJob(
+/** Sets `jobId` from the task, and flags time on a task or job that the user had lost meanwhile. */
+async function resolveJob(
   ctx: Context,
   { row, before, given }: Saving<'timeEntries'>,
 ): Promise<Entry> {
@@ -31,7 +31,12 @@ async function placeOnJob(
     refuseField('taskId', 'jobs.taskOfOtherJob');
   }
   const jobId = task ? task.jobId : row.jobId;
-  const flag = jobId && jobId !== before?.jobId ? await checkMayWorkOn(ctx, jobId) : null;
+  let flag: Entry['flag'] = null;
+  if (task && task.id !== before?.taskId) {
+    flag = await checkMayWorkOnTask(ctx, task);
+  } else if (jobId && jobId !== before?.jobId) {
+    flag = await checkMayWorkOn(ctx, jobId);
+  }
   return { ...row, jobId, flag: row.flag ?? flag };
 }
 
@@ -73,7 +78,7 @@ export const entryWrites = recordOperations('timeEntries', {
     const { row, before } = saving;
     checkMayChange(ctx, row);
     const entry = {
-      ...(await placeOnJob(ctx, saving)),
+      ...(await resolveJob(ctx, saving)),
       ...(before ? {} : await termsFor(ctx, row.userId)),
       day: dayOf(row.clockIn, (await ctx.business()).timeZone),
     };

@@ -25,13 +25,13 @@ export function areOverlapping(first: ClockTimes, second: ClockTimes, now: strin
   return latestStart < earliestEnd;
 }
 
-const isCountedBeside = (entry: Entry, other: Entry) =>
+const isOtherCountedEntry = (entry: Entry, other: Entry) =>
   other.id !== entry.id && other.flag !== 'overlap';
 
 /** A second open entry is refused, unless a phone queued it offline. */
 async function isSecondClock(ctx: Context, entry: Entry): Promise<boolean> {
   const open = await ctx.records.list('timeEntries', { userId: entry.userId, clockOut: null });
-  if (!open.some(other => isCountedBeside(entry, other))) {
+  if (!open.some(other => isOtherCountedEntry(entry, other))) {
     return false;
   }
   const isQueuedWrite = !!ctx.server && !!ctx.deviceId;
@@ -52,14 +52,18 @@ async function listNearbyEntries(ctx: Context, entry: Entry, clockOut: string): 
   return entriesByDay.flat();
 }
 
-export async function detectOverlap(ctx: Context, entry: Entry): Promise<boolean> {
-  if (!entry.clockOut) {
-    return isSecondClock(ctx, entry);
-  }
-  const nearby = await listNearbyEntries(ctx, entry, entry.clockOut);
-  return nearby.some(
-    other => isCountedBeside(entry, other) && areOverlapping(entry, other, ctx.at),
+/** The user's counted entries that share a minute with `entry`. An open `entry` has none. */
+export async function listOverlappedEntries(ctx: Context, entry: Entry): Promise<Entry[]> {
+  const nearby = entry.clockOut ? await listNearbyEntries(ctx, entry, entry.clockOut) : [];
+  return nearby.filter(
+    other => isOtherCountedEntry(entry, other) && areOverlapping(entry, other, ctx.at),
   );
+}
+
+async function detectOverlap(ctx: Context, entry: Entry): Promise<boolean> {
+  return entry.clockOut
+    ? (await listOverlappedEntries(ctx, entry)).length > 0
+    : isSecondClock(ctx, entry);
 }
 
 /**

@@ -5,7 +5,7 @@ import { minuteOf, roundMinutes } from '../time/rounding';
 type Entry = Row<'timeEntries'>;
 
 /** In order of precedence: a day has the first status that any of its entries has. */
-export const timeStatuses = ['flagged', 'running', 'pending', 'approved'] as const;
+const timeStatuses = ['flagged', 'running', 'pending', 'approved'] as const;
 export type TimeStatus = (typeof timeStatuses)[number];
 
 /** One user's time entries that began on one day. */
@@ -20,7 +20,7 @@ export interface TimesheetDay {
   status: TimeStatus;
 }
 
-export function getEntryStatus(entry: Entry): TimeStatus {
+function getEntryStatus(entry: Entry): TimeStatus {
   if (entry.flag) {
     return 'flagged';
   }

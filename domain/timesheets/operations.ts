@@ -7,7 +7,7 @@ import { byId, operation } from '../operations/operation';
 import type { Row } from '../records/collections';
 import { say } from '../text/say';
 import { addTimeNote } from '../time/entries';
-import { detectOverlap } from '../time/flags';
+import { listOverlappedEntries } from '../time/flags';
 
 const MAX_ENTRY_IDS = 5000;
 
@@ -77,8 +77,12 @@ export const acceptFlaggedEntry = operation({
     if (!entry.clockOut) {
       refuse(409, 'timesheets.stillOpen');
     }
-    // A long entry can cover shifts of later days, which the admin has not been shown yet.
-    const hasUnseenOverlap = entry.flag === 'long' && (await detectOverlap(ctx, entry));
+    const overlapped = await listOverlappedEntries(ctx, entry);
+    // Shared minutes are merged only within one day's total, so these would be paid twice.
+    if (overlapped.some(other => other.day !== entry.day)) {
+      refuse(409, 'timesheets.overlapsOtherDay');
+    }
+    const hasUnseenOverlap = entry.flag !== 'overlap' && overlapped.length > 0;
     await addTimeNote(ctx, entry, 'timesheets.entryAccepted');
     return ctx.update('timeEntries', entry, { flag: hasUnseenOverlap ? 'overlap' : null }).id;
   },

@@ -50,8 +50,9 @@ export const timesheets = {
     long: 'This shift is over 16 hours long. Correct it, or accept it if it is right.',
     overlap:
       'This overlapped their other time, so it is not counted yet. If you accept it, shared minutes are paid once.',
-    reassigned: 'This time was clocked offline, on a job that they had been taken off.',
-    reassignedWork: 'This work was recorded offline, on a job that they had been taken off.',
+    reassigned: 'This time was clocked offline, on a task or job that they had been taken off.',
+    reassignedWork:
+      'This work was recorded offline, on a task or job that they had been taken off.',
   },
   otherTime: 'Their other time',
   accept: 'Accept',

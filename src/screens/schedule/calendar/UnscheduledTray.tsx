@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Tappable, Txt } from '../../../components/common';
 import { useFormats } from '../../../hooks/business';
 import { useRemembered } from '../../../hooks/remembered';
@@ -14,6 +14,7 @@ import { BookingCard } from './BookingCard';
 import { useUnscheduledTasks } from './useCalendarData';
 
 const CARD_SIZE = { width: 152, height: 64 };
+const TALL_SCREEN_HEIGHT = 700;
 
 interface UnscheduledTrayProps {
   handlers: DragHandlers<BoardTask>;
@@ -25,7 +26,8 @@ export const UnscheduledTray = memo(({ handlers, isDragging, onSelect }: Unsched
   const { t } = useTranslation();
   const formats = useFormats();
   const tasks = useUnscheduledTasks();
-  const [isExpanded, setIsExpanded] = useRemembered('schedule/isTrayExpanded', true);
+  const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
+  const [isExpanded, setIsExpanded] = useRemembered('schedule/isTrayExpanded', isTallScreen);
   const Chevron = isExpanded ? ChevronDown : ChevronUp;
   return (
     <View style={styles.tray}>

@@ -1,10 +1,10 @@
 import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
+import { isJobUnderWay } from '@jobwren/domain/jobs/status';
 import { inOrder } from '@jobwren/domain/records/order';
 import { buildCalendarItems } from '@jobwren/domain/schedule/calendar';
 import type { DateRange } from '@jobwren/domain/time/dateRange';
 import { useBusiness, useIsOffice, useMe, useStaff } from '../../../hooks/business';
-import { isUnderWay } from '../../../hooks/jobs';
 import { useLocal, useRecords } from '../../../hooks/local';
 
 const COLUMN_ORDER = ['field', 'admin', 'office'];
@@ -27,7 +27,8 @@ export function useCalendarItems({ from, to }: DateRange) {
     const userIds = sortBy(users, [user => COLUMN_ORDER.indexOf(user.role), 'name']).map(
       user => user.id,
     );
-    return { items, userIds: [...userIds, null] };
+    // Bookings with no assignee need action, so their column comes first whenever there are any.
+    return { items, userIds: bookedUserIds.has(null) ? [null, ...userIds] : [...userIds, null] };
   }, [tasks, from, to, business, staff, isOffice, myId]);
 }
 
@@ -36,7 +37,7 @@ export function useUnscheduledTasks() {
   return useLocal(['unscheduledTasks'], records => {
     const tasks = records.list('tasks', { start: null, quoteId: null }).filter(task => {
       const job = records.get('jobs', task.jobId);
-      return task.status !== 'done' && (!job || isUnderWay(job));
+      return task.status !== 'done' && (!job || isJobUnderWay(job));
     });
     return sortBy(inOrder(tasks), [task => records.get('jobs', task.jobId)?.createdAt ?? '']);
   });

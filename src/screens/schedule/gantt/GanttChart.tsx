@@ -1,7 +1,7 @@
 import { keyBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   findLastPredecessor,
   planTasks,
@@ -19,15 +19,13 @@ import { addDays, dayOf } from '@jobwren/domain/time/zone';
 import { dotted } from '../../../components/common';
 import { useBusiness, useFormats, useIsOffice } from '../../../hooks/business';
 import { useNow } from '../../../hooks/time';
-import { size, space } from '../../../theme';
 import { Draggable } from '../grid/Draggable';
-import type { Frame } from '../grid/gridController';
 import { ScrollGrid } from '../grid/ScrollGrid';
-import { useDrawnRegion } from '../grid/useDrawnRegion';
+import { areIntersecting, useDrawnRegion } from '../grid/useDrawnRegion';
 import { useGridDrag } from '../grid/useGridDrag';
 import { MoveSnackbar } from '../MoveSnackbar';
 import { useMoveBooking } from '../useBookingMove';
-import { layOutBars, ROW_HEIGHT, type Bar } from './bars';
+import { getInitialScrollX, getTouchFrame, layOutBars, ROW_HEIGHT } from './bars';
 import { DateLabels, TaskLabels } from './GanttAxes';
 import { GanttDrawing } from './GanttDrawing';
 import { buildTimeAxis, getAxisX, getDraggedSpan, type Zoom } from './timeAxis';
@@ -50,26 +48,6 @@ function previewMove(
     return { ...task, start, end };
   });
   return planTasks(movedTasks, hours, planStart);
-}
-
-/** A bar's touch target, which is at least as large as a thumb. */
-function getTouchFrame({ left, width, centerY }: Bar): Frame {
-  const touchWidth = Math.max(width, size.touch);
-  return {
-    left: left - (touchWidth - width) / 2,
-    top: centerY - size.touch / 2,
-    width: touchWidth,
-    height: size.touch,
-  };
-}
-
-/** Opens the chart just before the day on which the first unfinished task starts. */
-function getInitialScrollX(bars: Bar[], dayWidth: number): number {
-  const unfinishedBars = bars.filter(bar => bar.task.status !== 'done');
-  const left = Math.min(
-    ...(unfinishedBars.length > 0 ? unfinishedBars : bars).map(bar => bar.left),
-  );
-  return Math.max(0, Math.floor(left / dayWidth) * dayWidth - space.sm);
 }
 
 interface GanttChartProps {
@@ -104,7 +82,8 @@ export function GanttChart({ plan, planStart, zoom, onSelect }: GanttChartProps)
     // One spare row lets the last task scroll clear of the snackbar.
     height: Math.max((plan.length + 1) * ROW_HEIGHT, chartHeight - HEADER_HEIGHT),
   };
-  const initialOffset = { x: getInitialScrollX(bars, axis.dayWidth), y: 0 };
+  const viewportWidth = useWindowDimensions().width - GUTTER_WIDTH;
+  const initialOffset = { x: getInitialScrollX(bars, axis.dayWidth, viewportWidth), y: 0 };
   const { region, followScroll } = useDrawnRegion(contentSize, initialOffset);
 
   const { grid, drag, handlers } = useGridDrag<PlannedTask, TimeSpan>({

@@ -62,9 +62,11 @@ function JobPlan({ tasks }: { tasks: Row<'tasks'>[] }) {
 
   return (
     <SafeAreaView edges={['bottom']} style={styles.content}>
-      <Inline style={styles.controls}>
-        <Stack gap="none" grow>
-          <Txt variant="strong">{t('schedule.ends', { day: formats.day(getPlanEnd(plan)) })}</Txt>
+      <Inline wrap gap="none" style={styles.controls}>
+        <Stack gap="none">
+          <Txt variant="strong">
+            {t('schedule.ends', { day: formats.dayAndMonth(getPlanEnd(plan)) })}
+          </Txt>
           <Txt variant="meta">{t('schedule.tasksDone', { doneCount, count: tasks.length })}</Txt>
         </Stack>
         <Chips
@@ -136,6 +138,7 @@ export function GanttScreen({ route }: ScreenProps<'Gantt'>) {
 const styles = StyleSheet.create({
   content: { flex: 1, backgroundColor: colors.surface },
   controls: {
+    justifyContent: 'space-between',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderBottomWidth: 1,

@@ -40,6 +40,7 @@ export function ScrollGrid(props: ScrollGridProps) {
     props.onScroll?.(controller.offset);
   }
 
+  // A scroll view ignores `scrollTo` until its content has a size. A hidden screen reports size 0.
   function recordContentWidth(width: number) {
     if (controller.contentSize.width === 0) {
       controller.horizontalRef.current?.scrollTo({ x: initialOffset.x, animated: false });
