@@ -79,6 +79,7 @@ test('a hidden layer stays hidden after a restart', async ({ server, openApp }) 
   await app.tab('Map');
   await expect(app.button('Solar quote')).toBeVisible();
   await app.tick('Leads');
+  await expect(app.button('Solar quote')).toBeHidden();
   await app.open();
   await app.tab('Map');
   await expect(app.button('Rewire kitchen')).toBeVisible();

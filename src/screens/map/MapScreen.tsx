@@ -1,7 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize from 'lucide-react-native/icons/maximize';
 import Search from 'lucide-react-native/icons/search';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Coordinates } from '@jobwren/domain/location/coordinates';
@@ -41,6 +42,8 @@ export function MapScreen() {
     setLocatedPosition(position);
     map.current?.zoomTo(position);
   });
+  // A single fix is out of date by the next visit to the tab.
+  useFocusEffect(useCallback(() => setLocatedPosition(null), []));
 
   const closeCard = () => setSelectedPin(undefined);
 
