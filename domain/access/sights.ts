@@ -1,3 +1,4 @@
+import { isJobUnderWay } from '../jobs/status';
 import type { Kind, Row } from '../records/collections';
 import type { Source, Where } from '../records/source';
 import type { Actor, Role } from './roles';
@@ -91,7 +92,9 @@ const field: Sights = {
     async glimpse({ jobId, name, start, end, lat, lng, assigneeIds, status }, records) {
       const job =
         assigneeIds.length === 0 && status !== 'done' && (await records.get('jobs', jobId));
-      return job ? { jobId, name, start, end, lat: lat ?? job.lat, lng: lng ?? job.lng } : null;
+      return job && isJobUnderWay(job)
+        ? { jobId, name, start, end, lat: lat ?? job.lat, lng: lng ?? job.lng }
+        : null;
     },
   },
   lineItems: {

@@ -3,6 +3,7 @@ import { settleBilling } from '../invoices/billing';
 import { settleJobs } from '../jobs/settle';
 import { settleUsage } from '../jobs/usage';
 import { settleDocumentTotals } from '../lines/documentTotals';
+import { settleUnassignedTaskPins } from '../location/unassignedTaskPins';
 import { settleDeferredQuoteMail } from '../quotes/send';
 import type { Draft } from '../records/draft';
 import { settleLeadValues } from '../sales/leadValue';
@@ -15,6 +16,7 @@ export async function settleWrite(ctx: Context): Promise<void> {
   await settleDocumentTotals(ctx.records);
   await settleLeadValues(ctx.records);
   await settleJobs(ctx);
+  await settleUnassignedTaskPins(ctx.records);
   await settleFiles(ctx.records);
   await settleDeferredQuoteMail(ctx);
 }
