@@ -7,6 +7,7 @@ import { inOrder } from '../records/order';
 import { formatsFor } from '../text/format';
 import { say } from '../text/say';
 import { hoursOf } from '../time/rounding';
+import { dayOf } from '../time/zone';
 import type { JobBilling } from './jobBilling';
 import type { NewInvoiceLine } from './lines';
 
@@ -56,6 +57,13 @@ export async function claimWorkRecords(
       };
     }),
   );
+}
+
+/** Returns the day on which the latest of the work records `ids` began, or null if there are none. */
+export async function getLastWorkDay(ctx: Context, ids: string[]): Promise<string | null> {
+  const records = await Promise.all(ids.map(id => ctx.related('workRecords', id)));
+  const latest = sortBy(records, ['start']).at(-1);
+  return latest ? dayOf(latest.start, (await ctx.business()).timeZone) : null;
 }
 
 /** Claims the job's lines `ids` for the invoice `invoiceId`, and returns a copy of each. */

@@ -9,7 +9,7 @@ import type { Context } from '../operations/context';
 import { operation } from '../operations/operation';
 import { formatsFor } from '../text/format';
 import { say } from '../text/say';
-import { claimJobLines, claimWorkRecords } from './actualLines';
+import { claimJobLines, claimWorkRecords, getLastWorkDay } from './actualLines';
 import { loadJobBilling, type JobBilling, type OpenQuote } from './jobBilling';
 import { insertInvoiceLines } from './lines';
 import {
@@ -124,10 +124,11 @@ export const draftInvoice = operation({
     // Reloaded, so that the quotes exclude the materials that were just claimed.
     const quoted = await billQuotes(ctx, await loadJobBilling(ctx.records, job), id, input);
     const invoice = ctx.insert('invoices', {
-      ...pick(input, ['jobId', 'layout', 'supplyDate', 'dueDate', 'reference', 'notes']),
+      ...pick(input, ['jobId', 'layout', 'dueDate', 'reference', 'notes']),
       ...pick(quoted, ['type', 'taxRate']),
       id,
       clientId: job.clientId,
+      supplyDate: input.supplyDate ?? (await getLastWorkDay(ctx, input.workRecordIds)),
     });
     const lines = [...quoted.lines, ...actualLines, ...quoted.deductions];
     insertInvoiceLines(ctx, invoice, lines);

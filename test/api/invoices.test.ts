@@ -105,6 +105,13 @@ describe('claims', () => {
   });
 });
 
+test('the supply date defaults to the day of the work', async () => {
+  const { admin, worker, job, task } = await createStaffedJob(server);
+  const record = await recordWork(worker, task, '08:00', '10:00');
+  const draft = await createDraft(admin, { jobId: job.id, workRecordIds: [record.id] });
+  expect(draft.supplyDate).toBe('2026-11-02');
+});
+
 test('pricing an unpriced material on its invoice also prices it on the job', async () => {
   const { admin, worker, job } = await createStaffedJob(server);
   const material = await worker.post('/line-items', {

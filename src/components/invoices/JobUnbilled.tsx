@@ -35,6 +35,7 @@ export function JobUnbilled({ billing }: { billing: JobBilling }) {
       <UnbilledRow summary={summary} />
       <Inline wrap>
         <ActionButton
+          grow
           look="plain"
           label={t('invoices.unbilled.writeOff')}
           onPress={writeOffItems}

@@ -102,6 +102,7 @@ export const invoices = {
   copies: 'Copies sent',
   revision: 'Revision {{revision}}',
   pdf: 'PDF',
+  preview: 'Preview PDF',
 
   actions: {
     email: 'Email invoice',

@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
-import { getBalanceRows } from '@jobwren/domain/invoices/document';
+import { getBalanceRows, invoiceDocument } from '@jobwren/domain/invoices/document';
 import { removeInvoice, voidInvoice } from '@jobwren/domain/invoices/invoices';
 import {
   canChangeMoney,
@@ -17,14 +18,18 @@ import {
   Inline,
   ItemRow,
   Page,
+  RoundButton,
   Section,
   useConfirm,
   WithRecord,
 } from '../../components/common';
 import { LinesSection } from '../../components/documents/LinesSection';
+import { getInvoicePill } from '../../components/invoices/invoicePill';
 import { useFormats } from '../../hooks/business';
+import { useSharePdf } from '../../hooks/documents';
 import { usePerform } from '../../hooks/local';
 import type { ScreenProps } from '../../hooks/navigation';
+import { useToday } from '../../hooks/time';
 import { CopiesSection, PaymentsSection } from './InvoiceActivity';
 import { InvoiceBanner } from './InvoiceBanner';
 import { InvoiceDetails, InvoiceSummary } from './InvoiceSummary';
@@ -57,6 +62,8 @@ function VoidButton({ invoice: { id, type } }: InvoiceProps) {
 function Invoice({ invoice }: InvoiceProps) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const today = useToday();
+  const openPdf = useSharePdf('open');
   const { nextSteps, others } = useInvoiceActions(invoice);
   const { id, status } = invoice;
   const footer = (
@@ -78,6 +85,15 @@ function Invoice({ invoice }: InvoiceProps) {
     <Page
       layout="form"
       title={status === 'draft' ? t('invoices.draftTitle') : getInvoiceName(invoice)}
+      subtitle={status === 'draft' ? undefined : getInvoicePill(invoice, today).label}
+      actions={
+        <RoundButton
+          onBand
+          icon={Eye}
+          label={t('invoices.preview')}
+          onPress={() => openPdf(invoiceDocument, id)}
+        />
+      }
       footer={footer}
     >
       <InvoiceBanner invoice={invoice} />

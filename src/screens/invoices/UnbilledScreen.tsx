@@ -37,6 +37,7 @@ function UnbilledCard({ summary, clientName }: { summary: UnbilledSummary; clien
         <UnbilledRow summary={summary} />
         <Inline wrap>
           <ActionButton
+            grow
             look="plain"
             label={t('invoices.unbilled.choose')}
             onPress={() => go.navigate('NewInvoice', { jobId: job.id })}
