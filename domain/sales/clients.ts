@@ -3,8 +3,6 @@ import { cents, sum } from '../money/decimal';
 import { recordOperations } from '../operations/recordOperations';
 import type { Row } from '../records/collections';
 
-export { ensureLeadClient as clientOfLead } from './conversion';
-
 const { create, update } = recordOperations('clients', { roles: officeStaff });
 
 export const clientWrites = { create, update };

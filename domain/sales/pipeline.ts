@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 import { cents, exact, sum } from '../money/decimal';
 import type { Row } from '../records/collections';
 import { isOpenStage, leadStages, type LeadStage } from './records';
@@ -17,8 +17,12 @@ function sumLeadValues(leads: Row<'leads'>[]): string {
 
 /** Groups leads by stage, in their given order. The pipeline's totals cover the open stages only. */
 export function buildPipeline(leads: Row<'leads'>[]) {
+  const leadsByStage: Partial<Record<LeadStage, Row<'leads'>[]>> = groupBy(
+    leads,
+    lead => lead.stage,
+  );
   const columns = leadStages.map((stage): PipelineColumn => {
-    const stageLeads = leads.filter(lead => lead.stage === stage);
+    const stageLeads = leadsByStage[stage] ?? [];
     return { stage, leads: stageLeads, value: sumLeadValues(stageLeads) };
   });
   const openColumns = columns.filter(column => isOpenStage(column.stage));

@@ -6,6 +6,8 @@ import type { Row } from '../records/collections';
 import { say } from '../text/say';
 import { canAccessLeads, getLeadMemberIds } from './sharing';
 
+// A reminder's id derives from its lead, user and time. Its notice and its email use the same id.
+
 /** The text of a reminder, shared by the inbox, the push message and the email subject. */
 export const buildReminderMessage = (lead: Row<'leads'>) => ({
   title: say('sales.reminder.title', { title: lead.title }),
@@ -32,8 +34,6 @@ export async function scheduleReminders(ctx: Context, lead: Row<'leads'>): Promi
   }
 }
 
-// A reminder's notice and email use the reminder's id, which derives from its lead, user and time.
-
 /** Deletes a reminder, marks its notice as read, and withdraws its email unless that was sent. */
 async function cancelReminder(ctx: Context, { id }: Row<'reminders'>): Promise<void> {
   ctx.records.remove('reminders', id);
@@ -54,13 +54,14 @@ export async function dispatchReminder(ctx: Context, reminder: Row<'reminders'>)
   if (!canAccessLeads(user)) {
     return;
   }
-  if (!(await ctx.records.get('notices', id))) {
+  const earlierMail = await ctx.records.get('mails', id);
+  if (!earlierMail) {
     const lead = await ctx.related('leads', leadId);
     const parent = { parentKind: 'leads', parentId: leadId } as const;
     addNotice(ctx, { id, userId, ...parent, ...buildReminderMessage(lead) });
     await queueMail(ctx, { id, kind: 'reminder', to: user.email, ...parent });
   }
-  ctx.update('reminders', reminder, { sentApp: true });
+  ctx.update('reminders', reminder, { sentApp: true, sentEmail: earlierMail?.status === 'sent' });
 }
 
 export async function recordReminderEmail(ctx: Context, mail: Row<'mails'>): Promise<void> {

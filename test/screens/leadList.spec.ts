@@ -65,7 +65,9 @@ test('the view and the sort are remembered after a restart', async ({ openApp, s
   await app.tab('Sales');
   await selectSort(app, 'Value');
   await app.chip('Pipeline view');
-  await app.see('No leads at this stage');
+  // A save waits for storage, so the earlier writes of the view and the sort have completed too.
+  await app.tap('Add lead');
+  await app.submit({ 'What is the work?': 'Charger' });
   await app.open();
   await app.tab('Sales');
   await expect(app.page.getByRole('radio', { name: 'Pipeline view' })).toBeChecked();
@@ -107,4 +109,13 @@ test('a lead outside the working set is listed, and opens', async ({ openApp, se
   await app.tab('Sales');
   await app.tapRow('Old pergola lights');
   await app.see('Moved from New to Lost');
+});
+
+test('a user who is moved to the field loses the Sales tab', async ({ openApp, server }) => {
+  const admin = await signUp(server);
+  const colleague = await hire(server, admin, 'office');
+  const app = await openApp(colleague);
+  await app.tab('Sales');
+  await admin.patch(`/staff/${colleague.id}`, { role: 'field' });
+  await expect(app.page.getByRole('tab')).toHaveText(['Dashboard', 'Jobs', 'Map', 'More']);
 });

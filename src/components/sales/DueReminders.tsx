@@ -1,6 +1,5 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
 import { leadWrites } from '@jobwren/domain/sales/leads';
@@ -8,7 +7,8 @@ import { flash, flashFailure } from '../../hooks/feedback';
 import { usePerform } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { useLeadsDueToday } from '../../hooks/reminders';
-import { ActionButton, Inline, ItemRow, RoundButton, Section } from '../common';
+import { Inline, ItemRow, RoundButton, Section } from '../common';
+import { usePagedRows } from '../jobs/usePagedRows';
 import { ReminderLabel } from './ReminderLabel';
 
 const PAGE_SIZE = 5;
@@ -55,22 +55,16 @@ function DueReminderRow({ lead }: { lead: Row<'leads'> }) {
 export function DueReminders() {
   const { t } = useTranslation();
   const leads = useLeadsDueToday();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { visibleRows, showMoreButton } = usePagedRows(leads, PAGE_SIZE);
   if (leads.length === 0) {
     return null;
   }
   return (
     <Section title={t('sales.reminder.dashboardTitle')}>
-      {leads.slice(0, visibleCount).map(lead => (
+      {visibleRows.map(lead => (
         <DueReminderRow key={lead.id} lead={lead} />
       ))}
-      {leads.length > visibleCount && (
-        <ActionButton
-          look="plain"
-          label={t('sales.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      {showMoreButton}
     </Section>
   );
 }

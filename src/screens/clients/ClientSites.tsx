@@ -2,13 +2,16 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Glyph, ItemRow, Section } from '../../components/common';
+import { usePagedRows } from '../../components/jobs/usePagedRows';
 import { getSiteTitle, useSites } from '../../hooks/clients';
 import { useGo } from '../../hooks/navigation';
+
+const PAGE_SIZE = 5;
 
 export function ClientSites({ clientId }: { clientId: string }) {
   const { t } = useTranslation();
   const navigation = useGo();
-  const sites = useSites(clientId);
+  const { visibleRows, showMoreButton } = usePagedRows(useSites(clientId), PAGE_SIZE);
   return (
     <Section
       title={t('clients.sites.title')}
@@ -19,7 +22,7 @@ export function ClientSites({ clientId }: { clientId: string }) {
         onPress: () => navigation.navigate('SiteForm', { clientId }),
       }}
     >
-      {sites.map(site => (
+      {visibleRows.map(site => (
         <ItemRow
           key={site.id}
           leading={<Glyph icon={MapPin} />}
@@ -28,6 +31,7 @@ export function ClientSites({ clientId }: { clientId: string }) {
           onPress={() => navigation.navigate('SiteForm', { clientId, id: site.id })}
         />
       ))}
+      {showMoreButton}
     </Section>
   );
 }
