@@ -8,8 +8,6 @@ import { useBusiness, useMe, useStaff } from './business';
 import { useLocal, useRecord, useRecords } from './local';
 import { useToday } from './time';
 
-export { isJobUnderWay as isUnderWay };
-
 /** Newest first, with invoiced jobs last. */
 export const useJobs = () =>
   useLocal(['jobs'], records =>

@@ -161,5 +161,6 @@ test('stored job and task totals equal a fresh sum after any run of edits on two
       await expectTotalsToEqualFreshSums(admin);
     },
   );
-  await fc.assert(property, { numRuns: 8 });
+  // Shrinking against a real database would exceed the timeout and hide the counterexample.
+  await fc.assert(property, { numRuns: 8, endOnFailure: true });
 }, 180_000);
