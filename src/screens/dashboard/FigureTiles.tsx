@@ -1,6 +1,6 @@
-import { chunk } from 'es-toolkit';
+import { chunk, compact } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Glyph, Inline, Stack, Tappable, Txt } from '../../components/common';
 import { cardStyle } from '../../components/common/Surface';
 import { space, type Tone } from '../../theme';
@@ -8,19 +8,16 @@ import { space, type Tone } from '../../theme';
 export interface Figure {
   label: string;
   value: string;
-  detail: string;
+  detail?: string;
   icon: LucideIcon;
   tone: Tone;
-  onPress(): void;
+  onPress?(): void;
 }
 
 function FigureTile({ label, value, detail, icon, tone, onPress }: Figure) {
-  return (
-    <Tappable
-      aria-label={`${label}: ${value}, ${detail}`}
-      onPress={onPress}
-      style={[cardStyle, styles.tile]}
-    >
+  const summary = `${label}: ${value}`;
+  const content = (
+    <>
       <Inline>
         <Glyph icon={icon} tone={tone} />
         <Txt variant="label" grow>
@@ -31,9 +28,22 @@ function FigureTile({ label, value, detail, icon, tone, onPress }: Figure) {
         <Txt variant="heading" figures numberOfLines={1} adjustsFontSizeToFit>
           {value}
         </Txt>
-        <Txt variant="meta">{detail}</Txt>
+        {!!detail && <Txt variant="meta">{detail}</Txt>}
       </Stack>
+    </>
+  );
+  const tileProps = {
+    'aria-label': compact([summary, detail]).join(', '),
+    style: [cardStyle, styles.tile],
+  };
+  return onPress ? (
+    <Tappable {...tileProps} onPress={onPress}>
+      {content}
     </Tappable>
+  ) : (
+    <View {...tileProps} accessible role="group">
+      {content}
+    </View>
   );
 }
 
