@@ -45,6 +45,8 @@ export const lineItems = collection({
     plannedQty: field.optional(field.quantity),
     /** The quantity used, where an order or an invoice has fixed `qty`. Otherwise `qty` holds it. */
     usedQty: field.optional(field.quantity),
+    /** When a planned line was marked used. A line that was added on the job has `createdAt`. */
+    usedAt: field.optional(field.instant),
     needsPrice: field.flag(),
     addedBy: field.optional(field.id),
   },

@@ -14,6 +14,7 @@ export const up = (db: Knex) =>
     create index on quotes (business_id, status, created_at, id);
 
     alter table line_items
+      add column used_at timestamptz,
       add column billed_quote_id uuid,
       add column quote_part text,
       add column fixed_tax numeric;
