@@ -6,6 +6,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useDevice } from '../../hooks/contexts';
 import { useSharingStatus } from '../../hooks/locationSharing';
 import { useGo } from '../../hooks/navigation';
+import { useSyncState } from '../../hooks/sync';
 import { radius, size, space, tones } from '../../theme';
 import { Stack, Tappable, Txt } from '../common';
 
@@ -23,6 +24,7 @@ export function LocationSharingStatus({ style }: { style?: StyleProp<ViewStyle> 
   const go = useGo();
   const { location } = useDevice();
   const status = useSharingStatus();
+  const { online } = useSyncState();
   if (status === 'idle') {
     return null;
   }
@@ -39,7 +41,9 @@ export function LocationSharingStatus({ style }: { style?: StyleProp<ViewStyle> 
           {t(`map.status.${status}.title`)}
         </Txt>
         <Txt variant="meta" color={strong}>
-          {t(`map.status.${status}.detail`)}
+          {t(
+            status === 'sharing' && !online ? 'map.sharingOffline' : `map.status.${status}.detail`,
+          )}
         </Txt>
       </Stack>
       <Txt variant="strong" color={strong}>

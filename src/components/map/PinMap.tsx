@@ -136,5 +136,5 @@ export function PinMap<Pin extends MapPin>(props: PinMapProps<Pin>) {
 
 const styles = StyleSheet.create({
   map: { flex: 1, backgroundColor: colors.sunken },
-  fallback: { flex: 1, paddingHorizontal: space.lg, paddingTop: space.md },
+  fallback: { flex: 1, gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.md },
 });

@@ -64,6 +64,7 @@ export const map = {
   settings: 'Settings',
   turnOn: 'Turn on',
   manage: 'Manage',
+  sharingOffline: 'Waiting for a connection.',
   status: {
     sharing: { title: 'Sharing your location', detail: 'It stops when you clock out.' },
     searching: { title: 'Finding your position', detail: 'Your team will see it shortly.' },
