@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import * as field from '../core/fields';
+import { checklist, checklistTicks } from '../proof/checklistFields';
 import { collection } from '../records/collection';
 
 export const jobStatuses = ['scheduled', 'active', 'on_hold', 'complete', 'invoiced'] as const;
@@ -42,6 +43,7 @@ export const tasks = collection({
   editable: {
     name: field.requiredText(),
     notes: field.text(field.LONG_TEXT),
+    checklist,
     assigneeIds: field.ids(),
     start: field.optional(field.instant),
     end: field.optional(field.instant),
@@ -50,5 +52,5 @@ export const tasks = collection({
     ...field.pin,
     position: field.position,
   },
-  managed: { status: z.enum(taskStatuses).default('todo'), ...timeUsed },
+  managed: { status: z.enum(taskStatuses).default('todo'), checklistTicks, ...timeUsed },
 });

@@ -11,6 +11,7 @@ import * as schedule from '../migrations/009_schedule';
 import * as files from '../migrations/010_files';
 import * as location from '../migrations/011_location';
 import * as invoices from '../migrations/012_invoices';
+import * as proof from '../migrations/015_proof';
 
 // Listed here, and not read from a folder, because the server is built into one file.
 const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
@@ -26,6 +27,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '010_files': files,
   '011_location': location,
   '012_invoices': invoices,
+  '015_proof': proof,
 };
 
 type Entry = [name: string, migration: Pick<Knex.Migration, 'up'>];
