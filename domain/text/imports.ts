@@ -26,6 +26,8 @@ export const imports = {
   empty: 'This file has no rows to import.',
   unclosedQuote:
     'A quotation mark at the start of a cell in row {{row}} is not closed, so the rows below it cannot be read. Remove it and try again.',
+  rowTooLong:
+    'Row {{row}} is too long to read. Look for a quotation mark in it that is not closed.',
   unknownColumn: 'The file has no column called “{{header}}”.',
   columnReused: '“{{header}}” is chosen twice. Choose a different column for each.',
   missingColumn: 'Which column is the {{field}}? The file has: {{headers}}.',

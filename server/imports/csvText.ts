@@ -9,6 +9,7 @@ import { refuse } from '@jobwren/domain/core/refusal';
 
 const ENCODING_SAMPLE_BYTES = 1024 * 1024;
 const CHUNK_CHARACTERS = 128 * 1024;
+const MAX_CHUNKS_PER_ROW = 8;
 // The signatures of ZIP (.xlsx, .ods, .numbers) and PDF, or the NUL runs of other binary formats.
 const BINARY_CONTENT = /^PK\p{Cc}{2}|^%PDF|\0\0/u;
 
@@ -22,7 +23,7 @@ export async function readCsvText(filePath: string): Promise<string> {
   if (BINARY_CONTENT.test(text.slice(0, 1024))) {
     refuse(422, 'imports.notCsv');
   }
-  return text.replace(/\r*\n|\r/g, '\n');
+  return text.replace(/\r{1,2}\n|\r/g, '\n');
 }
 
 export const parseLeadingRows = (text: string, delimiter: string, rowCount: number) =>
@@ -31,13 +32,6 @@ export const parseLeadingRows = (text: string, delimiter: string, rowCount: numb
     newline: '\n',
     preview: rowCount,
   }).data;
-
-async function* splitIntoChunks(text: string) {
-  for (let offset = 0; offset < text.length; offset += CHUNK_CHARACTERS) {
-    yield text.slice(offset, offset + CHUNK_CHARACTERS);
-    await yieldToEventLoop();
-  }
-}
 
 export interface CsvRow {
   /** 1-based. A quoted line break does not start a new row. */
@@ -48,13 +42,29 @@ export interface CsvRow {
 
 /** Parses in chunks, so that other requests run in between. Rejects if `visitRow` throws. */
 export function forEachCsvRow(text: string, delimiter: string, visitRow: (row: CsvRow) => void) {
+  let rowNumber = 0;
+  let chunksInRow = 0;
+
+  async function* generateChunks() {
+    for (let offset = 0; offset < text.length; offset += CHUNK_CHARACTERS) {
+      // The parser rereads an unfinished row with every chunk, which takes quadratic time.
+      if (++chunksInRow > MAX_CHUNKS_PER_ROW) {
+        refuse(422, 'imports.rowTooLong', { row: rowNumber + 1 });
+      }
+      yield text.slice(offset, offset + CHUNK_CHARACTERS);
+      await yieldToEventLoop();
+    }
+  }
+
   return new Promise<void>((resolve, reject) => {
-    let rowNumber = 0;
-    Papa.parse<string[]>(Readable.from(splitIntoChunks(text)), {
+    // The parser removes its own error listener after `visitRow` throws, so the stream needs another.
+    Papa.parse<string[]>(Readable.from(generateChunks()).on('error', reject), {
       delimiter,
       newline: '\n',
-      step: ({ data, errors }) =>
-        visitRow({ rowNumber: ++rowNumber, cells: data, hasQuoteError: errors.length > 0 }),
+      step({ data, errors }) {
+        chunksInRow = 0;
+        visitRow({ rowNumber: ++rowNumber, cells: data, hasQuoteError: errors.length > 0 });
+      },
       complete: () => resolve(),
       error: reject,
     });

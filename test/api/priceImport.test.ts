@@ -134,6 +134,8 @@ describe('rows', () => {
 });
 
 describe('files that cannot be read safely', () => {
+  const FILLER_ROWS = 'B,Pipe,m,2\n'.repeat(200_000);
+
   test.each([
     ['an unclosed quote', `${PRICE_HEADER}\nA,"Tap,each,1\nB,Pipe,m,2`, 'in row 2 is not closed'],
     [
@@ -154,6 +156,16 @@ describe('files that cannot be read safely', () => {
       'Which column is the cost?',
     ],
     ['an undecidable number style', 'code;cost\nA;1.480\nB;12', 'Row 2 has the cost “1.480”'],
+    [
+      'an unclosed quote in a large file',
+      `${PRICE_HEADER}\nA,"Tap,each,1\n${FILLER_ROWS}`,
+      'Row 2 is too long',
+    ],
+    [
+      'merged rows in a large file',
+      `${PRICE_HEADER}\nA,"Tap,each,1\nB,Pipe 4",m,2\n${FILLER_ROWS}`,
+      'in row 2 is not closed',
+    ],
     ['a spreadsheet', Buffer.from('PK\x03\x04\x14\x00\x06\x00'), 'save it as CSV'],
     ['an empty file', '', 'no rows'],
     ['no valid row', `${PRICE_HEADER}\nA,Tap,each,call us`, 'No row can be imported'],
