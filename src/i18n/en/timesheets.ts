@@ -31,6 +31,7 @@ export const timesheets = {
   approveTitle_one: 'Approve 1 day?',
   approveTitle_other: 'Approve {{count}} days?',
   approveSummary: '{{duration}} for {{names}}. Only an admin can change approved time.',
+  peopleCount: '{{userCount}} people',
   skipped_one: '1 day that is flagged or still running is left out.',
   skipped_other: '{{count}} days that are flagged or still running are left out.',
   approved_one: '1 day approved',

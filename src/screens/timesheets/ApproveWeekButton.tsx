@@ -7,6 +7,8 @@ import { useNames } from '../../hooks/business';
 import { formatDuration } from './labels';
 import { useApproveDays } from './useTimesheets';
 
+const MAX_NAMED_USERS = 4;
+
 /** Approves the pending ones among `days`, after saying what is included and what is left out. */
 export function ApproveWeekButton({ days }: { days: TimesheetDay[] }) {
   const { t } = useTranslation();
@@ -17,9 +19,13 @@ export function ApproveWeekButton({ days }: { days: TimesheetDay[] }) {
   async function confirmApproval() {
     const pendingDays = listPendingDays(days);
     const skippedCount = days.filter(day => ['flagged', 'running'].includes(day.status)).length;
+    const userIds = uniq(pendingDays.map(day => day.userId));
     const summary = t('timesheets.approveSummary', {
       duration: formatDuration(sumBy(pendingDays, day => day.roundedMinutes)),
-      names: getNames(...uniq(pendingDays.map(day => day.userId))),
+      names:
+        userIds.length > MAX_NAMED_USERS
+          ? t('timesheets.peopleCount', { userCount: userIds.length })
+          : getNames(...userIds),
     });
     const isConfirmed = await confirm({
       title: t('timesheets.approveTitle', { count: pendingDays.length }),
