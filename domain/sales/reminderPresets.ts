@@ -12,5 +12,7 @@ export function getReminderPresets(now: string, timeZone: string) {
     { name: 'tomorrow', at: getMorningAfter(1) },
     { name: 'inThreeDays', at: getMorningAfter(3) },
     { name: 'inOneWeek', at: getMorningAfter(7) },
+    { name: 'inTwoWeeks', at: getMorningAfter(14) },
+    { name: 'inFourWeeks', at: getMorningAfter(28) },
   ] as const;
 }

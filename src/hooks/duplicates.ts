@@ -15,12 +15,18 @@ const getCachedContactKeys = memoizeByRow<Row<Duplicate['kind']>, string[]>(getC
 export function useDuplicates(kinds: Duplicate['kind'][], contact: ContactDetails): Duplicate[] {
   const keys = getContactKeys(contact);
   const searchedKinds = keys.length > 0 ? kinds : [];
-  return useLocal(['duplicates', searchedKinds, keys], records =>
-    searchedKinds.flatMap(kind =>
+  return useLocal(['duplicates', searchedKinds, keys], records => {
+    const matches = searchedKinds.flatMap(kind =>
       records
         .list(kind)
         .filter(row => getCachedContactKeys(row).some(key => keys.includes(key)))
         .map(row => ({ kind, id: row.id, ...getContactNames(row) })),
-    ),
-  );
+    );
+    // A converted account is omitted when its client matches too.
+    const matchIds = new Set(matches.map(match => match.id));
+    return matches.filter(({ id }) => {
+      const clientId = records.get('accounts', id)?.clientId;
+      return !clientId || !matchIds.has(clientId);
+    });
+  });
 }

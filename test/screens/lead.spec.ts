@@ -1,3 +1,4 @@
+import { createDocument, uploadContent } from '../support/files';
 import { hire, signUp } from '../support/firm';
 import { expect, test } from '../support/screens';
 
@@ -84,6 +85,30 @@ test('a lead’s stage, call, sharing and GPS pin are saved offline', async ({ o
     .poll(() => admin.get(`/leads/${lead.id}`))
     .toMatchObject({ stage: 'contacted', sharedWith: [colleague.id], lat: -33.9, lng: 151.1 });
   expect(await admin.list('/history?kind=call')).toMatchObject([{ text: 'Wants three-phase' }]);
+});
+
+test('a lead’s pin is set by tapping the map', async ({ openApp, server }) => {
+  const admin = await signUp(server);
+  const lead = await admin.post('/leads', { title: 'Shed power' });
+  const app = await openApp(admin);
+  await openLead(app, 'Shed power');
+  await app.tap('Set location');
+  await app.tap('Place pin');
+  await app.page.getByTestId('map').click();
+  await app.tap('Use this pin');
+  await app.submit({});
+  await expect
+    .poll(() => admin.get(`/leads/${lead.id}`))
+    .toMatchObject({ lat: expect.any(Number) });
+});
+
+test('a lead shows its files', async ({ openApp, server }) => {
+  const admin = await signUp(server);
+  const lead = await admin.post('/leads', { title: 'Shed power' });
+  await uploadContent(admin, createDocument('shed-plan.pdf'), { leadId: lead.id });
+  const app = await openApp(admin);
+  await openLead(app, 'Shed power');
+  await app.see('shed-plan');
 });
 
 test('the timeline shows a sync conflict', async ({ openApp, server }) => {

@@ -45,7 +45,7 @@ export function StageStepper({ value, onChange }: StageStepperProps) {
 }
 
 const styles = StyleSheet.create({
-  step: { flexGrow: 1, flexShrink: 1, minHeight: size.touch, gap: space.sm },
+  step: { flexGrow: 1, flexShrink: 1, minWidth: size.touch, minHeight: size.touch, gap: space.sm },
   bar: {
     height: 6,
     marginHorizontal: 2,
