@@ -47,6 +47,7 @@ export const purchasing = {
     sent: 'Sent',
     send_failed: 'Send failed',
   },
+  previewPdf: 'Preview PDF',
   materials: 'Materials',
   delivery: 'Delivery',
   deliverTo: 'Deliver to',

@@ -1,5 +1,6 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Check from 'lucide-react-native/icons/check';
+import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Truck from 'lucide-react-native/icons/truck';
@@ -15,6 +16,7 @@ import {
   Glyph,
   ItemRow,
   Page,
+  RoundButton,
   Section,
   Surface,
   useConfirm,
@@ -74,6 +76,7 @@ function PurchaseOrder({ order }: OrderProps) {
   const navigation = useGo();
   const perform = usePerform();
   const sharePdf = useSharePdf();
+  const openPdf = useSharePdf('open');
   const formats = useFormats();
   const business = useBusiness();
   const job = useRecord('jobs', order.jobId);
@@ -107,6 +110,14 @@ function PurchaseOrder({ order }: OrderProps) {
           : t('purchasing.draftOrder')
       }
       subtitle={issueDate ? formats.date(issueDate) : undefined}
+      actions={
+        <RoundButton
+          onBand
+          icon={Eye}
+          label={t('purchasing.previewPdf')}
+          onPress={() => openPdf(buildOrderDocument, id)}
+        />
+      }
       footer={footer}
     >
       <Delivery document={order} onRetry={() => perform(retryOrder, { id })} />
