@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { createPhoto } from '../support/files';
 import { hire, newEmail, openJob, signUp } from '../support/firm';
 import {
@@ -127,6 +128,22 @@ test('lines move by an arrow, and by selecting a destination', async ({ openApp,
   await app.tapRow('3 Electrician');
   await app.tapRow('1 Conduit');
   await expect.poll(getOrder).toEqual(['Electrician', 'Conduit', 'Cable']);
+});
+
+test('a long quote keeps its scroll position after an edit', async ({ openApp, server }) => {
+  const admin = await signUp(server);
+  const lines = range(60).map(index => ({ description: `Item ${index}`, sell: '10' }));
+  await createQuote(admin, { lines });
+  const app = await openApp(admin);
+  await openQuote(app);
+  await app.text('Item 0').hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 10_000);
+    await expect(app.text('Item 59')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await app.tapRow('Item 59');
+  await app.submit({ Quantity: '7' });
+  await expect(app.text('7 × $10.00')).toBeInViewport();
 });
 
 test('the shared PDF has the logo, the photo and the attached PDF', async ({ openApp, server }) => {
