@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
-import { Freeze } from 'react-freeze';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSyncState } from '../../hooks/sync';
@@ -13,6 +11,7 @@ import { FloatingAddButton } from './FloatingAddButton';
 import { useIsWide } from './Layout';
 import { ListControls } from './ListControls';
 import { usePullToRefresh } from './Page';
+import { PauseWhenCovered } from './PauseWhenCovered';
 import type { SearchBoxProps } from './SearchBox';
 
 interface LongListProps<Item> {
@@ -60,12 +59,10 @@ export function LongList<Item>({
 }: LongListProps<Item>) {
   const columns = useIsWide() && !singleColumn ? 2 : 1;
   const refresh = usePullToRefresh();
-  // A hidden FlashList measures its rows as empty and then draws them all, so it rests while out of view.
-  const hidden = !useIsFocused();
   return (
     <View style={[styles.frame, singleColumn && styles.narrow]}>
       {(search || filters) && <ListControls search={search} filters={filters} />}
-      <Freeze freeze={hidden}>
+      <PauseWhenCovered>
         <FlashList
           key={columns}
           data={items}
@@ -80,7 +77,7 @@ export function LongList<Item>({
           maintainVisibleContentPosition={{ disabled: true }}
           {...refresh}
         />
-      </Freeze>
+      </PauseWhenCovered>
       {add && <FloatingAddButton {...add} />}
     </View>
   );
