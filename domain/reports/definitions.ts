@@ -51,11 +51,11 @@ const definitions = {
   },
   'quote-vs-actual': {
     roles: officeStaff,
-    figures: ['quoted', 'invoiced', 'budgetCost', 'cost', 'profit', 'overBudgetCount'],
+    figures: ['quoted', 'variations', 'invoiced', 'cost', 'profit', 'overBudgetCount'],
     chartType: 'ranking',
     chartSeries: ['quoted', 'invoiced', 'cost'],
     labelColumns: ['job', 'jobNumber', 'client', 'jobStatus'],
-    detailColumns: ['budgetMinutes', 'jobMinutes', 'budgetCost', 'profit'],
+    detailColumns: ['variations', 'budgetCost', 'budgetMinutes', 'jobMinutes', 'profit'],
     tableColumns: ['quoted', 'invoiced', 'cost'],
     rowKind: 'jobs',
   },

@@ -33,6 +33,7 @@ export const fieldTypes = {
   addedValue: 'money',
   averageValue: 'money',
   quoted: 'money',
+  variations: 'money',
   invoiced: 'money',
   received: 'money',
   owing: 'money',

@@ -53,6 +53,7 @@ export const reports = {
     addedValue: 'Added in these dates',
     averageValue: 'Average value',
     quoted: 'Quoted',
+    variations: 'Variations',
     invoiced: 'Invoiced',
     received: 'Received',
     owing: 'Owing now',

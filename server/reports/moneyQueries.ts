@@ -58,13 +58,20 @@ export const quoteVsActualQuery: ReportQuery = {
       select job_id from (${ISSUED_INVOICES}) issued`,
   },
   rows: `
-    select ${JOB_COLUMNS}, jobs.status as job_status, quotes.subtotal as quoted,
+    select ${JOB_COLUMNS}, jobs.status as job_status, quoted, variations,
       billed as invoiced, budget_cost, cost_used as cost, billed - cost_used as profit,
       budget_hours * 60 as budget_minutes, minutes_used as job_minutes,
       ((budget_cost > 0 and cost_used > budget_cost)
         or (budget_hours > 0 and hours_used > budget_hours))::integer as over_budget_count
     from selected_jobs ${joinJob('selected_jobs.id')}
-    join quotes on quotes.business_id = :businessId and quotes.id = jobs.quote_id`,
+    cross join lateral (
+      select sum(subtotal) filter (where quotes.id = jobs.quote_id) as quoted,
+        coalesce(sum(subtotal) filter (where quotes.id <> jobs.quote_id), 0) as variations
+      from quotes
+      where quotes.business_id = :businessId and quotes.job_id = jobs.id
+        and quotes.status in ('accepted', 'converted')
+    ) quote_totals
+    where jobs.quote_id is not null`,
   orderBy: 'quoted desc',
   chart: 'select job as label, quoted, invoiced, cost from report_rows',
 };

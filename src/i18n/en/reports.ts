@@ -10,7 +10,8 @@ export const reports = {
   offline: 'Offline. Showing {{from}} to {{to}}, as of {{time}}. Other dates need a connection.',
   unsent: 'Your unsent changes are not counted yet.',
   emptyHint: 'Choose other dates above.',
-  truncated: 'The first {{shownCount}} of {{rowCount}} rows. The totals and the CSV cover them all.',
+  truncated:
+    'The first {{shownCount}} of {{rowCount}} rows. The totals and the CSV cover them all.',
   periods: { day: 'By day', week: 'By week', month: 'By month', year: 'By year' },
   leads: {
     hint: 'How many came in, and how many you won',
@@ -42,7 +43,7 @@ export const reports = {
     table: 'Quoted jobs',
     empty: 'No quoted jobs in these dates',
     method:
-      'Jobs that came from a quote, and were converted or invoiced in these dates. The figures cover the whole job so far, before tax, as on the job itself. Profit is invoiced less actual cost.',
+      'Jobs that came from a quote, and were converted or invoiced in these dates. The figures cover the whole job so far, before tax, as on the job itself. Variations are further quotes accepted for the job. Profit is invoiced less actual cost.',
   },
   clients: {
     hint: 'Work, invoices and payments by client',

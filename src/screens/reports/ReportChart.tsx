@@ -46,7 +46,10 @@ export function ReportChart({ title, definition, report }: ReportChartProps) {
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
       >
         {isTimeline ? (
-          <ColumnChart {...chartProps} formatTick={isMoney ? formats.compactMoney : formats.hours} />
+          <ColumnChart
+            {...chartProps}
+            formatTick={isMoney ? formats.compactMoney : formats.hours}
+          />
         ) : (
           <BarChart {...chartProps} />
         )}
