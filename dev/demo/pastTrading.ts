@@ -20,7 +20,11 @@ type PastJob = (typeof pastJobs)[number];
 /** `dayOffset` counts from today. */
 const backdate = (dayOffset: number) => ({ updatedAt: at(dayOffset, '16:30') });
 
-async function convertLeadToJob({ office, sparky, apprentice }: Firm, job: PastJob, dayOffset: number) {
+async function convertLeadToJob(
+  { office, sparky, apprentice }: Firm,
+  job: PastJob,
+  dayOffset: number,
+) {
   const { contactName, title, dayCount, materialCost } = job;
   const when = backdate(dayOffset);
   const hours = dayCount * 16;

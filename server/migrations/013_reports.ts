@@ -2,8 +2,6 @@ import type { Knex } from 'knex';
 
 export const up = (db: Knex) =>
   db.raw(`
-    alter table line_items add used_at timestamptz;
-
     create index on line_items (business_id, updated_at)
       where parent_type = 'job' and (ordered or used);
     create index on work_records (business_id, start);

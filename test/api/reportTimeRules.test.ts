@@ -42,7 +42,11 @@ async function recordScenario({ timeInterval, costRate, spans }) {
       await admin.post('/work-records', { taskId: task.id, start, end });
       continue;
     }
-    const entry = await admin.post('/time-entries', { taskId: task.id, clockIn: start, clockOut: end });
+    const entry = await admin.post('/time-entries', {
+      taskId: task.id,
+      clockIn: start,
+      clockOut: end,
+    });
     if (kind === 'acceptedEntry') {
       await admin.post(`/time-entries/${entry.id}/accept`);
     }

@@ -3,7 +3,10 @@ import { expect, test as base } from '../support/screens';
 import { seedTradingMonth } from '../support/tradingMonth';
 
 const test = base.extend({
-  staff: [async ({ server }, provide) => provide(await seedTradingMonth(server)), { scope: 'worker' }],
+  staff: [
+    async ({ server }, provide) => provide(await seedTradingMonth(server)),
+    { scope: 'worker' },
+  ],
   async openReports({ openApp }, provide) {
     await provide(async user => {
       const app = await openApp(user);

@@ -2,16 +2,27 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ReportDefinition } from '@jobwren/domain/reports/definitions';
-import { fieldTypes } from '@jobwren/domain/reports/fields';
+import { fieldTypes, type ReportField } from '@jobwren/domain/reports/fields';
 import { getFieldLabel } from '@jobwren/domain/reports/format';
 import { getChartPeriod, type Report } from '@jobwren/domain/reports/report';
 import { Inline, Surface, Txt } from '../../components/common';
 import { useFormats } from '../../hooks/business';
 import { useAccent } from '../../hooks/contexts';
-import { meterColors, radius, space, tones } from '../../theme';
+import { colors, meterColors, radius, space } from '../../theme';
 import { BarChart } from './BarChart';
 import { buildBarGroups, describeGroups } from './chartData';
 import { ColumnChart } from './ColumnChart';
+
+/** Any other series has the accent colour. */
+const fixedSeriesColors: Partial<Record<ReportField, string>> = {
+  quoted: colors.quiet,
+  otherMinutes: colors.quiet,
+  wonCount: meterColors.under,
+  addedValue: meterColors.under,
+  cost: meterColors.near,
+  owing: meterColors.near,
+  unapprovedMinutes: meterColors.near,
+};
 
 interface ReportChartProps {
   title: string;
@@ -22,8 +33,11 @@ interface ReportChartProps {
 export function ReportChart({ title, definition, report }: ReportChartProps) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const accent = useAccent();
   const [width, setWidth] = useState(0);
-  const seriesColors = [useAccent().strong, meterColors.near, tones.teal.strong];
+  const seriesColors = definition.chartSeries.map(
+    field => fixedSeriesColors[field] ?? accent.strong,
+  );
   const groups = buildBarGroups(definition, report, formats);
   const chartProps = { groups, seriesColors, width };
   const isTimeline = definition.chartType === 'timeline';

@@ -19,10 +19,10 @@ import { ReportContent } from './ReportContent';
 const PRESETS: DateRangePreset[] = [
   'thisMonth',
   'lastMonth',
-  'thisQuarter',
-  'lastQuarter',
   'thisYear',
   'lastYear',
+  'thisQuarter',
+  'lastQuarter',
   'thisWeek',
   'lastWeek',
 ];

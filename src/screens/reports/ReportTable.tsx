@@ -1,5 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ReportDefinition } from '@jobwren/domain/reports/definitions';
@@ -7,46 +5,30 @@ import type { ReportField } from '@jobwren/domain/reports/fields';
 import { formatField, getFieldLabel } from '@jobwren/domain/reports/format';
 import type { Report, ReportRow, ReportValues } from '@jobwren/domain/reports/report';
 import type { Formats } from '@jobwren/domain/text/format';
-import { dotted, Inline, Section, Stack, Tappable, Txt, useIsWide } from '../../components/common';
+import { dotted, Section, Tappable, Txt } from '../../components/common';
 import { usePagedRows } from '../../components/jobs/usePagedRows';
 import { useFormats } from '../../hooks/business';
 import { useGo } from '../../hooks/navigation';
 import { useOpenRecord } from '../../hooks/openRecord';
-import { colors, size, space } from '../../theme';
+import { colors, space } from '../../theme';
+import { Cell, RowLayout } from './TableLayout';
 
 const PAGE_SIZE = 10;
 
 const describeFields = (values: ReportValues, fields: ReportField[], formats: Formats) =>
-  fields.map(field => `${getFieldLabel(field)} ${formatField(values, field, formats)}`);
-
-const getCellStyle = (columnIndex: number) => columnIndex > 0 && styles.endAligned;
-
-/** The heading is above the cells on a phone, and beside them on a wide screen. */
-function RowLayout({ heading, children }: { heading?: ReactNode; children: ReactNode }) {
-  const isWide = useIsWide();
-  return (
-    <View style={[styles.row, isWide && styles.wideRow]}>
-      {(isWide || !!heading) && <Inline grow={isWide}>{heading}</Inline>}
-      <Inline gap="xs" grow={isWide}>
-        {children}
-      </Inline>
-    </View>
-  );
-}
+  fields.map(field => `${getFieldLabel(field)}: ${formatField(values, field, formats)}`);
 
 function ValueCells({ columns, values }: { columns: ReportField[]; values: ReportValues }) {
   const formats = useFormats();
   return columns.map((field, columnIndex) => (
-    <Txt
+    <Cell
       key={field}
-      grow
-      figures
+      columnIndex={columnIndex}
       variant="label"
       color={Number(values[field]) < 0 ? colors.danger : colors.text}
-      style={getCellStyle(columnIndex)}
     >
       {field in values && formatField(values, field, formats)}
-    </Txt>
+    </Cell>
   ));
 }
 
@@ -62,16 +44,22 @@ function TableRow({ definition, row }: { definition: ReportDefinition; row: Repo
   const valueColumns = [...tableColumns, ...detailColumns];
   const description = [title, ...labels, ...describeFields(row, valueColumns, formats)].join(', ');
 
+  const nonZeroDetails = detailColumns.filter(field => Number(row[field]) !== 0);
+
   const content = (
     <RowLayout
+      hasChevron={!!id}
       heading={
         <>
-          <Stack gap="none" grow>
-            <Txt variant="strong">{title}</Txt>
-            {labels.length > 0 && <Txt variant="meta">{dotted(...labels)}</Txt>}
-            <Txt variant="meta">{dotted(...describeFields(row, detailColumns, formats))}</Txt>
-          </Stack>
-          {!!id && <ChevronRight size={size.icon} color={colors.quiet} />}
+          <Txt variant="strong">{title}</Txt>
+          {labels.length > 0 && <Txt variant="meta">{dotted(...labels)}</Txt>}
+          <View style={styles.details}>
+            {describeFields(row, nonZeroDetails, formats).map(detail => (
+              <Txt key={detail} variant="meta">
+                {detail}
+              </Txt>
+            ))}
+          </View>
         </>
       }
     >
@@ -116,9 +104,9 @@ export function ReportTable({ title, definition, report }: ReportTableProps) {
     <Section title={title}>
       <RowLayout>
         {tableColumns.map((field, columnIndex) => (
-          <Txt key={field} grow variant="caption" style={getCellStyle(columnIndex)}>
+          <Cell key={field} columnIndex={columnIndex} variant="caption">
             {getFieldLabel(field)}
-          </Txt>
+          </Cell>
         ))}
       </RowLayout>
       {visibleRows.map((row, rowIndex) => (
@@ -126,7 +114,7 @@ export function ReportTable({ title, definition, report }: ReportTableProps) {
       ))}
       {showMoreButton}
       {rowCount > rows.length && (
-        <Txt variant="meta" style={styles.row}>
+        <Txt variant="meta" style={styles.note}>
           {t('reports.truncated', { shownCount: rows.length, rowCount: formats.number(rowCount) })}
         </Txt>
       )}
@@ -140,7 +128,6 @@ export function ReportTable({ title, definition, report }: ReportTableProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: space.md, gap: space.xs },
-  wideRow: { flexDirection: 'row', gap: space.xl },
-  endAligned: { textAlign: 'right' },
+  note: { paddingVertical: space.md },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
 });
