@@ -11,6 +11,7 @@ import { addStaffPositions } from './location/staffPositions';
 import { createPurchasingRoutes } from './purchasing/routes';
 import { createQuoteRoutes } from './quotes/routes';
 import { recordRoutes } from './records/routes';
+import { createReportRoutes } from './reports/routes';
 import { createSalesRoutes } from './sales/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
@@ -39,6 +40,7 @@ export function allRoutes(services: Services): Route[] {
     ...buildTimesheetRoutes(services),
     ...createInvoicePdfRoutes(services),
     ...createAccountingRoutes(services),
+    ...createReportRoutes(services),
     ...createLocationRoutes(services),
     ...addStaffPositions(services.db, recordRoutes(services.ledger)),
   ];

@@ -3,6 +3,7 @@ import { seedFieldWork } from './fieldWork';
 import { demoStaff, foundFirm, type DemoServer } from './firm';
 import { seedInvoices } from './invoices';
 import { seedJobs } from './jobs';
+import { seedPastTrading } from './pastTrading';
 import { seedPurchasing } from './purchasing';
 import { seedQuotes } from './quotes';
 import { seedSchedule } from './schedule';
@@ -15,6 +16,7 @@ export async function seedDemo(server: DemoServer): Promise<void> {
     return;
   }
   const firm = await foundFirm(server);
+  await seedPastTrading(firm);
   await seedQuotes(firm);
   await seedInvoices(firm);
   await seedSales(firm);

@@ -48,13 +48,14 @@ export const markMaterialUsed = operation({
   async run(ctx, input) {
     const { line, plannedQty } = await findPlannedLine(ctx, input.id);
     const qty = input.qty ?? plannedQty;
+    const usedAt = line.usedAt ?? ctx.at;
     if (!isQtyFixed(line)) {
-      return saveLine(ctx, line, { used: true, plannedQty, qty, usedQty: null });
+      return saveLine(ctx, line, { used: true, usedAt, plannedQty, qty, usedQty: null });
     }
     if (exact(qty).gt(line.qty)) {
       refuseField('qty', 'jobs.usedQtyTooLarge', { limit: line.qty });
     }
-    return saveLine(ctx, line, { used: true, plannedQty, usedQty: qty });
+    return saveLine(ctx, line, { used: true, usedAt, plannedQty, usedQty: qty });
   },
 });
 
@@ -70,6 +71,6 @@ export const markMaterialUnused = operation({
       refuse(409, 'quotes.lineBilled');
     }
     const qty = line.ordered ? line.qty : plannedQty;
-    return saveLine(ctx, line, { used: false, qty, usedQty: null });
+    return saveLine(ctx, line, { used: false, usedAt: null, qty, usedQty: null });
   },
 });

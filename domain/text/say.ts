@@ -8,6 +8,7 @@ import { jobs } from './jobs';
 import { location } from './location';
 import { purchasing } from './purchasing';
 import { quotes } from './quotes';
+import { reports } from './reports';
 import { sales } from './sales';
 import { schedule } from './schedule';
 import { timesheets } from './timesheets';
@@ -22,6 +23,7 @@ const english = {
   location,
   purchasing,
   quotes,
+  reports,
   sales,
   schedule,
   timesheets,

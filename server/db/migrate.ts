@@ -12,6 +12,7 @@ import * as files from '../migrations/010_files';
 import * as location from '../migrations/011_location';
 import * as invoices from '../migrations/012_invoices';
 import * as proof from '../migrations/015_proof';
+import * as reports from '../migrations/013_reports';
 
 // Listed here, and not read from a folder, because the server is built into one file.
 const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
@@ -28,6 +29,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '011_location': location,
   '012_invoices': invoices,
   '015_proof': proof,
+  '013_reports': reports,
 };
 
 type Entry = [name: string, migration: Pick<Knex.Migration, 'up'>];

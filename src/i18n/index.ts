@@ -17,6 +17,7 @@ import { map } from './en/map';
 import { more } from './en/more';
 import { purchasing } from './en/purchasing';
 import { quotes } from './en/quotes';
+import { reports } from './en/reports';
 import { sales } from './en/sales';
 import { schedule } from './en/schedule';
 import { timesheets } from './en/timesheets';
@@ -40,6 +41,7 @@ const translation = {
   more,
   purchasing,
   quotes,
+  reports,
   sales,
   schedule,
   timesheets,

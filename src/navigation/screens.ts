@@ -11,6 +11,7 @@ import { mapScreens } from '../screens/map';
 import { moreScreens } from '../screens/more';
 import { purchasingScreens } from '../screens/purchasing';
 import { quoteScreens } from '../screens/quotes';
+import { reportScreens } from '../screens/reports';
 import { salesScreens } from '../screens/sales';
 import { scheduleScreens } from '../screens/schedule';
 import { timesheetScreens } from '../screens/timesheets';
@@ -31,6 +32,7 @@ export const signedInScreens: Screens = {
   ...mapScreens,
   ...invoiceScreens,
   ...accountingScreens,
+  ...reportScreens,
   ...fileScreens,
   ...businessScreens,
   ...moreScreens,

@@ -1,4 +1,5 @@
 import type { Sharing } from '../device/device';
+import { eraseCachedReports } from './reportCache';
 import type { Workspace } from './workspace';
 
 /** Stops syncing and removes the business's data from the phone. Unsent writes and files remain. */
@@ -8,6 +9,7 @@ export async function eraseSyncedData(workspace: Workspace, sharing: Sharing): P
     workspace.copy.erase(),
     workspace.fileTransfers.eraseCache(),
     workspace.priceDownloader.eraseEditions(),
+    eraseCachedReports(workspace.storage),
     sharing.eraseCopies(),
   ]);
 }

@@ -12,24 +12,27 @@ export interface PageProps extends TitleBarProps {
   footer?: ReactNode;
   /** `form` keeps a readable width. `fill` does not scroll, for a long list or a map. */
   layout?: 'wide' | 'form' | 'fill';
+  /** Refetches the screen's server data after a pull to refresh has synced. */
+  onRefresh?(): unknown;
   children: ReactNode;
 }
 
-export function usePullToRefresh() {
+export function usePullToRefresh(refetch?: () => unknown) {
   const { syncer } = useWorkspace();
   const [refreshing, setRefreshing] = useState(false);
   async function onRefresh() {
     setRefreshing(true);
     await syncer.syncNow();
+    await refetch?.();
     setRefreshing(false);
   }
   return { refreshing, onRefresh };
 }
 
 /** The frame of every screen behind sign-in. */
-export function Page({ footer, layout = 'wide', children, ...titleBar }: PageProps) {
+export function Page({ footer, layout = 'wide', onRefresh, children, ...titleBar }: PageProps) {
   const { bottom } = useSafeAreaInsets();
-  const refresh = usePullToRefresh();
+  const refresh = usePullToRefresh(onRefresh);
   const column = [styles.column, layout === 'form' && styles.narrow];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>

@@ -2,6 +2,7 @@ import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardClock from 'lucide-react-native/icons/clipboard-clock';
 import Database from 'lucide-react-native/icons/database';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -59,6 +60,13 @@ export const menuSections: { title: ParseKeys; items: MenuItem[] }[] = [
         title: 'invoices.unbilled.title',
         hint: 'invoices.unbilled.menuHint',
         icon: Hourglass,
+        roles: officeStaff,
+      },
+      {
+        screen: 'Reports',
+        title: 'reports.title',
+        hint: 'reports.menuHint',
+        icon: ChartColumn,
         roles: officeStaff,
       },
       {
