@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { taxByRate, type Totals } from '../money/totals';
 import { formatsFor } from '../text/format';
 import { say } from '../text/say';
-import { html } from './html';
+import { html, type Markup } from './html';
 import { renderLinesTable, type LinesTable, type PaperLine } from './linesTable';
 import type { Parties } from './parties';
 import { paperStyles, renderFooterRule } from './styles';
@@ -22,8 +22,9 @@ export interface CaptionedImage {
   base64: string;
 }
 
-/** The content of a quote, order or invoice. One layout serves them all. */
-export interface Paper extends LinesTable {
+/** What every document shows above its own content. */
+export interface Letterhead {
+  parties: Parties;
   title: string;
   number: string | null;
   /** The result of `getLogo`. */
@@ -34,8 +35,12 @@ export interface Paper extends LinesTable {
   /** Shown beside the recipient, such as a site or delivery address. */
   addresses?: Labelled[];
   facts: Labelled[];
-  /** A heading above the opening sections. */
+  /** A heading above the content. */
   subject?: string;
+}
+
+/** The content of a quote, order or invoice. One layout serves them all. */
+export interface Paper extends Letterhead, LinesTable {
   /** Text sections before the lines. */
   opening?: Labelled[];
   sums: Labelled[];
@@ -98,7 +103,7 @@ function renderLabelledTable(className: string, items: Labelled[]) {
   </table>`;
 }
 
-function renderHeader({ parties: { from }, title, logo, badge }: Paper, number: string) {
+function renderHeader({ parties: { from }, title, logo, badge }: Letterhead, number: string) {
   const taxNumberKey =
     from.currency === 'AUD' ? 'quotes.document.abn' : 'common.document.taxNumber';
   const taxNumber =
@@ -123,7 +128,7 @@ const renderImagePage = ({ caption, mime, base64 }: CaptionedImage) =>
     <img alt="" src="data:${mime};base64,${base64}" />
   </figure>`;
 
-export function printable(paper: Paper): Printable {
+export function renderDocument(paper: Letterhead, content: Markup): Printable {
   const { to } = paper.parties;
   const number = paper.number ?? say('common.document.draft');
   const page = html`<!doctype html>
@@ -142,10 +147,7 @@ export function printable(paper: Paper): Printable {
           </section>
           ${renderSections(paper.addresses)} ${renderLabelledTable('facts', paper.facts)}
         </div>
-        ${paper.subject && html`<h2 class="text">${paper.subject}</h2>`}
-        ${renderSections(paper.opening)} ${renderLinesTable(paper)}
-        <div class="unbreakable">${renderLabelledTable('sums', paper.sums)}</div>
-        ${renderSections(paper.closing)} ${paper.images?.map(renderImagePage)}
+        ${paper.subject && html`<h2 class="text">${paper.subject}</h2>`} ${content}
       </body>
     </html>`;
   return {
@@ -153,3 +155,11 @@ export function printable(paper: Paper): Printable {
     html: page.source,
   };
 }
+
+export const printable = (paper: Paper) =>
+  renderDocument(
+    paper,
+    html`${renderSections(paper.opening)} ${renderLinesTable(paper)}
+      <div class="unbreakable">${renderLabelledTable('sums', paper.sums)}</div>
+      ${renderSections(paper.closing)} ${paper.images?.map(renderImagePage)}`,
+  );

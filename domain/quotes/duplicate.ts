@@ -50,7 +50,7 @@ export const duplicateQuote = operation({
     );
     for (const task of await ctx.records.list('tasks', { quoteId: id })) {
       ctx.insert('tasks', {
-        ...pick(task, ['name', 'notes', 'assigneeIds', 'estHours', 'position']),
+        ...pick(task, ['name', 'notes', 'checklist', 'assigneeIds', 'estHours', 'position']),
         id: getCopiedId(task.id),
         quoteId: copyId,
         dependsOn: task.dependsOn.map(getCopiedId),

@@ -10,6 +10,7 @@ import {
   getPageTexts,
   listLines,
 } from '../support/quotes';
+import { archiveClosedRecords } from '../support/sales';
 import { expect, test } from '../support/screens';
 
 const THREE_LINES = [
@@ -184,9 +185,10 @@ test('an expired quote is found by its filter, and can be extended', async ({
   await app.see(/^Valid until/);
 });
 
-test('a duplicate opens as a new quote with the same total', async ({ openApp, server }) => {
+test('a quote outside the working set can be duplicated', async ({ openApp, server }) => {
   const admin = await signUp(server);
-  await createQuote(admin);
+  await admin.post(`/quotes/${(await createQuote(admin)).id}/decline`);
+  await archiveClosedRecords(server, admin);
   const app = await openApp(admin);
   await openQuote(app);
   await app.chip('Details');
