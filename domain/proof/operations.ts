@@ -1,0 +1,4 @@
+import { tickChecklistItem } from './checklist';
+import { addSignature, deleteSignature } from './signatures';
+
+export const proofOperations = [tickChecklistItem, addSignature, deleteSignature];

@@ -1,0 +1,50 @@
+import { orderBy } from 'es-toolkit';
+import { isJobFinished } from '@jobwren/domain/jobs/status';
+import type { Row } from '@jobwren/domain/records/collections';
+import { getVisitDay, isRepeatOpen } from '@jobwren/domain/repeats/recurrence';
+import { getFirstBookedDay } from '@jobwren/domain/repeats/template';
+import { dayOf } from '@jobwren/domain/time/zone';
+import { useBusiness } from '../../hooks/business';
+import { useLocal } from '../../hooks/local';
+import { useToday } from '../../hooks/time';
+import type { Records } from '../../services/recordStore';
+
+/** The repeat's jobs in the local copy, latest first. `day` is when a job is booked, or was created. */
+function listRepeatJobs(records: Records, repeatJobId: string, timeZone: string) {
+  const jobs = records.list('jobs', { repeatJobId }).map(job => {
+    const tasks = records.list('tasks', { jobId: job.id });
+    return { job, day: getFirstBookedDay(tasks, timeZone) ?? dayOf(job.createdAt, timeZone) };
+  });
+  return orderBy(jobs, ['day'], ['desc']);
+}
+
+export function useRepeatJobs(repeatId: string) {
+  const { timeZone } = useBusiness();
+  return useLocal(['repeatJobs', repeatId, timeZone], records =>
+    listRepeatJobs(records, repeatId, timeZone),
+  );
+}
+
+/** Every repeat, soonest first. `nextVisit` is its next unfinished job's day, or else the next to book. */
+export function useRepeatList() {
+  const business = useBusiness();
+  const today = useToday();
+  const { timeZone, workingDays } = business;
+
+  function getNextVisit(records: Records, repeat: Row<'repeatJobs'>): string | null {
+    const bookedVisit = listRepeatJobs(records, repeat.id, timeZone)
+      .filter(({ job, day }) => day >= today && !isJobFinished(job))
+      .at(-1);
+    const isRunning = repeat.status === 'active' && isRepeatOpen(repeat);
+    return bookedVisit?.day ?? (isRunning ? getVisitDay(repeat, repeat.nextDate, business) : null);
+  }
+
+  return useLocal(['repeatList', today, timeZone, workingDays], records => {
+    const items = records.list('repeatJobs').map(repeat => ({
+      repeat,
+      clientName: records.get('clients', repeat.clientId)?.name,
+      nextVisit: getNextVisit(records, repeat),
+    }));
+    return orderBy(items, [item => !item.nextVisit, 'nextVisit', 'clientName'], ['asc']);
+  });
+}

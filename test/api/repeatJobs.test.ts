@@ -1,0 +1,130 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { instantAt } from '@jobwren/domain/time/zone';
+import { sweepRepeatJobs } from '../../server/repeats/createRepeatJobs';
+import { readSettings } from '../../server/settings';
+import { startServer } from '../../server/start';
+import { onMonday, refusalOf } from '../support/firm';
+import { createChecklistJob, getDateFromToday } from '../support/proof';
+import { setUpServerFixture } from '../support/serverFixture';
+
+const server = setUpServerFixture();
+
+/** A weekly repeat that is not yet due. `prepareJob` changes the job before it is copied. */
+async function setUpRepeat(prepareJob = () => {}) {
+  const context = await createChecklistJob(server);
+  const { admin, job } = context;
+  await prepareJob(context);
+  const repeat = await admin.post('/repeat-jobs', {
+    sourceJobId: job.id,
+    unit: 'weeks',
+    nextDate: getDateFromToday(60),
+    workingDaysOnly: false,
+  });
+  /** Simulates the passing of time, without the write that would enqueue a background job. */
+  const setDaysUntilNext = dayCount =>
+    server.runSql('update repeat_jobs set next_date = $1 where id = $2', [getDateFromToday(dayCount), repeat.id]);
+  const listCreatedJobs = async () =>
+    (await admin.list(`/jobs?repeatJobId=${repeat.id}`)).filter(({ id }) => id !== job.id);
+  async function createNextJob() {
+    await setDaysUntilNext(10);
+    await sweepRepeatJobs(server.services);
+    return (await listCreatedJobs())[0];
+  }
+  return { ...context, repeat, path: `/repeat-jobs/${repeat.id}`, setDaysUntilNext, listCreatedJobs, createNextJob };
+}
+
+test('a job that is due is created as soon as the repeat is saved', async () => {
+  const { admin, path, listCreatedJobs } = await setUpRepeat();
+  await admin.patch(path, { nextDate: getDateFromToday(10) });
+  await expect.poll(listCreatedJobs).toMatchObject([{ number: 'J-0002', title: 'Rewire kitchen', status: 'scheduled' }]);
+});
+
+test('two servers that sweep at once create each job once', async () => {
+  const { setDaysUntilNext, listCreatedJobs } = await setUpRepeat();
+  const secondServer = await startServer(readSettings(server.environment));
+  onTestFinished(() => secondServer.stop());
+  await setDaysUntilNext(3);
+  await Promise.all([server, secondServer, server, secondServer].map(({ services }) => sweepRepeatJobs(services)));
+  expect((await listCreatedJobs()).map(job => job.number).sort()).toEqual(['J-0002', 'J-0003']);
+});
+
+test('occurrences missed while the server was down are created after a restart', async () => {
+  const { setDaysUntilNext, listCreatedJobs } = await setUpRepeat();
+  await server.restart(() => setDaysUntilNext(-4));
+  await sweepRepeatJobs(server.services);
+  expect(await listCreatedJobs()).toHaveLength(3);
+});
+
+test('a deleted occurrence is not created again', async () => {
+  const { admin, createNextJob, listCreatedJobs } = await setUpRepeat();
+  await admin.delete(`/jobs/${(await createNextJob()).id}`);
+  await sweepRepeatJobs(server.services);
+  expect(await listCreatedJobs()).toEqual([]);
+});
+
+test('tasks repeat with their times, crew, dependencies and an unticked checklist', async () => {
+  const { worker, createNextJob } = await setUpRepeat(async ({ admin, job, task }) => {
+    await admin.patch(`/tasks/${task.id}`, { start: onMonday('09:30') });
+    await admin.post(`/tasks/${task.id}/tick`, { item: 'Isolate supply' });
+    await admin.post(`/tasks/${task.id}/status`, { status: 'done' });
+    await admin.post('/tasks', { jobId: job.id, name: 'Fit off', dependsOn: [task.id] });
+  });
+  const tasks = await worker.list(`/tasks?jobId=${(await createNextJob()).id}`);
+  expect(tasks).toMatchObject([
+    {
+      status: 'todo',
+      start: instantAt(getDateFromToday(10), '09:30', 'Australia/Sydney'),
+      assigneeIds: [worker.id],
+      checklist: 'Isolate supply\nTest polarity',
+      checklistTicks: [],
+    },
+    { name: 'Fit off', start: null, dependsOn: [tasks[0].id] },
+  ]);
+});
+
+test('materials repeat as a plan that has cost nothing yet', async () => {
+  const { admin, createNextJob } = await setUpRepeat(source =>
+    source.admin.post('/line-items', { parentType: 'job', parentId: source.job.id, description: 'Filter', qty: '2', cost: '10' }),
+  );
+  const job = await createNextJob();
+  expect(job.costUsed).toBe('0.00');
+  expect(await admin.list(`/line-items?parentId=${job.id}`)).toMatchObject([{ description: 'Filter', amount: '25.00', used: false }]);
+});
+
+test('a deactivated worker is not assigned', async () => {
+  const { admin, worker, createNextJob } = await setUpRepeat();
+  await admin.patch(`/staff/${worker.id}`, { active: false });
+  expect(await createNextJob()).toMatchObject({ crewIds: [] });
+});
+
+test('copying a job replaces what future jobs get', async () => {
+  const { admin, job, task, path, createNextJob } = await setUpRepeat();
+  await admin.patch(`/tasks/${task.id}`, { checklist: 'Clean filter' });
+  await admin.post(`${path}/copy-job`, { jobId: job.id });
+  expect(await admin.list(`/tasks?jobId=${(await createNextJob()).id}`)).toMatchObject([{ checklist: 'Clean filter' }]);
+});
+
+test('a stopped repeat creates no job', async () => {
+  const { admin, path, createNextJob } = await setUpRepeat();
+  await admin.post(`${path}/stop`);
+  expect(await createNextJob()).toBeUndefined();
+});
+
+test('a job cannot have two repeats', async () => {
+  const { admin, job, repeat } = await setUpRepeat();
+  const request = admin.post('/repeat-jobs', { sourceJobId: job.id, nextDate: repeat.nextDate });
+  expect(await refusalOf(request)).toMatchObject({ code: 'repeats.alreadyRepeats' });
+});
+
+test('a next date in the past is refused', async () => {
+  const { admin, path } = await setUpRepeat();
+  const request = admin.patch(path, { nextDate: getDateFromToday(-1) });
+  expect(await refusalOf(request)).toMatchObject({ errors: [{ field: 'nextDate' }] });
+});
+
+test('deleting a client deletes its repeats', async () => {
+  const { admin, client, job } = await setUpRepeat();
+  await admin.delete(`/jobs/${job.id}`);
+  await admin.delete(`/clients/${client.id}`);
+  expect(await admin.list('/repeat-jobs')).toEqual([]);
+});
