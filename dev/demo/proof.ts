@@ -40,7 +40,10 @@ export async function seedProof({ office, admin }: Firm): Promise<void> {
     address: '61 Lantern Street, Newtown NSW 2042',
     ...COORDINATES,
   });
-  const { id: jobId } = await office.post('/jobs', { clientId: client.id, title: SIGNED_JOB_TITLE });
+  const { id: jobId } = await office.post('/jobs', {
+    clientId: client.id,
+    title: SIGNED_JOB_TITLE,
+  });
   const task = await office.post<Row<'tasks'>>('/tasks', {
     jobId,
     name: 'Test and log',
@@ -57,7 +60,12 @@ export async function seedProof({ office, admin }: Firm): Promise<void> {
     notes: 'All six safety switches tripped in time. Replaced the battery of the rear exit light.',
     ...COORDINATES,
   });
-  await admin.post('/line-items', { parentType: 'job', parentId: jobId, description: 'Exit light battery', cost: 18.5 });
+  await admin.post('/line-items', {
+    parentType: 'job',
+    parentId: jobId,
+    description: 'Exit light battery',
+    cost: 18.5,
+  });
   for (const { scene, name, time } of PHOTOS) {
     const content = { name, mimeType: 'image/jpeg', buffer: await renderScene(scene) };
     const details = { jobId, workRecordId: workRecord.id, takenAt: at(-6, time), ...COORDINATES };
@@ -67,6 +75,11 @@ export async function seedProof({ office, admin }: Firm): Promise<void> {
     await admin.post(`/tasks/${task.id}/tick`, { item, updatedAt: at(-6, `09:${index + 1}5`) });
   }
   await admin.post(`/tasks/${task.id}/status`, { status: 'done' });
-  await admin.post('/signatures', { jobId, name: 'Lena Petrakis', strokes: drawSignature(), updatedAt: at(-6, '09:55') });
+  await admin.post('/signatures', {
+    jobId,
+    name: 'Lena Petrakis',
+    strokes: drawSignature(),
+    updatedAt: at(-6, '09:55'),
+  });
   await office.post(`/jobs/${jobId}/complete`);
 }

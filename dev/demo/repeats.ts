@@ -10,7 +10,11 @@ const TEST_AND_TAG_CHECKLIST = [
 /** A half-yearly repeat, and a weekly one whose next job the server creates at once. */
 export async function seedRepeats({ office, apprentice }: Firm): Promise<void> {
   const [signedJob] = await office.list(`/jobs?title=${encodeURIComponent(SIGNED_JOB_TITLE)}`);
-  await office.post('/repeat-jobs', { sourceJobId: signedJob?.id, interval: 6, nextDate: day(176) });
+  await office.post('/repeat-jobs', {
+    sourceJobId: signedJob?.id,
+    interval: 6,
+    nextDate: day(176),
+  });
 
   const weeklyJob = await office.post('/jobs/book', {
     title: 'Building site test and tag',
@@ -24,5 +28,11 @@ export async function seedRepeats({ office, apprentice }: Firm): Promise<void> {
   });
   const [task] = await office.list(`/tasks?jobId=${weeklyJob.id}`);
   await office.patch(`/tasks/${task?.id}`, { checklist: TEST_AND_TAG_CHECKLIST.join('\n') });
-  await office.post('/repeat-jobs', { sourceJobId: weeklyJob.id, unit: 'weeks', nextDate: day(7), endDate: day(84), leadDays: 7 });
+  await office.post('/repeat-jobs', {
+    sourceJobId: weeklyJob.id,
+    unit: 'weeks',
+    nextDate: day(7),
+    endDate: day(84),
+    leadDays: 7,
+  });
 }

@@ -7,7 +7,13 @@ import { recordOperations, type Saving } from '../operations/recordOperations';
 import type { Row } from '../records/collections';
 import { say } from '../text/say';
 import { dayOf } from '../time/zone';
-import { getDayOfMonth, hasRepeatEnded, inferDayOfMonth, isRepeatOpen, skipOccurrences } from './recurrence';
+import {
+  getDayOfMonth,
+  hasRepeatEnded,
+  inferDayOfMonth,
+  isRepeatOpen,
+  skipOccurrences,
+} from './recurrence';
 import { buildTemplate, getFirstBookedDay } from './template';
 
 type Repeat = Row<'repeatJobs'>;

@@ -43,7 +43,11 @@ async function copyTasks(ctx: Context, job: Row<'jobs'>): Promise<JobTemplate['t
     }
     return task === tasks[0] ? morningSlot : null;
   };
-  return tasks.map(task => ({ ...pick(task, COPIED_FIELDS.task), id: task.id, slot: getSlot(task) }));
+  return tasks.map(task => ({
+    ...pick(task, COPIED_FIELDS.task),
+    id: task.id,
+    slot: getSlot(task),
+  }));
 }
 
 /** Labour lines are left out: a job without a quote bills its labour from work records. */

@@ -15,10 +15,29 @@ beforeAll(async () => {
   const entry = await worker.post('/time-entries/clock-in', { jobId, at: onMonday('08:00') });
   await worker.post(`/time-entries/${entry.id}/clock-out`, { at: onMonday('11:00') });
   const record = await recordWork(worker, task, '09:00', '12:00', 'Replaced <b>both</b> outlets');
-  await admin.post('/line-items', { parentType: 'job', parentId: jobId, description: 'Outlet', cost: '17.31' });
-  await worker.post(`/tasks/${task.id}/tick`, { item: 'Isolate supply', updatedAt: onMonday('08:10') });
-  await uploadContent(worker, await createPhoto(), { jobId, fromCamera: true, takenAt: onMonday('10:30'), lat: -33.9, lng: 151.2 });
-  await worker.post('/signatures', { jobId, name: 'Ngā Kōwhai', strokes: STROKES, updatedAt: onMonday('12:05') });
+  await admin.post('/line-items', {
+    parentType: 'job',
+    parentId: jobId,
+    description: 'Outlet',
+    cost: '17.31',
+  });
+  await worker.post(`/tasks/${task.id}/tick`, {
+    item: 'Isolate supply',
+    updatedAt: onMonday('08:10'),
+  });
+  await uploadContent(worker, await createPhoto(), {
+    jobId,
+    fromCamera: true,
+    takenAt: onMonday('10:30'),
+    lat: -33.9,
+    lng: 151.2,
+  });
+  await worker.post('/signatures', {
+    jobId,
+    name: 'Ngā Kōwhai',
+    strokes: STROKES,
+    updatedAt: onMonday('12:05'),
+  });
   invoice = await createIssuedInvoice(admin, { jobId, workRecordIds: [record.id] });
   proofText = await pdfText(await downloadContent(admin, `/jobs/${jobId}/proof`));
 });
@@ -30,11 +49,17 @@ async function emailInvoice(input) {
 }
 
 test.each([
-  ['one visit for a clock entry and the work record that overlaps it', 'To Wes Worker 2 Nov 2026 8:00 am 12:00 pm Work done'],
+  [
+    'one visit for a clock entry and the work record that overlaps it',
+    'To Wes Worker 2 Nov 2026 8:00 am 12:00 pm Work done',
+  ],
   ['work notes as plain text', 'Replaced <b>both</b> outlets'],
   ['who ticked an item and when', 'Isolate supply Wes Worker · 2 Nov 2026, 8:10 am'],
   ['an item that was not ticked', 'Test polarity Not done'],
-  ['a photo’s time and position', 'Taken 2 Nov 2026, 10:30 am by Wes Worker GPS -33.90000, 151.20000'],
+  [
+    'a photo’s time and position',
+    'Taken 2 Nov 2026, 10:30 am by Wes Worker GPS -33.90000, 151.20000',
+  ],
   ['who signed and when', 'Ngā Kōwhai Signed 2 Nov 2026, 12:05 pm'],
 ])('the proof of work shows %s', (_name, expected) => {
   expect(proofText).toContain(expected);

@@ -22,7 +22,10 @@ async function setUpRepeat(prepareJob = () => {}) {
   });
   /** Simulates the passing of time, without the write that would enqueue a background job. */
   const setDaysUntilNext = dayCount =>
-    server.runSql('update repeat_jobs set next_date = $1 where id = $2', [getDateFromToday(dayCount), repeat.id]);
+    server.runSql('update repeat_jobs set next_date = $1 where id = $2', [
+      getDateFromToday(dayCount),
+      repeat.id,
+    ]);
   const listCreatedJobs = async () =>
     (await admin.list(`/jobs?repeatJobId=${repeat.id}`)).filter(({ id }) => id !== job.id);
   async function createNextJob() {
@@ -30,13 +33,22 @@ async function setUpRepeat(prepareJob = () => {}) {
     await sweepRepeatJobs(server.services);
     return (await listCreatedJobs())[0];
   }
-  return { ...context, repeat, path: `/repeat-jobs/${repeat.id}`, setDaysUntilNext, listCreatedJobs, createNextJob };
+  return {
+    ...context,
+    repeat,
+    path: `/repeat-jobs/${repeat.id}`,
+    setDaysUntilNext,
+    listCreatedJobs,
+    createNextJob,
+  };
 }
 
 test('a job that is due is created as soon as the repeat is saved', async () => {
   const { admin, path, listCreatedJobs } = await setUpRepeat();
   await admin.patch(path, { nextDate: getDateFromToday(10) });
-  await expect.poll(listCreatedJobs).toMatchObject([{ number: 'J-0002', title: 'Rewire kitchen', status: 'scheduled' }]);
+  await expect
+    .poll(listCreatedJobs)
+    .toMatchObject([{ number: 'J-0002', title: 'Rewire kitchen', status: 'scheduled' }]);
 });
 
 test('two servers that sweep at once create each job once', async () => {
@@ -44,7 +56,9 @@ test('two servers that sweep at once create each job once', async () => {
   const secondServer = await startServer(readSettings(server.environment));
   onTestFinished(() => secondServer.stop());
   await setDaysUntilNext(3);
-  await Promise.all([server, secondServer, server, secondServer].map(({ services }) => sweepRepeatJobs(services)));
+  await Promise.all(
+    [server, secondServer, server, secondServer].map(({ services }) => sweepRepeatJobs(services)),
+  );
   expect((await listCreatedJobs()).map(job => job.number).sort()).toEqual(['J-0002', 'J-0003']);
 });
 
@@ -84,11 +98,19 @@ test('tasks repeat with their times, crew, dependencies and an unticked checklis
 
 test('materials repeat as a plan that has cost nothing yet', async () => {
   const { admin, createNextJob } = await setUpRepeat(source =>
-    source.admin.post('/line-items', { parentType: 'job', parentId: source.job.id, description: 'Filter', qty: '2', cost: '10' }),
+    source.admin.post('/line-items', {
+      parentType: 'job',
+      parentId: source.job.id,
+      description: 'Filter',
+      qty: '2',
+      cost: '10',
+    }),
   );
   const job = await createNextJob();
   expect(job.costUsed).toBe('0.00');
-  expect(await admin.list(`/line-items?parentId=${job.id}`)).toMatchObject([{ description: 'Filter', amount: '25.00', used: false }]);
+  expect(await admin.list(`/line-items?parentId=${job.id}`)).toMatchObject([
+    { description: 'Filter', amount: '25.00', used: false },
+  ]);
 });
 
 test('a deactivated worker is not assigned', async () => {
@@ -101,7 +123,9 @@ test('copying a job replaces what future jobs get', async () => {
   const { admin, job, task, path, createNextJob } = await setUpRepeat();
   await admin.patch(`/tasks/${task.id}`, { checklist: 'Clean filter' });
   await admin.post(`${path}/copy-job`, { jobId: job.id });
-  expect(await admin.list(`/tasks?jobId=${(await createNextJob()).id}`)).toMatchObject([{ checklist: 'Clean filter' }]);
+  expect(await admin.list(`/tasks?jobId=${(await createNextJob()).id}`)).toMatchObject([
+    { checklist: 'Clean filter' },
+  ]);
 });
 
 test('a stopped repeat creates no job', async () => {

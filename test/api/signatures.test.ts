@@ -22,7 +22,9 @@ test.each([
   ['too long', `M1 1${'L100 100'.repeat(6000)}`],
 ])('strokes that are %s are refused', async (_name, strokes) => {
   const { worker, job } = await createChecklistJob(server);
-  expect(await refusalOf(addSignature(worker, job, { strokes }))).toMatchObject({ errors: [{ field: 'strokes' }] });
+  expect(await refusalOf(addSignature(worker, job, { strokes }))).toMatchObject({
+    errors: [{ field: 'strokes' }],
+  });
 });
 
 test('a worker who is not on the job cannot add a signature', async () => {

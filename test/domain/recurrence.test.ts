@@ -11,7 +11,13 @@ import { RecordStore } from '../../src/services/recordStore';
 const actor = { id: 'admin', businessId: 'business', role: 'admin' };
 
 /** An in-memory business with one repeat, whose source job is booked on `jobDay`. */
-async function setUpRepeat({ timeZone = 'Australia/Sydney', jobDay, from = '09:00', to = '11:00', ...input }) {
+async function setUpRepeat({
+  timeZone = 'Australia/Sydney',
+  jobDay,
+  from = '09:00',
+  to = '11:00',
+  ...input
+}) {
   const store = new RecordStore();
   async function writeOn(day, run) {
     const header = { id: crypto.randomUUID(), updatedAt: instantAt(day, '12:00', timeZone) };
@@ -25,16 +31,27 @@ async function setUpRepeat({ timeZone = 'Australia/Sydney', jobDay, from = '09:0
     ctx.insert('jobs', { id: 'source', clientId: 'client', title: 'Service' });
     const [start, end] = [from, to].map(time => instantAt(jobDay, time, timeZone));
     ctx.insert('tasks', { jobId: 'source', name: 'Visit', start, end });
-    await repeatWrites.create.run(ctx, { id: 'repeat', sourceJobId: 'source', workingDaysOnly: false, leadDays: 0, ...input });
+    await repeatWrites.create.run(ctx, {
+      id: 'repeat',
+      sourceJobId: 'source',
+      workingDaysOnly: false,
+      leadDays: 0,
+      ...input,
+    });
   });
   // Intl is an oracle that is independent of moment. Swedish formats as "YYYY-MM-DD HH:mm:ss".
   const formatLocal = instant => new Date(instant).toLocaleString('sv', { timeZone }).slice(0, 16);
-  const listTasks = () => sortBy(store.list('tasks').filter(task => task.jobId !== 'source'), ['start']);
+  const listTasks = () =>
+    sortBy(
+      store.list('tasks').filter(task => task.jobId !== 'source'),
+      ['start'],
+    );
   return {
     listTasks,
     listStarts: () => listTasks().map(task => formatLocal(task.start)),
     sweepOn: day => writeOn(day, ctx => createDueJobs(ctx, 'repeat')),
-    performOn: (day, operation, values) => writeOn(day, ctx => operation.run(ctx, { id: 'repeat', ...values })),
+    performOn: (day, operation, values) =>
+      writeOn(day, ctx => operation.run(ctx, { id: 'repeat', ...values })),
   };
 }
 
@@ -49,7 +66,13 @@ function computeExpectedDate(firstDate, unit, count) {
 }
 
 const scenarioArbitrary = fc.record({
-  timeZone: fc.constantFrom('Australia/Sydney', 'Australia/Lord_Howe', 'Pacific/Auckland', 'Europe/London', 'America/Los_Angeles'),
+  timeZone: fc.constantFrom(
+    'Australia/Sydney',
+    'Australia/Lord_Howe',
+    'Pacific/Auckland',
+    'Europe/London',
+    'America/Los_Angeles',
+  ),
   nextDate: fc.oneof(
     fc.nat(700).map(dayCount => addDays('2027-01-02', dayCount)),
     fc.constantFrom('2027-01-29', '2027-01-30', '2027-01-31', '2027-08-31', '2028-02-29'),
@@ -86,14 +109,23 @@ test('a job on the 31st returns to the 31st after February', async () => {
 });
 
 test('a task in the hour that daylight saving skips does not end before it starts', async () => {
-  const repeat = await setUpRepeat({ jobDay: '2027-09-26', nextDate: '2027-10-03', from: '02:30', to: '03:00' });
+  const repeat = await setUpRepeat({
+    jobDay: '2027-09-26',
+    nextDate: '2027-10-03',
+    from: '02:30',
+    to: '03:00',
+  });
   await repeat.sweepOn('2027-10-03');
   const expected = '2027-10-02T16:30:00.000Z';
   expect(repeat.listTasks()).toMatchObject([{ start: expected, end: expected }]);
 });
 
 test('a visit on a day off moves to the next working day, without moving later ones', async () => {
-  const repeat = await setUpRepeat({ jobDay: '2027-04-15', nextDate: '2027-05-15', workingDaysOnly: true });
+  const repeat = await setUpRepeat({
+    jobDay: '2027-04-15',
+    nextDate: '2027-05-15',
+    workingDaysOnly: true,
+  });
   await repeat.sweepOn('2027-06-15');
   expect(repeat.listStarts()).toEqual(['2027-05-17 09:00', '2027-06-15 09:00']);
 });

@@ -14,13 +14,27 @@ async function openJobScreen(app) {
 /** Drags through `points`, which are fractions of the signature box's width and height. */
 async function drawStroke({ page }, points) {
   const box = await page.getByRole('img', { name: 'Signature box' }).boundingBox();
-  const moveTo = ([x, y]) => page.mouse.move(box.x + x * box.width, box.y + y * box.height, { steps: 4 });
+  const moveTo = ([x, y]) =>
+    page.mouse.move(box.x + x * box.width, box.y + y * box.height, { steps: 4 });
   await moveTo(points[0]);
   await page.mouse.down();
   for (const point of points.slice(1)) {
     await moveTo(point);
   }
   await page.mouse.up();
+}
+
+/** Taps `button`, and returns the text of the PDF that it opens. Headless Chromium has no viewer. */
+async function readOpenedPdf(app, button) {
+  await app.page.evaluate(() => {
+    window.open = url => (window.openedUrl = url);
+  });
+  await app.tap(button);
+  await app.page.waitForFunction(() => window.openedUrl);
+  const bytes = await app.page.evaluate(async () => [
+    ...(await (await fetch(window.openedUrl)).bytes()),
+  ]);
+  return pdfText(bytes);
 }
 
 test('the office edits a task’s checklist', async ({ openApp, server }) => {
@@ -34,7 +48,10 @@ test('the office edits a task’s checklist', async ({ openApp, server }) => {
   await app.see('Checklist 0 of 3');
 });
 
-test('a tick and a signature made offline reach the server and the proof of work', async ({ openApp, server }) => {
+test('a tick and a signature made offline reach the server and the proof of work', async ({
+  openApp,
+  server,
+}) => {
   const { admin, worker, job, task } = await createChecklistJob(server);
   await recordWork(worker, task, '08:00', '10:00', 'Pulled cable');
   const app = await openJobScreen(await openApp(worker));
@@ -46,12 +63,24 @@ test('a tick and a signature made offline reach the server and the proof of work
   await app.tap('Mark done');
 
   await app.tap('Get signature');
-  await drawStroke(app, [[0.1, 0.1], [0.9, 0.9]]);
+  await drawStroke(app, [
+    [0.1, 0.1],
+    [0.9, 0.9],
+  ]);
   await app.tap('Clear');
   await app.tap('Save signature');
   await app.see('Sign in the box.');
-  await drawStroke(app, [[0.15, 0.7], [0.3, 0.2], [0.35, 0.7], [0.5, 0.45], [0.8, 0.6]]);
-  await drawStroke(app, [[0.2, 0.5], [0.45, 0.45]]);
+  await drawStroke(app, [
+    [0.15, 0.7],
+    [0.3, 0.2],
+    [0.35, 0.7],
+    [0.5, 0.45],
+    [0.8, 0.6],
+  ]);
+  await drawStroke(app, [
+    [0.2, 0.5],
+    [0.45, 0.45],
+  ]);
   await app.shot('signature');
   await app.tap('Save signature');
   await expect(app.page.getByRole('img', { name: 'Signature of Casey Client' })).toBeVisible();
@@ -61,13 +90,20 @@ test('a tick and a signature made offline reach the server and the proof of work
   await expect
     .poll(() => admin.list(`/signatures?jobId=${job.id}`))
     .toMatchObject([{ name: 'Casey Client', strokes: expect.stringMatching(/^M[^M]+M[^M]+$/) }]);
-  const text = await pdfText((await app.download('Proof of work')).bytes);
+  const text = await readOpenedPdf(app, 'Proof of work');
   expect(text).toMatch(/Pulled cable.*1 of 2 done.*Casey Client Signed/);
 });
 
-test('the office previews the proof of work and emails it with the invoice', async ({ openApp, server }) => {
+test('the office previews the proof of work and emails it with the invoice', async ({
+  openApp,
+  server,
+}) => {
   const { admin, worker, client, job } = await createChecklistJob(server);
-  await uploadContent(worker, await createPhoto(), { jobId: job.id, fromCamera: true, takenAt: onMonday('10:30') });
+  await uploadContent(worker, await createPhoto(), {
+    jobId: job.id,
+    fromCamera: true,
+    takenAt: onMonday('10:30'),
+  });
   await createIssuedInvoice(admin, { jobId: job.id }, [{ sell: '200' }]);
   const app = await openApp(admin);
   await app.tab('More');
@@ -75,8 +111,8 @@ test('the office previews the proof of work and emails it with the invoice', asy
   await app.text('INV-0001').click();
   await app.tap('Email invoice');
   await app.tick('Attach proof of work');
-  const preview = await app.download('Preview proof of work');
-  expect(await pdfText(preview.bytes)).toContain('Taken 2 Nov 2026, 10:30 am');
+  const previewText = await readOpenedPdf(app, 'Preview proof of work');
+  expect(previewText).toContain('Taken 2 Nov 2026, 10:30 am');
   await app.shot('send-invoice-with-proof');
   await app.tap('Send');
   const { attachments } = await server.mailbox.waitFor(client.email);

@@ -26,9 +26,15 @@ test('a repeat set up offline books its first job on reconnection', async ({ ope
   await app.see('Checklist 0 of 2');
 });
 
-test('a repeat is edited, paused, resumed and stopped from its list', async ({ openApp, server }) => {
+test('a repeat is edited, paused, resumed and stopped from its list', async ({
+  openApp,
+  server,
+}) => {
   const { admin, job } = await createChecklistJob(server);
-  const { id } = await admin.post('/repeat-jobs', { sourceJobId: job.id, nextDate: getDateFromToday(40) });
+  const { id } = await admin.post('/repeat-jobs', {
+    sourceJobId: job.id,
+    nextDate: getDateFromToday(40),
+  });
   const app = await openApp(admin);
   await app.tab('More');
   await app.tapRow('Repeat jobs');
@@ -46,5 +52,7 @@ test('a repeat is edited, paused, resumed and stopped from its list', async ({ o
   await app.tap('Stop repeating');
   await app.see('No more jobs will be made');
   await app.tap('Stop repeating');
-  await expect.poll(() => admin.get(`/repeat-jobs/${id}`)).toMatchObject({ interval: 3, status: 'stopped' });
+  await expect
+    .poll(() => admin.get(`/repeat-jobs/${id}`))
+    .toMatchObject({ interval: 3, status: 'stopped' });
 });

@@ -13,7 +13,11 @@ const listTickUserIds = async (admin, task) =>
   getChecklistItems(await admin.get(`/tasks/${task.id}`)).map(({ tick }) => tick?.userId);
 
 test('a pasted list loses its bullets, blank lines and repeated items', () => {
-  expect(parseChecklist('• Isolate\r\n\r\n - Test \n-5 V rail\nIsolate')).toEqual(['Isolate', 'Test', '-5 V rail']);
+  expect(parseChecklist('• Isolate\r\n\r\n - Test \n-5 V rail\nIsolate')).toEqual([
+    'Isolate',
+    'Test',
+    '-5 V rail',
+  ]);
 });
 
 test('ticks of different items on two offline phones both stand', async () => {

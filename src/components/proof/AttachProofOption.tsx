@@ -14,7 +14,12 @@ export function AttachProofOption({ jobId, value, onChange }: AttachProofOptionP
   const openProof = useOpenProof(jobId);
   return (
     <Section>
-      <TickRow title={t('proof.attach')} meta={[t('proof.attachHint')]} ticked={value} onChange={onChange} />
+      <TickRow
+        title={t('proof.attach')}
+        meta={[t('proof.attachHint')]}
+        ticked={value}
+        onChange={onChange}
+      />
       {value && <ActionButton look="plain" label={t('proof.preview')} onPress={openProof} />}
     </Section>
   );

@@ -44,11 +44,18 @@ function SignatureRow({ signature }: { signature: Row<'signatures'> }) {
       title={name}
       meta={[dayAndTime(createdAt)]}
       leading={
-        <View accessible role="img" aria-label={t('proof.signatureOf', { name })} style={styles.preview}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('proof.signatureOf', { name })}
+          style={styles.preview}
+        >
           <SignatureDrawing strokes={strokes} />
         </View>
       }
-      trailing={canDelete && <RoundButton icon={Trash} label={deleteLabel} onPress={confirmDelete} />}
+      trailing={
+        canDelete && <RoundButton icon={Trash} label={deleteLabel} onPress={confirmDelete} />
+      }
     />
   );
 }
@@ -72,7 +79,12 @@ export function SignOffSection({ jobId }: { jobId: string }) {
       {signatures.map(signature => (
         <SignatureRow key={signature.id} signature={signature} />
       ))}
-      <ActionButton look="tinted" icon={FileCheck} label={t('proof.proofOfWork')} onPress={openProof} />
+      <ActionButton
+        look="tinted"
+        icon={FileCheck}
+        label={t('proof.proofOfWork')}
+        onPress={openProof}
+      />
     </Surface>
   );
 }

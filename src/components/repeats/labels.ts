@@ -3,7 +3,12 @@ import { hasRepeatEnded } from '@jobwren/domain/repeats/recurrence';
 import { i18n } from '../../i18n';
 import type { PillProps } from '../common';
 
-const STATUS_TONES = { active: 'good', paused: 'warning', stopped: 'neutral', ended: 'neutral' } as const;
+const STATUS_TONES = {
+  active: 'good',
+  paused: 'warning',
+  stopped: 'neutral',
+  ended: 'neutral',
+} as const;
 
 export function getRepeatPill(repeat: Row<'repeatJobs'>): PillProps {
   const status = repeat.status !== 'stopped' && hasRepeatEnded(repeat) ? 'ended' : repeat.status;

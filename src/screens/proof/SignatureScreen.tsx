@@ -21,7 +21,12 @@ function SignedTasks({ jobId }: { jobId: string }) {
   return (
     <Section title={t('jobs.tasks')} empty={t('jobs.noTasks')}>
       {visibleRows.map(task => (
-        <ItemRow key={task.id} title={task.name} meta={[formatChecklistProgress(task)]} pill={taskPill(task)} />
+        <ItemRow
+          key={task.id}
+          title={task.name}
+          meta={[formatChecklistProgress(task)]}
+          pill={taskPill(task)}
+        />
       ))}
       {showMoreButton}
     </Section>
@@ -48,12 +53,20 @@ export function SignatureScreen({ route, navigation }: ScreenProps<'Signature'>)
       title={t('proof.signatureTitle')}
       subtitle={job?.title}
       submitLabel={t('proof.saveSignature')}
-      secondaryAction={{ label: t('proof.clear'), icon: Eraser, onPress: () => form.set({ strokes: '' }) }}
+      secondaryAction={{
+        label: t('proof.clear'),
+        icon: Eraser,
+        onPress: () => form.set({ strokes: '' }),
+      }}
     >
       <Surface>
         <Txt variant="section">{say('proof.statement')}</Txt>
         <TextField {...form.field('name')} label={t('proof.signerName')} kind="name" />
-        <SignaturePad {...form.field('strokes')} label={t('proof.signature')} hint={t('proof.signatureHint')} />
+        <SignaturePad
+          {...form.field('strokes')}
+          label={t('proof.signature')}
+          hint={t('proof.signatureHint')}
+        />
       </Surface>
       <SignedTasks jobId={jobId} />
     </FormPage>

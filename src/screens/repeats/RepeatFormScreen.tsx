@@ -60,7 +60,13 @@ function RepeatForm({ record, source }: RepeatFormProps) {
     >
       <Surface>
         <Inline gap="md" top>
-          <TextField {...form.field('interval')} grow label={t('repeats.interval')} kind="whole" onTyped={updateSuggestedDate} />
+          <TextField
+            {...form.field('interval')}
+            grow
+            label={t('repeats.interval')}
+            kind="whole"
+            onTyped={updateSuggestedDate}
+          />
           <ChipsField
             {...form.field('unit')}
             label={t('repeats.unit')}
@@ -74,7 +80,12 @@ function RepeatForm({ record, source }: RepeatFormProps) {
           hint={t('repeats.nextDateHint')}
           onPicked={() => (isDatePicked.current = true)}
         />
-        <DateField {...form.field('endDate')} label={t('repeats.endDate')} hint={t('repeats.endDateHint')} clearable />
+        <DateField
+          {...form.field('endDate')}
+          label={t('repeats.endDate')}
+          hint={t('repeats.endDateHint')}
+          clearable
+        />
         <TextField
           {...form.field('leadDays')}
           label={t('repeats.leadDays')}
@@ -82,7 +93,11 @@ function RepeatForm({ record, source }: RepeatFormProps) {
           kind="whole"
           unit={t('repeats.dayUnit')}
         />
-        <TickField {...form.field('workingDaysOnly')} label={t('repeats.workingDaysOnly')} hint={t('repeats.workingDaysOnlyHint')} />
+        <TickField
+          {...form.field('workingDaysOnly')}
+          label={t('repeats.workingDaysOnly')}
+          hint={t('repeats.workingDaysOnlyHint')}
+        />
       </Surface>
       <Surface>
         <TextField {...form.field('title')} label={t('repeats.jobTitle')} />

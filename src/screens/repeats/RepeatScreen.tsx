@@ -7,7 +7,22 @@ import type { Row } from '@jobwren/domain/records/collections';
 import { getVisitDay, isRepeatOpen, listOccurrences } from '@jobwren/domain/repeats/recurrence';
 import { pauseRepeat, resumeRepeat, stopRepeat } from '@jobwren/domain/repeats/repeats';
 import { addDays } from '@jobwren/domain/time/zone';
-import { ActionButton, Banner, Facts, Inline, ItemRow, Page, Pill, RoundButton, Section, Surface, TwoColumns, Txt, useConfirm, WithRecord } from '../../components/common';
+import {
+  ActionButton,
+  Banner,
+  Facts,
+  Inline,
+  ItemRow,
+  Page,
+  Pill,
+  RoundButton,
+  Section,
+  Surface,
+  TwoColumns,
+  Txt,
+  useConfirm,
+  WithRecord,
+} from '../../components/common';
 import { usePagedRows } from '../../components/jobs/usePagedRows';
 import { jobPill, numberOf } from '../../components/records/statuses';
 import { formatFrequency, getRepeatPill } from '../../components/repeats/labels';
@@ -65,7 +80,13 @@ function UpcomingVisits({ repeat }: RepeatProps) {
           creationDay > today
             ? t('repeats.bookedOn', { date: date(creationDay) })
             : t('repeats.bookedOnSync');
-        return <ItemRow key={occurrence} title={`${weekday(visitDay)} ${date(visitDay)}`} meta={[creationText]} />;
+        return (
+          <ItemRow
+            key={occurrence}
+            title={`${weekday(visitDay)} ${date(visitDay)}`}
+            meta={[creationText]}
+          />
+        );
       })}
     </Section>
   );
@@ -113,7 +134,13 @@ function RepeatActions({ repeat: { id, status } }: RepeatProps) {
 
   return (
     <Inline wrap>
-      <ActionButton grow look="danger" icon={CircleStop} label={stopRepeat.title} onPress={confirmStop} />
+      <ActionButton
+        grow
+        look="danger"
+        icon={CircleStop}
+        label={stopRepeat.title}
+        onPress={confirmStop}
+      />
       <ActionButton
         grow
         look={isPaused ? 'solid' : 'tinted'}
@@ -135,7 +162,12 @@ function RepeatDetail({ repeat }: RepeatProps) {
       subtitle={t('repeats.subtitle')}
       actions={
         repeat.status !== 'stopped' && (
-          <RoundButton onBand icon={Pencil} label={t('repeats.edit')} onPress={() => go.navigate('RepeatForm', { id: repeat.id })} />
+          <RoundButton
+            onBand
+            icon={Pencil}
+            label={t('repeats.edit')}
+            onPress={() => go.navigate('RepeatForm', { id: repeat.id })}
+          />
         )
       }
       footer={isOpen && <RepeatActions repeat={repeat} />}

@@ -56,7 +56,9 @@ export function RepeatTemplate({ repeat }: { repeat: Row<'repeatJobs'> }) {
     <>
       <Section
         title={t('repeats.template')}
-        action={canChange && { label: t('repeats.changeTemplate'), onPress: () => setIsChoosing(true) }}
+        action={
+          canChange && { label: t('repeats.changeTemplate'), onPress: () => setIsChoosing(true) }
+        }
       >
         {visibleRows.map((row, index) => (
           <ItemRow key={index} {...row} />

@@ -27,7 +27,9 @@ export function RepeatsScreen({ navigation }: ScreenProps<'Repeats'>) {
             pill={getRepeatPill(repeat)}
             onPress={() => navigation.navigate('Repeat', { id: repeat.id })}
           >
-            {!!nextVisit && <Txt variant="label">{t('repeats.next', { date: date(nextVisit) })}</Txt>}
+            {!!nextVisit && (
+              <Txt variant="label">{t('repeats.next', { date: date(nextVisit) })}</Txt>
+            )}
           </ItemRow>
         )}
         search={{ label: t('repeats.search'), value: searchText, onChange: setSearchText }}
