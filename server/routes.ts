@@ -8,6 +8,7 @@ import { createImportRoutes } from './imports/routes';
 import { createInvoicePdfRoutes } from './invoices/routes';
 import { createLocationRoutes } from './location/routes';
 import { addStaffPositions } from './location/staffPositions';
+import { createProofRoutes } from './proof/routes';
 import { createPurchasingRoutes } from './purchasing/routes';
 import { createQuoteRoutes } from './quotes/routes';
 import { recordRoutes } from './records/routes';
@@ -39,6 +40,7 @@ export function allRoutes(services: Services): Route[] {
     ...createQuoteRoutes(services),
     ...buildTimesheetRoutes(services),
     ...createInvoicePdfRoutes(services),
+    ...createProofRoutes(services),
     ...createAccountingRoutes(services),
     ...createReportRoutes(services),
     ...createLocationRoutes(services),

@@ -4,8 +4,10 @@ import { demoStaff, foundFirm, type DemoServer } from './firm';
 import { seedInvoices } from './invoices';
 import { seedJobs } from './jobs';
 import { seedPastTrading } from './pastTrading';
+import { seedProof } from './proof';
 import { seedPurchasing } from './purchasing';
 import { seedQuotes } from './quotes';
+import { seedRepeats } from './repeats';
 import { seedSchedule } from './schedule';
 import { seedSales } from './sales';
 import { seedWonWork } from './wonWork';
@@ -26,4 +28,6 @@ export async function seedDemo(server: DemoServer): Promise<void> {
   await seedPurchasing(firm);
   await seedFieldWork(firm);
   await seedSchedule(firm);
+  await seedProof(firm);
+  await seedRepeats(firm);
 }

@@ -40,10 +40,12 @@ const admin: Required<Sights> = {
   quotes: {},
   jobs: {},
   tasks: {},
+  repeatJobs: {},
   lineItems: {},
   purchaseOrders: {},
   timeEntries: {},
   workRecords: {},
+  signatures: {},
   files: {},
   invoices: {},
   invoiceCopies: {},
@@ -84,7 +86,7 @@ const field: Sights = {
   suppliers: {},
   jobs: {
     where: me => ({ crewIds: me.id }),
-    hide: ['quoteId', 'budgetCost', 'costUsed', 'billed', 'owing'],
+    hide: ['quoteId', 'repeatJobId', 'budgetCost', 'costUsed', 'billed', 'owing'],
   },
   tasks: {
     when: (task, me, records) =>
@@ -117,6 +119,7 @@ const field: Sights = {
     when: (record, me, records) => record.userId === me.id || ofMyJob(record, me, records),
     hide: ['costRate', 'chargeRate', 'invoiceId'],
   },
+  signatures: { when: ofMyJob },
   files: { when: ofMyJob },
   history: {
     when: (entry, me, records) =>

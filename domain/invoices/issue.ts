@@ -1,5 +1,6 @@
 import { officeStaff } from '../access/roles';
 import { takeNumber } from '../business/numbers';
+import * as field from '../core/fields';
 import { refuse, refuseField } from '../core/refusal';
 import { partiesOf } from '../documents/parties';
 import { checkShownTotal, sendInput, withShownTotal } from '../documents/shownTotal';
@@ -82,8 +83,8 @@ export const sendInvoice = operation({
   ...onInvoice,
   route: 'POST /invoices/:id/send',
   title: say('invoices.send'),
-  input: sendInput,
-  async run(ctx, { id, expectedTotal, message, to: typed }) {
+  input: sendInput.extend({ attachProof: field.flag() }),
+  async run(ctx, { id, expectedTotal, message, attachProof, to: typed }) {
     const invoice = await ensureIssued(ctx, id, expectedTotal);
     const client = await ctx.related('clients', invoice.clientId);
     const to = typed || client.email || refuseField('to', 'common.needsEmail');
@@ -96,6 +97,7 @@ export const sendInvoice = operation({
       parentId: id,
       to,
       message,
+      attachProof,
     });
     // The copy shares the mail's id. The server renders the attachment from it.
     await saveInvoiceCopy(ctx, invoice, { id: mail.id, sentTo: to });

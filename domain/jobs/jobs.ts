@@ -13,6 +13,7 @@ const DELETE_BLOCKING_KINDS = [
   'workRecords',
   'lineItems',
   'files',
+  'signatures',
   'purchaseOrders',
   'invoices',
 ] as const;

@@ -24,6 +24,8 @@ export const jobs = collection({
   managed: {
     number: field.optional(z.string()),
     quoteId: field.optional(field.id),
+    /** The repeat that created this job, or that was set up from it. */
+    repeatJobId: field.optional(field.id),
     status: z.enum(jobStatuses).default('scheduled'),
     ...timeUsed,
     costUsed: field.storedTotal,

@@ -18,7 +18,16 @@ export const history = collection({
 
 /** The record that a notice or a mail is about. */
 const subject = {
-  parentKind: z.enum(['users', 'leads', 'quotes', 'jobs', 'tasks', 'purchaseOrders', 'invoices']),
+  parentKind: z.enum([
+    'users',
+    'leads',
+    'quotes',
+    'jobs',
+    'tasks',
+    'repeatJobs',
+    'purchaseOrders',
+    'invoices',
+  ]),
   parentId: field.id,
 };
 
@@ -60,6 +69,8 @@ export const mails = collection({
     message: field.text(field.LONG_TEXT),
     /** Stored files to attach, such as a status update's photos. */
     fileIds: field.ids(),
+    /** Whether an invoice's mail also carries its job's proof of work. */
+    attachProof: field.flag(),
     senderId: field.id,
     status: mailStatus.default('queued'),
     error: field.text(),

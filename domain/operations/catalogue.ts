@@ -4,8 +4,10 @@ import { invoiceOperations } from '../invoices/operations';
 import { jobOperations } from '../jobs/operations';
 import { lineOperations } from '../lines/operations';
 import { locationOperations } from '../location/operations';
+import { proofOperations } from '../proof/operations';
 import { purchasingOperations } from '../purchasing/operations';
 import { quoteOperations } from '../quotes/operations';
+import { repeatOperations } from '../repeats/operations';
 import { salesOperations } from '../sales/operations';
 import { scheduleOperations } from '../schedule/operations';
 import { timeOperations } from '../time/operations';
@@ -20,6 +22,8 @@ export const operations: Operation[] = [
   ...lineOperations,
   ...purchasingOperations,
   ...jobOperations,
+  ...repeatOperations,
+  ...proofOperations,
   ...scheduleOperations,
   ...timeOperations,
   ...locationOperations,

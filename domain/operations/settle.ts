@@ -6,6 +6,7 @@ import { settleDocumentTotals } from '../lines/documentTotals';
 import { settleUnassignedTaskPins } from '../location/unassignedTaskPins';
 import { settleDeferredQuoteMail } from '../quotes/send';
 import type { Draft } from '../records/draft';
+import { settleRepeats } from '../repeats/settle';
 import { settleLeadValues } from '../sales/leadValue';
 import type { Context } from './context';
 
@@ -18,6 +19,7 @@ export async function settleWrite(ctx: Context): Promise<void> {
   await settleJobs(ctx);
   await settleUnassignedTaskPins(ctx.records);
   await settleFiles(ctx.records);
+  await settleRepeats(ctx.records);
   await settleDeferredQuoteMail(ctx);
 }
 

@@ -6,8 +6,10 @@ import { invoiceCopies, invoices, payments, writeOffs } from '../invoices/record
 import { jobs, tasks } from '../jobs/records';
 import { lineItems } from '../lines/records';
 import { history, mails, notices } from '../messages/records';
+import { signatures } from '../proof/records';
 import { purchaseOrders, suppliers } from '../purchasing/records';
 import { quotes } from '../quotes/records';
+import { repeatJobs } from '../repeats/records';
 import { accounts, clients, leads, reminders, sites } from '../sales/records';
 import { timeEntries, workRecords } from '../time/records';
 
@@ -25,10 +27,12 @@ export const collections = {
   quotes,
   jobs,
   tasks,
+  repeatJobs,
   lineItems,
   purchaseOrders,
   timeEntries,
   workRecords,
+  signatures,
   files,
   invoices,
   invoiceCopies,

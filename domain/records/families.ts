@@ -1,4 +1,5 @@
 import { exact } from '../money/decimal';
+import { isRepeatOpen } from '../repeats/recurrence';
 import { isOpenStage } from '../sales/records';
 import type { Kind, Row } from './collections';
 
@@ -38,10 +39,12 @@ const memberships: { [K in Kind]: Membership<K> } = {
     root: task => task.jobId ?? task.quoteId,
     open: task => !task.jobId && !task.quoteId && task.status !== 'done',
   },
+  repeatJobs: { open: isRepeatOpen },
   lineItems: { root: line => line.jobId ?? line.parentId },
   purchaseOrders: ofJob,
   timeEntries: { ...ofJob, open: entry => !entry.clockOut || !!entry.flag },
   workRecords: ofJob,
+  signatures: ofJob,
   files: { root: file => file.jobId ?? file.quoteId ?? file.leadId },
   invoices: ofJob,
   invoiceCopies: ofJob,

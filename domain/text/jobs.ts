@@ -14,7 +14,7 @@ export const jobs = {
   jobFinished: 'This job is complete. Reopen it first.',
   jobHasQuote: 'A job that came from a quote cannot be deleted. Complete it or put it on hold.',
   jobHasRecords:
-    'This job has time, materials, files, orders or invoices, so it cannot be deleted. Complete it instead.',
+    'This job has time, materials, files, signatures, orders or invoices, so it cannot be deleted. Complete it instead.',
   siteOfOtherClient: 'This site belongs to another client.',
   materialNotPlanned: 'This material was added on the job. Edit or delete it instead.',
   usedQtyTooLarge:

@@ -6,9 +6,11 @@ import { imports } from './imports';
 import { invoices } from './invoices';
 import { jobs } from './jobs';
 import { location } from './location';
+import { proof } from './proof';
 import { purchasing } from './purchasing';
 import { quotes } from './quotes';
 import { reports } from './reports';
+import { repeats } from './repeats';
 import { sales } from './sales';
 import { schedule } from './schedule';
 import { timesheets } from './timesheets';
@@ -21,9 +23,11 @@ const english = {
   invoices,
   jobs,
   location,
+  proof,
   purchasing,
   quotes,
   reports,
+  repeats,
   sales,
   schedule,
   timesheets,

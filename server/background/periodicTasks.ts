@@ -1,6 +1,7 @@
 import { deleteExpiredCredentials } from '../auth/expiredCredentials';
 import { removeAbandonedUploads } from '../files/storage';
 import { deleteExpiredCsvUploads } from '../imports/csvUploads';
+import { sweepRepeatJobs } from '../repeats/createRepeatJobs';
 import type { Services } from '../services';
 import { releaseStaleLocks } from './staleLocks';
 
@@ -14,5 +15,6 @@ export const periodicTasks: Record<string, PeriodicTask> = {
   releaseStaleLocks: { schedule: '* * * * *', run: releaseStaleLocks },
   deleteExpiredCredentials: { schedule: '17 3 * * *', run: deleteExpiredCredentials },
   deleteExpiredCsvUploads: { schedule: '41 * * * *', run: deleteExpiredCsvUploads },
+  sweepRepeatJobs: { schedule: '7 * * * *', run: sweepRepeatJobs },
   removeAbandonedUploads: { schedule: '23 3 * * *', run: removeAbandonedUploads },
 };

@@ -3,6 +3,7 @@ import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
 import { removeStoredFile } from '../files/storage';
 import { deliverMail } from '../mail/deliver';
 import { deleteEdition } from '../purchasing/editionCleanup';
+import { createRepeatJobs } from '../repeats/createRepeatJobs';
 import { sendReminder } from '../sales/sendReminder';
 import type { Services } from '../services';
 import { periodicTasks } from './periodicTasks';
@@ -16,6 +17,7 @@ const tasks: Record<TaskName, BackgroundTask> = {
   deleteEdition,
   sendReminder,
   flagLongShift,
+  createRepeatJobs,
 };
 
 export function startBackgroundJobs(services: Services) {

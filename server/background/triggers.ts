@@ -28,6 +28,9 @@ const triggers = {
   deleteEdition: findReplacedEditions,
   sendReminder: trigger('reminders', reminder => (reminder.sentApp ? null : reminder.at)),
   flagLongShift: trigger('timeEntries', getLongShiftDeadline),
+  createRepeatJobs: trigger('repeatJobs', repeat =>
+    repeat.status === 'active' ? repeat.updatedAt : null,
+  ),
 };
 
 export type TaskName = keyof typeof triggers;

@@ -8,6 +8,7 @@ import { formatsFor } from '@jobwren/domain/text/format';
 import { say } from '@jobwren/domain/text/say';
 import { dayOf } from '@jobwren/domain/time/zone';
 import { needed, type Letter } from '../mail/letter';
+import { printProof } from '../proof/pdf';
 
 function describeBalance(invoice: InvoiceContent, today: string): string {
   if (!invoice.dueDate) {
@@ -28,8 +29,9 @@ function describeBalance(invoice: InvoiceContent, today: string): string {
 /** Emails the copy that was saved with the mail, so the client gets the figures that the sender saw. */
 export const invoiceLetter: Letter = {
   async write({ mail, business, records, services }) {
-    const { content: invoice } = await needed(records, 'invoiceCopies', mail.id);
+    const { content: invoice, jobId } = await needed(records, 'invoiceCopies', mail.id);
     const document = await renderInvoice(records, invoice);
+    const proof = mail.attachProof && (await printProof(services, business.id, jobId));
     const name = getInvoiceName(invoice);
     const total = formatsFor(invoice.parties.from).money(cents(exact(invoice.total).abs()));
     return {
@@ -41,11 +43,13 @@ export const invoiceLetter: Letter = {
           say('invoices.mailAttached', { name, total }),
           describeBalance(invoice, dayOf(mail.createdAt, business.timeZone)),
           invoice.revision > 1 && say('invoices.mailRevised'),
+          proof && say('proof.mailAttached'),
         ]).join(' '),
       ],
-      attachments: [
+      attachments: compact([
         { filename: document.fileName, content: await services.printer.print(document.html) },
-      ],
+        proof && { filename: proof.fileName, content: proof.pdf },
+      ]),
     };
   },
   recordResult: recordInvoiceMail,

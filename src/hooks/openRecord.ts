@@ -10,6 +10,7 @@ const screenOf: Partial<Record<Kind, keyof Routes>> = {
   quotes: 'Quote',
   jobs: 'Job',
   tasks: 'Task',
+  repeatJobs: 'Repeat',
   purchaseOrders: 'PurchaseOrder',
   invoices: 'Invoice',
 };

@@ -15,9 +15,11 @@ import { invoices } from './en/invoices';
 import { jobs } from './en/jobs';
 import { map } from './en/map';
 import { more } from './en/more';
+import { proof } from './en/proof';
 import { purchasing } from './en/purchasing';
 import { quotes } from './en/quotes';
 import { reports } from './en/reports';
+import { repeats } from './en/repeats';
 import { sales } from './en/sales';
 import { schedule } from './en/schedule';
 import { timesheets } from './en/timesheets';
@@ -39,9 +41,11 @@ const translation = {
   jobs,
   map,
   more,
+  proof,
   purchasing,
   quotes,
   reports,
+  repeats,
   sales,
   schedule,
   timesheets,

@@ -9,9 +9,11 @@ import { invoiceScreens } from '../screens/invoices';
 import { jobScreens } from '../screens/jobs';
 import { mapScreens } from '../screens/map';
 import { moreScreens } from '../screens/more';
+import { proofScreens } from '../screens/proof';
 import { purchasingScreens } from '../screens/purchasing';
 import { quoteScreens } from '../screens/quotes';
 import { reportScreens } from '../screens/reports';
+import { repeatScreens } from '../screens/repeats';
 import { salesScreens } from '../screens/sales';
 import { scheduleScreens } from '../screens/schedule';
 import { timesheetScreens } from '../screens/timesheets';
@@ -27,6 +29,8 @@ export const signedInScreens: Screens = {
   ...purchasingScreens,
   ...importScreens,
   ...jobScreens,
+  ...repeatScreens,
+  ...proofScreens,
   ...scheduleScreens,
   ...timesheetScreens,
   ...mapScreens,

@@ -8,6 +8,7 @@ import { useFormats, useNames } from '../../hooks/business';
 import { useRecords } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { ItemRow, RoundButton, Section } from '../common';
+import { formatChecklistProgress, formatChecklistSize } from '../proof/checklistLabel';
 import { taskPill } from '../records/statuses';
 import { AssigneeSheet } from './AssigneeSheet';
 import { HoursMeter } from './Budget';
@@ -28,6 +29,7 @@ function QuoteTaskRow({ task, editable }: TaskRowProps) {
         getNames(...task.assigneeIds) || t('jobs.unassigned'),
         task.start && formats.dayAndTime(task.start),
         Number(task.estHours) > 0 && t('common.hours', { hours: formats.hours(task.estHours) }),
+        formatChecklistSize(task.checklist),
       ]}
       onPress={editable ? () => go.navigate('TaskForm', { id: task.id }) : undefined}
     />
@@ -42,7 +44,10 @@ function JobTaskRow({ task, editable }: TaskRowProps) {
     <>
       <ItemRow
         title={task.name}
-        meta={[getNames(...task.assigneeIds) || t('jobs.unassigned')]}
+        meta={[
+          getNames(...task.assigneeIds) || t('jobs.unassigned'),
+          formatChecklistProgress(task),
+        ]}
         pill={taskPill(task)}
         onPress={() => go.navigate('Task', { id: task.id })}
         trailing={

@@ -19,6 +19,7 @@ import {
 } from '@jobwren/domain/jobs/status';
 import type { Row } from '@jobwren/domain/records/collections';
 import { Glyph, ItemRow, RoundButton, Sheet, type Action } from '../../components/common';
+import { useRepeatMenuItem } from '../../components/repeats/useRepeatMenuItem';
 import { usePerform, useRecords } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 
@@ -33,6 +34,7 @@ function useMenuItems(job: Row<'jobs'>): MenuItem[] {
   const openTaskCount = useRecords('tasks', { jobId: id }).filter(
     task => task.status !== 'done',
   ).length;
+  const repeatItem = useRepeatMenuItem(job);
   return compact([
     { label: t('jobs.editJob'), icon: Pencil, onPress: () => go.navigate('JobForm', { id }) },
     {
@@ -50,6 +52,7 @@ function useMenuItems(job: Row<'jobs'>): MenuItem[] {
       icon: FileText,
       onPress: () => go.navigate('Quote', { id: quoteId }),
     },
+    repeatItem,
     isJobUnderWay(job) && {
       label: holdJob.title,
       detail: t('jobs.holdHint'),

@@ -8,6 +8,7 @@ import { ActionButton, Page, TwoColumns, WithRecord, type Action } from '../../c
 import { FileGallery } from '../../components/files/FileGallery';
 import { JobInvoices } from '../../components/invoices/JobInvoices';
 import { TasksSection } from '../../components/jobs/TasksSection';
+import { SignOffSection } from '../../components/proof/SignOffSection';
 import { JobPurchaseOrders } from '../../components/purchasing/JobPurchaseOrders';
 import { numberOf } from '../../components/records/statuses';
 import { useIsOffice } from '../../hooks/business';
@@ -52,7 +53,12 @@ function TabContent({ jobId, tab }: { jobId: string; tab: JobTab }) {
     case 'tasks':
       return <TasksSection parent={{ jobId }} editable={isOffice} />;
     case 'work':
-      return <WorkSection jobId={jobId} />;
+      return (
+        <>
+          <WorkSection jobId={jobId} />
+          <SignOffSection jobId={jobId} />
+        </>
+      );
     case 'materials':
       return <MaterialsSection jobId={jobId} />;
     case 'files':

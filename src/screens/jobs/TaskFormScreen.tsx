@@ -51,6 +51,7 @@ function TaskForm({
       end,
       dependsOn: [],
       notes: '',
+      checklist: '',
       lat: null,
       lng: null,
     },
@@ -118,6 +119,14 @@ function TaskForm({
           />
         )}
         <TextField {...form.field('notes')} label={t('common.notes')} kind="long" />
+        {!isEvent && (
+          <TextField
+            {...form.field('checklist')}
+            label={t('proof.checklist')}
+            hint={t('proof.checklistHint')}
+            kind="long"
+          />
+        )}
       </Surface>
       {job && (
         <Surface>

@@ -19,6 +19,8 @@ import {
 } from '../../components/common';
 import { AssigneeSheet } from '../../components/jobs/AssigneeSheet';
 import { QuickActions } from '../../components/jobs/QuickActions';
+import { SignOffSection } from '../../components/proof/SignOffSection';
+import { TaskChecklist } from '../../components/proof/TaskChecklist';
 import { numberOf, taskPill } from '../../components/records/statuses';
 import { useIsOffice } from '../../hooks/business';
 import { useRecord, useRecords } from '../../hooks/local';
@@ -108,12 +110,14 @@ function TaskDetail({ task }: { task: Task }) {
         first={
           <>
             <TaskSummary task={task} />
+            {job && task.status === 'done' && <SignOffSection jobId={job.id} />}
             {job && <TaskSite task={task} job={job} />}
             {!job && !!task.jobId && <Banner text={t('jobs.jobDetailsPending')} />}
           </>
         }
         second={
           <>
+            {!!task.jobId && <TaskChecklist task={task} />}
             {job && task.dependsOn.length > 0 && <TaskDependencies task={task} />}
             {!!task.jobId && (job || task.assigneeIds.length > 0) && (
               <WorkSection jobId={task.jobId} taskId={task.id} />

@@ -10,6 +10,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Receipt from 'lucide-react-native/icons/receipt';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Tags from 'lucide-react-native/icons/tags';
@@ -42,6 +43,13 @@ export const menuSections: { title: ParseKeys; items: MenuItem[] }[] = [
         hint: 'timesheets.menuHint',
         icon: ClipboardClock,
         roles: everyone,
+      },
+      {
+        screen: 'Repeats',
+        title: 'repeats.title',
+        hint: 'repeats.menuHint',
+        icon: Repeat,
+        roles: officeStaff,
       },
     ],
   },

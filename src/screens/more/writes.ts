@@ -4,7 +4,7 @@ import type { Entry } from '../../services/outbox';
 export const titleOf = ({ write }: Entry) => operationAt(write.route)?.title ?? '';
 
 const PICKED =
-  /^(id|at|start|end|clock\w+|kind|stage|status|role|layout|parentType|expectedTotal)$|(Id|At|Date)$/;
+  /^(id|at|start|end|clock\w+|kind|stage|status|role|layout|parentType|strokes|expectedTotal)$|(Id|At|Date)$/;
 
 /** The fields of a write that the user typed, and so can read and correct as text. */
 export const typedFields = ({ write }: Entry) =>
