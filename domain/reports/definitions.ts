@@ -18,26 +18,27 @@ export interface ReportDefinition {
   rowKind: 'leads' | 'jobs' | 'clients' | 'timesheet';
 }
 
+const leadTable = {
+  labelColumns: ['lead', 'contact'],
+  detailColumns: ['owner'],
+  tableColumns: ['createdDate', 'stage', 'value'],
+  rowKind: 'leads',
+} satisfies Partial<ReportDefinition>;
+
 const definitions = {
   leads: {
     roles: officeStaff,
     figures: ['leadCount', 'wonCount', 'winRate', 'wonValue'],
     chartType: 'timeline',
     chartSeries: ['leadCount', 'wonCount'],
-    labelColumns: ['lead', 'contact'],
-    detailColumns: ['owner'],
-    tableColumns: ['createdDate', 'stage', 'value'],
-    rowKind: 'leads',
+    ...leadTable,
   },
   pipeline: {
     roles: officeStaff,
     figures: ['value', 'leadCount', 'addedValue', 'averageValue'],
     chartType: 'stages',
     chartSeries: ['value', 'addedValue'],
-    labelColumns: ['lead', 'contact'],
-    detailColumns: ['owner'],
-    tableColumns: ['createdDate', 'stage', 'value'],
-    rowKind: 'leads',
+    ...leadTable,
   },
   'profit-and-loss': {
     roles: adminOnly,

@@ -1,8 +1,9 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { cents, sum } from '@jobwren/domain/money/decimal';
 import { reportNames } from '@jobwren/domain/reports/definitions';
+import { dayOf } from '@jobwren/domain/time/zone';
 import { refusalOf, signUp } from '../support/firm';
-import { parseCsv } from '../support/invoices';
+import { createQuotedJob, parseCsv } from '../support/invoices';
 import { setUpServerFixture } from '../support/serverFixture';
 import { NOVEMBER, seedTradingMonth } from '../support/tradingMonth';
 
@@ -79,6 +80,24 @@ test('the CSV keeps a formula as text and a loss as a number', async () => {
     `Oven fault,J-0002,"'=Bay Bakery",260.45,147.51,112.94,114.16,33.35`,
     'Time not on a job,,,0.00,20.50,-20.50,20.50,0.00',
   ]);
+});
+
+test('a further accepted quote on a job is reported as a variation', async () => {
+  const owner = await signUp(server);
+  const { client, jobId } = await createQuotedJob(owner, [{ description: 'Board', sell: '500' }]);
+  const { id } = await owner.post('/quotes', { clientId: client.id });
+  await owner.post('/line-items', {
+    parentType: 'quote',
+    parentId: id,
+    description: 'Fan',
+    sell: '80',
+  });
+  await owner.post(`/quotes/${id}/accept`);
+  await server.services.db('quotes').where({ id }).update({ job_id: jobId });
+
+  const day = dayOf((await owner.get(`/jobs/${jobId}`)).createdAt, owner.business.timeZone);
+  const { rows } = await owner.get(`/reports/quote-vs-actual?from=${day}&to=${day}`);
+  expect(rows).toMatchObject([{ quoted: '500.00', variations: '80.00' }]);
 });
 
 test('a percentage of zero revenue is null', async () => {
