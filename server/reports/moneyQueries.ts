@@ -65,13 +65,15 @@ export const quoteVsActualQuery: ReportQuery = {
         or (budget_hours > 0 and hours_used > budget_hours))::integer as over_budget_count
     from selected_jobs ${joinJob('selected_jobs.id')}
     cross join lateral (
-      select sum(subtotal) filter (where quotes.id = jobs.quote_id) as quoted,
-        coalesce(sum(subtotal) filter (where quotes.id <> jobs.quote_id), 0) as variations
+      select count(*) as quote_count,
+        coalesce(sum(subtotal) filter (where quotes.id = jobs.quote_id), 0) as quoted,
+        coalesce(sum(subtotal) filter (where quotes.id is distinct from jobs.quote_id), 0)
+          as variations
       from quotes
       where quotes.business_id = :businessId and quotes.job_id = jobs.id
         and quotes.status in ('accepted', 'converted')
     ) quote_totals
-    where jobs.quote_id is not null`,
+    where quote_count > 0`,
   orderBy: 'quoted desc',
   chart: 'select job as label, quoted, invoiced, cost from report_rows',
 };

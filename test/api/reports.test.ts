@@ -2,7 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { cents, sum } from '@jobwren/domain/money/decimal';
 import { reportNames } from '@jobwren/domain/reports/definitions';
 import { dayOf } from '@jobwren/domain/time/zone';
-import { refusalOf, signUp } from '../support/firm';
+import { openJob, refusalOf, signUp } from '../support/firm';
 import { createQuotedJob, parseCsv } from '../support/invoices';
 import { setUpServerFixture } from '../support/serverFixture';
 import { NOVEMBER, seedTradingMonth } from '../support/tradingMonth';
@@ -82,22 +82,40 @@ test('the CSV keeps a formula as text and a loss as a number', async () => {
   ]);
 });
 
-test('a further accepted quote on a job is reported as a variation', async () => {
-  const owner = await signUp(server);
-  const { client, jobId } = await createQuotedJob(owner, [{ description: 'Board', sell: '500' }]);
-  const { id } = await owner.post('/quotes', { clientId: client.id });
-  await owner.post('/line-items', {
-    parentType: 'quote',
-    parentId: id,
-    description: 'Fan',
-    sell: '80',
-  });
-  await owner.post(`/quotes/${id}/accept`);
-  await server.services.db('quotes').where({ id }).update({ job_id: jobId });
+describe('variations', () => {
+  async function addVariation(owner, job) {
+    const { id } = await owner.post('/quotes', { clientId: job.clientId });
+    const line = { parentType: 'quote', parentId: id, description: 'Fan', sell: '80' };
+    await owner.post('/line-items', line);
+    await server.services
+      .db('quotes')
+      .where({ id })
+      .update({ job_id: job.id, status: 'converted' });
+  }
 
-  const day = dayOf((await owner.get(`/jobs/${jobId}`)).createdAt, owner.business.timeZone);
-  const { rows } = await owner.get(`/reports/quote-vs-actual?from=${day}&to=${day}`);
-  expect(rows).toMatchObject([{ quoted: '500.00', variations: '80.00' }]);
+  async function getQuoteVsActualRows(owner, job) {
+    const day = dayOf(job.createdAt, owner.business.timeZone);
+    return (await owner.get(`/reports/quote-vs-actual?from=${day}&to=${day}`)).rows;
+  }
+
+  test('a variation is reported apart from the original quote', async () => {
+    const owner = await signUp(server);
+    const { jobId } = await createQuotedJob(owner, [{ description: 'Board', sell: '500' }]);
+    const job = await owner.get(`/jobs/${jobId}`);
+    await addVariation(owner, job);
+    expect(await getQuoteVsActualRows(owner, job)).toMatchObject([
+      { quoted: '500.00', variations: '80.00' },
+    ]);
+  });
+
+  test('a job with a variation and no original quote is reported', async () => {
+    const owner = await signUp(server);
+    const { job } = await openJob(owner);
+    await addVariation(owner, job);
+    expect(await getQuoteVsActualRows(owner, job)).toMatchObject([
+      { quoted: '0.00', variations: '80.00' },
+    ]);
+  });
 });
 
 test('a percentage of zero revenue is null', async () => {

@@ -43,7 +43,7 @@ export const reports = {
     table: 'Quoted jobs',
     empty: 'No quoted jobs in these dates',
     method:
-      'Jobs that came from a quote, and were converted or invoiced in these dates. The figures cover the whole job so far, before tax, as on the job itself. Variations are further quotes accepted for the job. Profit is invoiced less actual cost.',
+      'Quoted jobs that were created or invoiced in these dates. The figures cover the whole job so far, before tax, as on the job itself. Variations are further quotes accepted for the job. Profit is invoiced less actual cost.',
   },
   clients: {
     hint: 'Work, invoices and payments by client',
