@@ -1,11 +1,13 @@
-import { promisify } from 'node:util';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { omit } from 'es-toolkit';
-import multer from 'multer';
 import sharp from 'sharp';
 import { adminOnly } from '@jobwren/domain/access/roles';
-import { refuse, refuseField } from '@jobwren/domain/core/refusal';
+import { refuseField } from '@jobwren/domain/core/refusal';
 import { replaceLogo } from '@jobwren/domain/documents/logo';
 import { logos } from '@jobwren/domain/documents/records';
+import { createStagingDirectory, removeDirectory } from '../files/storage';
+import { receiveMultipartFile } from '../http/multipartFile';
 import { route } from '../http/route';
 import type { Services } from '../services';
 
@@ -13,14 +15,8 @@ const MAX_LOGO_MEGABYTES = 15;
 /** The layout's logo box of 64 by 20 mm, at 300 dpi. */
 const LOGO_SIZE = { width: 756, height: 236 };
 
-const parseMultipart = promisify(
-  multer({ limits: { fileSize: MAX_LOGO_MEGABYTES * 1024 * 1024, fields: 5 } }).single('file'),
-);
-
-const refuseUpload = (error: multer.MulterError) =>
-  error.code === 'LIMIT_FILE_SIZE'
-    ? refuseField('file', 'quotes.logoTooLarge', { limit: MAX_LOGO_MEGABYTES }, 413)
-    : refuse(400, 'common.unreadable', { cause: error.message });
+const refuseOversizedFile = () =>
+  refuseField('file', 'quotes.logoTooLarge', { limit: MAX_LOGO_MEGABYTES }, 413);
 
 /** Returns an upright PNG on white, without blank borders, that is small enough to sync. */
 async function normalizeLogo(image: Buffer): Promise<Buffer> {
@@ -38,7 +34,7 @@ async function normalizeLogo(image: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-export const createLogoRoute = ({ ledger }: Services) =>
+export const createLogoRoute = ({ ledger, settings }: Services) =>
   route({
     route: 'POST /logos',
     title: `Set the business's logo, as multipart: file, an image up to ${MAX_LOGO_MEGABYTES} MB`,
@@ -46,12 +42,20 @@ export const createLogoRoute = ({ ledger }: Services) =>
     status: 201,
     output: logos.schema,
     async handle({ actor, request, response }) {
-      await parseMultipart(request, response).catch(refuseUpload);
-      const { buffer } = request.file ?? refuseField('file', 'common.field.required');
-      const png = await normalizeLogo(buffer).catch(() =>
-        refuseField('file', 'quotes.logoUnreadable'),
-      );
-      const dataUri = `data:image/png;base64,${png.toString('base64')}`;
-      return omit(await ledger.write(actor, ctx => replaceLogo(ctx, dataUri)), ['stamps']);
+      const directory = await createStagingDirectory(settings);
+      try {
+        const { path } = await receiveMultipartFile(request, response, {
+          filePath: join(directory, 'logo'),
+          maxBytes: MAX_LOGO_MEGABYTES * 1024 * 1024,
+          refuseOversizedFile,
+        });
+        const png = await normalizeLogo(await readFile(path)).catch(() =>
+          refuseField('file', 'quotes.logoUnreadable'),
+        );
+        const dataUri = `data:image/png;base64,${png.toString('base64')}`;
+        return omit(await ledger.write(actor, ctx => replaceLogo(ctx, dataUri)), ['stamps']);
+      } finally {
+        await removeDirectory(directory);
+      }
     },
   });
