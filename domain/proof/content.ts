@@ -4,12 +4,13 @@ import { getLogo } from '../documents/logo';
 import { partiesOf } from '../documents/parties';
 import { isPhoto } from '../files/fileTypes';
 import { nameOf } from '../operations/context';
-import type { Source } from '../records/source';
+import type { Row } from '../records/collections';
 import { inOrder } from '../records/order';
+import type { Source } from '../records/source';
 import { mergeVisits } from './visits';
 
 /** Keeps the PDF within the size that mail servers accept. */
-export const MAX_PROOF_PHOTOS = 100;
+const MAX_PROOF_PHOTOS = 100;
 
 /** Reads everything that the proof of work of `jobId` shows, except the photos' content. */
 export async function loadProofContent(records: Source, jobId: string) {
@@ -37,3 +38,8 @@ export async function loadProofContent(records: Source, jobId: string) {
 }
 
 export type ProofContent = Awaited<ReturnType<typeof loadProofContent>>;
+
+export interface ProofPhoto {
+  file: Row<'files'>;
+  dataUri: string;
+}

@@ -1,5 +1,5 @@
-import { loadProofContent } from '@jobwren/domain/proof/content';
-import { renderProof, type ProofPhoto } from '@jobwren/domain/proof/document';
+import { loadProofContent, type ProofPhoto } from '@jobwren/domain/proof/content';
+import { renderProof } from '@jobwren/domain/proof/document';
 import { readPhoto } from '../files/storage';
 import type { Services } from '../services';
 

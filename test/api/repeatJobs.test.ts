@@ -43,6 +43,15 @@ async function setUpRepeat(prepareJob = () => {}) {
   };
 }
 
+const addMaterial = ({ admin, job }) =>
+  admin.post('/line-items', {
+    parentType: 'job',
+    parentId: job.id,
+    description: 'Filter',
+    qty: '2',
+    cost: '10',
+  });
+
 test('a job that is due is created as soon as the repeat is saved', async () => {
   const { admin, path, listCreatedJobs } = await setUpRepeat();
   await admin.patch(path, { nextDate: getDateFromToday(10) });
@@ -97,20 +106,29 @@ test('tasks repeat with their times, crew, dependencies and an unticked checklis
 });
 
 test('materials repeat as a plan that has cost nothing yet', async () => {
-  const { admin, createNextJob } = await setUpRepeat(source =>
-    source.admin.post('/line-items', {
-      parentType: 'job',
-      parentId: source.job.id,
-      description: 'Filter',
-      qty: '2',
-      cost: '10',
-    }),
-  );
+  const { admin, createNextJob } = await setUpRepeat(addMaterial);
   const job = await createNextJob();
   expect(job.costUsed).toBe('0.00');
   expect(await admin.list(`/line-items?parentId=${job.id}`)).toMatchObject([
     { description: 'Filter', amount: '25.00', used: false },
   ]);
+});
+
+test('an occurrence is deleted together with its planned materials', async () => {
+  const { admin, createNextJob } = await setUpRepeat(addMaterial);
+  const { id } = await createNextJob();
+  await admin.delete(`/jobs/${id}`);
+  expect(await admin.list(`/line-items?parentId=${id}`)).toEqual([]);
+});
+
+test('an occurrence with a used material cannot be deleted', async () => {
+  const { admin, createNextJob } = await setUpRepeat(addMaterial);
+  const { id } = await createNextJob();
+  const [line] = await admin.list(`/line-items?parentId=${id}`);
+  await admin.post(`/line-items/${line.id}/use`);
+  expect(await refusalOf(admin.delete(`/jobs/${id}`))).toMatchObject({
+    code: 'jobs.jobHasRecords',
+  });
 });
 
 test('a deactivated worker is not assigned', async () => {

@@ -33,12 +33,13 @@ test('a repeat is edited, paused, resumed and stopped from its list', async ({
   const { admin, job } = await createChecklistJob(server);
   const { id } = await admin.post('/repeat-jobs', {
     sourceJobId: job.id,
-    nextDate: getDateFromToday(40),
+    nextDate: '2099-03-02',
   });
   const app = await openApp(admin);
   await app.tab('More');
   await app.tapRow('Repeat jobs');
   await app.see('Every month');
+  await app.see('Next 2 Mar 2099');
   await app.shot('repeats');
   await app.tapRow('Rewire kitchen');
   await app.tap('Edit repeat');

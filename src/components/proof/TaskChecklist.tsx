@@ -20,6 +20,7 @@ export function TaskChecklist({ task }: { task: Row<'tasks'> }) {
         <TickRow
           key={item}
           title={item}
+          fullTitle
           meta={tick && [getNames(tick.userId), dayAndTime(tick.at)]}
           ticked={!!tick}
           onChange={done => perform(tickChecklistItem, { id: task.id, item, done })}

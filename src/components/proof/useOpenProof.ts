@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { loadProofContent } from '@jobwren/domain/proof/content';
-import { renderProof, type ProofPhoto } from '@jobwren/domain/proof/document';
+import { loadProofContent, type ProofPhoto } from '@jobwren/domain/proof/content';
+import { renderProof } from '@jobwren/domain/proof/document';
 import type { Row } from '@jobwren/domain/records/collections';
 import type { Source } from '@jobwren/domain/records/source';
 import { useSharePdf } from '../../hooks/documents';

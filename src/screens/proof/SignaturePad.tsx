@@ -8,10 +8,15 @@ import { Labelled, useField, type FieldProps } from '../../components/form/Label
 import { SignatureDrawing } from '../../components/proof/SignatureDrawing';
 import { colors, radius, space } from '../../theme';
 
+interface SignaturePadProps extends FieldProps {
+  /** Called with each finished stroke, which the form appends to the field's value. */
+  onStroke(stroke: string): void;
+}
+
 /** A form field that is drawn with a finger. Its value is a signature's `strokes`. */
-export function SignaturePad(field: FieldProps) {
+export function SignaturePad({ onStroke, ...field }: SignaturePadProps) {
   const { t } = useTranslation();
-  const { value: strokes, change, error } = useField<string>(field);
+  const { value: strokes, error } = useField<string>(field);
   const [padWidth, setPadWidth] = useState(SIGNATURE_BOX.width);
   // Several touch events can arrive between two renders, so the ref is the source of truth.
   const activeStroke = useRef('');
@@ -37,7 +42,7 @@ export function SignaturePad(field: FieldProps) {
     .onBegin(event => setActiveStroke(`M${formatPoint(event)}L${formatPoint(event)}`))
     .onUpdate(event => setActiveStroke(`${activeStroke.current}L${formatPoint(event)}`))
     .onFinalize(() => {
-      change(strokes + activeStroke.current);
+      onStroke(activeStroke.current);
       setActiveStroke('');
     });
 

@@ -66,6 +66,7 @@ export function SignatureScreen({ route, navigation }: ScreenProps<'Signature'>)
           {...form.field('strokes')}
           label={t('proof.signature')}
           hint={t('proof.signatureHint')}
+          onStroke={stroke => form.set({ strokes: form.values().strokes + stroke })}
         />
       </Surface>
       <SignedTasks jobId={jobId} />

@@ -102,7 +102,7 @@ function CreatedJobs({ repeat }: RepeatProps) {
       {visibleRows.map(({ job, day }) => (
         <ItemRow
           key={job.id}
-          title={`${weekday(day)} ${date(day)}`}
+          title={day ? `${weekday(day)} ${date(day)}` : t('jobs.noDate')}
           meta={[numberOf(job)]}
           pill={jobPill(job)}
           onPress={() => go.push('Job', { id: job.id })}

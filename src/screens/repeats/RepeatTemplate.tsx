@@ -43,7 +43,7 @@ export function RepeatTemplate({ repeat }: { repeat: Row<'repeatJobs'> }) {
   const { visibleRows, showMoreButton } = usePagedRows(useTemplateRows(repeat), PAGE_SIZE);
   const jobOptions = useRepeatJobs(repeat.id).map(({ job, day }) => ({
     value: job.id,
-    label: dotted(numberOf(job), date(day)),
+    label: dotted(numberOf(job), day && date(day)),
   }));
   const canChange = repeat.status !== 'stopped' && jobOptions.length > 0;
 

@@ -3,19 +3,18 @@ import { isJobFinished } from '@jobwren/domain/jobs/status';
 import type { Row } from '@jobwren/domain/records/collections';
 import { getVisitDay, isRepeatOpen } from '@jobwren/domain/repeats/recurrence';
 import { getFirstBookedDay } from '@jobwren/domain/repeats/template';
-import { dayOf } from '@jobwren/domain/time/zone';
 import { useBusiness } from '../../hooks/business';
 import { useLocal } from '../../hooks/local';
 import { useToday } from '../../hooks/time';
 import type { Records } from '../../services/recordStore';
 
-/** The repeat's jobs in the local copy, latest first. `day` is when a job is booked, or was created. */
+/** The repeat's jobs in the local copy, latest first. `day` is undefined for an unbooked job. */
 function listRepeatJobs(records: Records, repeatJobId: string, timeZone: string) {
   const jobs = records.list('jobs', { repeatJobId }).map(job => {
     const tasks = records.list('tasks', { jobId: job.id });
-    return { job, day: getFirstBookedDay(tasks, timeZone) ?? dayOf(job.createdAt, timeZone) };
+    return { job, day: getFirstBookedDay(tasks, timeZone) };
   });
-  return orderBy(jobs, ['day'], ['desc']);
+  return orderBy(jobs, [({ job, day }) => day ?? job.createdAt], ['desc']);
 }
 
 export function useRepeatJobs(repeatId: string) {
@@ -33,7 +32,7 @@ export function useRepeatList() {
 
   function getNextVisit(records: Records, repeat: Row<'repeatJobs'>): string | null {
     const bookedVisit = listRepeatJobs(records, repeat.id, timeZone)
-      .filter(({ job, day }) => day >= today && !isJobFinished(job))
+      .filter(({ job, day }) => day && day >= today && !isJobFinished(job))
       .at(-1);
     const isRunning = repeat.status === 'active' && isRepeatOpen(repeat);
     return bookedVisit?.day ?? (isRunning ? getVisitDay(repeat, repeat.nextDate, business) : null);
