@@ -11,7 +11,6 @@ import { applySite } from './location';
 const DELETE_BLOCKING_KINDS = [
   'timeEntries',
   'workRecords',
-  'lineItems',
   'files',
   'signatures',
   'purchaseOrders',
@@ -27,6 +26,11 @@ async function removeJobChildren(ctx: Context, job: Row<'jobs'>): Promise<void> 
       refuse(409, 'jobs.jobHasRecords');
     }
   }
+  // Lines that are only planned, such as a repeat job's materials, are deleted with the job.
+  if ((await ctx.records.list('lineItems', { jobId: job.id, used: true })).length > 0) {
+    refuse(409, 'jobs.jobHasRecords');
+  }
+  await ctx.records.removeAll('lineItems', { jobId: job.id });
   await ctx.records.removeAll('tasks', { jobId: job.id });
   await ctx.records.removeAll('writeOffs', { jobId: job.id });
   await ctx.records.removeAll('history', { parentId: job.id });

@@ -11,6 +11,8 @@ import { Txt } from './Txt';
 
 export interface ItemRowProps {
   title: string;
+  /** Shows the whole title, instead of truncating it at three lines. */
+  fullTitle?: boolean;
   /** Shown as one dotted line. Empty parts are left out. */
   meta?: (string | false | null | undefined)[];
   pill?: PillProps | false;
@@ -28,6 +30,7 @@ export const dotted = (...parts: NonNullable<ItemRowProps['meta']>) => compact(p
 
 export function ItemRow({
   title,
+  fullTitle,
   meta = [],
   pill,
   value,
@@ -43,7 +46,7 @@ export function ItemRow({
       <Inline gap="md" top={card && !leading && !!(pill || value)}>
         {leading}
         <Stack gap={card ? 'xs' : 'none'} grow>
-          <Txt variant="strong" numberOfLines={3}>
+          <Txt variant="strong" numberOfLines={fullTitle ? undefined : 3}>
             {title}
           </Txt>
           {!!details && (

@@ -7,7 +7,10 @@ import { colors } from '../../theme';
 import { ItemRow, type ItemRowProps } from './ItemRow';
 import { Tappable } from './Tappable';
 
-interface TickRowProps extends Pick<ItemRowProps, 'title' | 'meta' | 'value' | 'pill'> {
+interface TickRowProps extends Pick<
+  ItemRowProps,
+  'title' | 'fullTitle' | 'meta' | 'value' | 'pill'
+> {
   ticked: boolean;
   /** Only one of its group can be ticked. */
   single?: boolean;
