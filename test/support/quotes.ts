@@ -1,5 +1,6 @@
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { extractText } from 'unpdf';
+import { inOrder } from '@jobwren/domain/records/order';
 import { downloadContent, uploadContent } from './files';
 import { newEmail } from './firm';
 import { addSupplier, importPriceRows } from './purchasing';
@@ -25,7 +26,9 @@ export async function createQuote(
 export const addLine = (office, quote, line) =>
   office.post('/line-items', { parentType: 'quote', parentId: quote.id, ...line });
 
-export const listLines = (office, quote) => office.list(`/line-items?parentId=${quote.id}`);
+/** The lines in display order. The REST listing breaks position ties by id, not by createdAt. */
+export const listLines = async (office, parent) =>
+  inOrder(await office.list(`/line-items?parentId=${parent.id}`));
 
 export const attachFile = (office, quote, file, fields) =>
   uploadContent(office, file, { quoteId: quote.id, ...fields });
