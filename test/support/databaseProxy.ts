@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import pg from 'pg';
@@ -8,6 +8,7 @@ export async function startDatabaseProxy(databaseUrl) {
   const { host, port } = new pg.Client(databaseUrl);
   const target = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
   const sockets = new Set();
+  const events = new EventEmitter();
   let isAvailable = true;
 
   const listener = createServer({ noDelay: true }, socket => {
@@ -17,6 +18,7 @@ export async function startDatabaseProxy(databaseUrl) {
     }
     sockets.add(socket);
     pipeline(socket, connect({ ...target, noDelay: true }), socket, () => sockets.delete(socket));
+    socket.on('data', () => events.emit('forwarded'));
   });
   await once(listener.listen(0, '127.0.0.1'), 'listening');
 
@@ -27,6 +29,8 @@ export async function startDatabaseProxy(databaseUrl) {
 
   return {
     url: url.href,
+    /** Emits `forwarded` after each packet that is passed on to PostgreSQL. */
+    events,
     dropConnections,
     setAvailable(available) {
       isAvailable = available;

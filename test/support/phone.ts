@@ -4,19 +4,27 @@ import { openWorkspace } from '../../src/services/workspace';
 import { createMemoryFileSystem } from './memoryFileSystem';
 
 export class Killed extends Error {}
+export class StorageFull extends Error {}
 
-/** One run of the app over a disk. Each key is written by itself, so a kill can fall between any two. */
-function storageOn(disk, survivesWrite) {
-  let alive = true;
+/**
+ * The storage and keychain of one launch of the app. Each key is written separately, so a kill can
+ * fall between any two. After a kill or the next launch, every write fails.
+ */
+function openStorage(phone, disk, secrets) {
+  let isAlive = true;
   const write = change => {
-    alive &&= survivesWrite();
-    if (!alive) {
+    isAlive &&= phone.survivesWrite();
+    if (!isAlive) {
       throw new Killed('killed');
+    }
+    if (!phone.hasFreeSpace()) {
+      throw new StorageFull('storage full');
     }
     change();
   };
   return {
-    isAlive: () => alive,
+    isAlive: () => isAlive,
+    kill: () => (isAlive = false),
     getItem: async key => disk.get(key) ?? null,
     getMany: async keys => Object.fromEntries(keys.map(key => [key, disk.get(key) ?? null])),
     getAllKeys: async () => [...disk.keys()],
@@ -24,6 +32,10 @@ function storageOn(disk, survivesWrite) {
     setMany: async entries =>
       Object.entries(entries).forEach(([key, value]) => write(() => disk.set(key, value))),
     removeMany: async keys => keys.forEach(key => write(() => disk.delete(key))),
+    keychain: {
+      read: async () => secrets.tokens,
+      write: async tokens => write(() => (secrets.tokens = tokens)),
+    },
   };
 }
 
@@ -31,32 +43,21 @@ function storageOn(disk, survivesWrite) {
 export async function openPhone(server, person) {
   const disk = new Map();
   const fileSystem = createMemoryFileSystem();
-  let secret = JSON.stringify({
-    accessToken: person.accessToken,
-    refreshToken: person.refreshToken,
-  });
-  const { api } = httpBackend(server.url, {
-    read: async () => secret,
-    write: async next => (secret = next),
-  });
+  const { accessToken, refreshToken } = person;
+  const secrets = { tokens: JSON.stringify({ accessToken, refreshToken }) };
 
   const phone = {
     clockError: 0,
     survivesWrite: () => true,
-    /** Gives 'request' or 'reply' to lose one. */
+    hasFreeSpace: () => true,
+    /** Returns 'request' or 'reply' to lose one. */
     loses: _call => undefined,
     async reopen() {
-      const storage = storageOn(disk, () => phone.survivesWrite());
-      Object.assign(
-        phone,
-        await openWorkspace(
-          storage,
-          fileSystem,
-          { ...api, request },
-          person,
-          () => Date.now() + phone.clockError,
-        ),
-      );
+      phone.storage?.kill();
+      const storage = openStorage(phone, disk, secrets);
+      const api = withLosses(httpBackend(server.url, storage.keychain).api);
+      const now = () => Date.now() + phone.clockError;
+      Object.assign(phone, await openWorkspace(storage, fileSystem, api, person, now));
       return Object.assign(phone, { perform: phone.replica.perform, view: phone.replica.view });
     },
     async sync() {
@@ -67,11 +68,14 @@ export async function openPhone(server, person) {
     },
   };
 
-  async function request(call) {
-    const lost = phone.loses(call);
-    const answer = lost === 'request' || (await api.request(call));
-    return lost ? Promise.reject(new Unreachable(`lost ${lost}`)) : answer;
-  }
+  const withLosses = api => ({
+    ...api,
+    async request(call) {
+      const lost = phone.loses(call);
+      const reply = lost === 'request' || (await api.request(call));
+      return lost ? Promise.reject(new Unreachable(`lost ${lost}`)) : reply;
+    },
+  });
 
   await phone.reopen();
   await phone.sync();

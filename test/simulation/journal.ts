@@ -1,0 +1,51 @@
+import { isEqual } from 'es-toolkit';
+
+/** What the simulation did and observed in one round. The invariants compare the end state with it. */
+export class Journal {
+  /** Every write that a phone stored, by id, in the order in which they were made. */
+  writes = new Map();
+  /** The ids of refused writes that a user discarded, corrected or did over. */
+  dismissedWriteIds = new Set();
+  /** The versions at which the servers reported each write as applied, by write id. */
+  appliedVersions = new Map();
+  /** The content of every file that a phone stored, by id. */
+  fileContents = new Map();
+  deletedFileIds = new Set();
+  /** The ids of the records whose background job was interrupted by a fault. */
+  interruptedJobIds = new Set();
+  /** The requests and writes that a server answered with status 500. */
+  serverErrors = [];
+  /** The name of each fault that took effect. */
+  faults = [];
+  trace = [];
+
+  addTrace(event, details = {}) {
+    this.trace.push({ ms: Math.round(performance.now()), event, ...details });
+  }
+
+  recordFault(name) {
+    this.faults.push(name);
+    this.addTrace('fault', { name });
+  }
+
+  /** Records the entries of the phone's outbox that are new or corrected. */
+  recordWrites(phone) {
+    for (const { write } of phone.outbox.entries) {
+      if (!isEqual(this.writes.get(write.id), write)) {
+        this.writes.set(write.id, write);
+        this.addTrace('write', { phone: phone.name, ...write });
+      }
+    }
+  }
+
+  recordOutcomes(outcomes) {
+    for (const { id, status, version, problem } of outcomes) {
+      this.addTrace('outcome', { id, status, version, code: problem?.code });
+      if (status === 'applied') {
+        this.appliedVersions.set(id, (this.appliedVersions.get(id) ?? new Set()).add(version));
+      } else if (status === 'crashed') {
+        this.serverErrors.push(JSON.stringify(this.writes.get(id)));
+      }
+    }
+  }
+}

@@ -1,0 +1,97 @@
+import { once } from 'es-toolkit';
+import { Random } from '../../bench/data/random';
+import { actions, ignoreExpectedError } from './actions';
+import { SERVER_COUNT } from './cluster';
+import { faults } from './faults';
+import { pickWeighted } from './weights';
+
+const ACTION_WEIGHTS = {
+  performOperation: 1000,
+  push: 10,
+  pull: 8,
+  pushAndPull: 16,
+  syncAllPhones: 3,
+  upload: 8,
+  addFile: 6,
+  renameQueuedFile: 2,
+  deleteQueuedFile: 1,
+  retryRefusedWrite: 6,
+  correctRefusedWrite: 4,
+  discardRefusedWrite: 30,
+  deliverDelayedRequest: 3,
+  restartApp: 1,
+  setClock: 3,
+  expireToken: 2,
+  setMailServerState: 2,
+  reassignTask: 2,
+};
+
+const STORAGE_FAULT_WEIGHTS = { none: 20, appKill: 1, fullStorage: 1 };
+
+const TRANSFER_FAULT_WEIGHTS = {
+  none: 50,
+  lostRequest: 6,
+  lostReply: 14,
+  concurrentDuplicate: 8,
+  lateDuplicate: 8,
+  appKill: 10,
+  fullStorage: 4,
+  droppedDatabaseConnections: 2,
+  serverKill: 0.5,
+};
+
+/** The faults that each action can meet. */
+const FAULT_WEIGHTS = {
+  performOperation: { ...STORAGE_FAULT_WEIGHTS, none: 300 },
+  addFile: STORAGE_FAULT_WEIGHTS,
+  retryRefusedWrite: STORAGE_FAULT_WEIGHTS,
+  correctRefusedWrite: STORAGE_FAULT_WEIGHTS,
+  push: TRANSFER_FAULT_WEIGHTS,
+  pull: TRANSFER_FAULT_WEIGHTS,
+  pushAndPull: TRANSFER_FAULT_WEIGHTS,
+  syncAllPhones: TRANSFER_FAULT_WEIGHTS,
+  upload: TRANSFER_FAULT_WEIGHTS,
+};
+
+/** The faults that wrap one action, and those that an action leaves in force. */
+export const FAULT_NAMES = [
+  ...Object.keys(faults),
+  'wrongClock',
+  'expiredToken',
+  'mailServerDown',
+  'reassignment',
+];
+
+/**
+ * Runs one random action on one random phone, possibly under a fault. Each step has its own
+ * generator, so a race that ends differently in a replay does not shift the steps after it.
+ */
+export async function runStep(round) {
+  const { phones, journal } = round;
+  const random = new Random(round.random.nextInteger(0, 2 ** 31 - 1));
+  const actionName = pickWeighted(round.random, ACTION_WEIGHTS);
+  const faultName = pickWeighted(round.random, FAULT_WEIGHTS[actionName] ?? { none: 1 });
+  const phone = round.random.pickOne(phones);
+  const step = { ...round, phone, random, recordFault: once(() => journal.recordFault(faultName)) };
+
+  // The app takes its ids from `crypto.randomUUID`.
+  crypto.randomUUID = () => random.nextId();
+  for (const { gateway } of phones) {
+    gateway.serverIndex = random.nextInteger(0, SERVER_COUNT - 1);
+  }
+  journal.addTrace('step', { phone: phone.name, action: actionName, fault: faultName });
+
+  async function runAction() {
+    try {
+      await actions[actionName](step);
+    } catch (error) {
+      ignoreExpectedError(error);
+    }
+  }
+  await (faultName === 'none' ? runAction() : faults[faultName](step, runAction));
+
+  phones.forEach(each => journal.recordWrites(each));
+  if (!phone.storage.isAlive()) {
+    await phone.reopen();
+  }
+}
