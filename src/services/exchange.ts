@@ -50,6 +50,7 @@ export class Exchange {
     }
     const writes = batch.map(entry => ({
       ...entry.write,
+      attempt: (entry.refusalCount ?? 0) + 1,
       after: prerequisitesOf(entry, this.outbox.entries).map(needed => needed.write.id),
     }));
     const sentAt = new Date(this.phone.now()).toISOString();
@@ -136,7 +137,8 @@ export class Exchange {
 
   private async setAside(entry: Entry, problem: Problem): Promise<void> {
     const heldBy = holderOf(entry, problem, this.outbox.refused);
-    await this.outbox.save({ ...entry, problem, heldBy });
+    const refusalCount = (entry.refusalCount ?? 0) + 1;
+    await this.outbox.save({ ...entry, problem, heldBy, refusalCount });
     if (!heldBy) {
       this.refused.emit(problem);
     }

@@ -18,6 +18,8 @@ export interface Entry {
   problem?: Problem;
   /** The refused write that it waits for. */
   heldBy?: string;
+  /** How often it has been refused. The server tells a retry from a duplicate request by this. */
+  refusalCount?: number;
 }
 
 const QUEUED = 'queue/';
