@@ -13,6 +13,8 @@ const write = z.object({
   // Any year, since a phone's clock can be far out; `correctClock` brings it back.
   updatedAt: z.iso.datetime({ offset: true }),
   seenVersion: z.number().int().optional(),
+  /** Increases when the user retries a refused write. The server runs each attempt once. */
+  attempt: z.int32().min(1).optional(),
   /** Writes that must have been applied first. */
   after: z
     .array(field.id)
@@ -37,6 +39,12 @@ export interface Applied {
   route: string;
   recordId: string;
   version: number;
+}
+
+export interface RefusedAttempt {
+  id: string;
+  attempt: number;
+  problem: Problem;
 }
 
 /** A crash ends the batch: the writes behind it get no outcome, and stay queued. */

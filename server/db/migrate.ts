@@ -13,6 +13,7 @@ import * as location from '../migrations/011_location';
 import * as invoices from '../migrations/012_invoices';
 import * as proof from '../migrations/015_proof';
 import * as reports from '../migrations/013_reports';
+import * as refusedWrites from '../migrations/019_refused_writes';
 
 // Listed here, and not read from a folder, because the server is built into one file.
 const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
@@ -30,6 +31,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '012_invoices': invoices,
   '015_proof': proof,
   '013_reports': reports,
+  '019_refused_writes': refusedWrites,
 };
 
 type Entry = [name: string, migration: Pick<Knex.Migration, 'up'>];
