@@ -159,3 +159,11 @@ test('a screen that throws offers a way back, and the queue still syncs', async 
   await app.setOffline(false);
   await expect.poll(() => admin.get('/business')).toMatchObject({ name: 'Renamed Electrical' });
 });
+
+test('a plain HTTP server address is refused', async ({ openApp }) => {
+  const app = await openApp();
+  await app.tapRow('Server:');
+  await app.fill({ Address: 'http://jobs.example.com' });
+  await app.tap('Save');
+  await app.see('Use an address that begins with https://');
+});

@@ -28,5 +28,6 @@ export const auth = {
   serverIs: 'Server: {{address}}',
   serverHint: 'Your admin can tell you where your business’s Jobwren server is.',
   serverNeeded: 'Enter your server’s address first.',
+  serverInsecure: 'Use an address that begins with https://, so that your password stays private.',
   serverInvalid: 'Enter an address such as jobs.example.com.',
 };

@@ -9,12 +9,16 @@ import { i18n } from '../../i18n';
 import { session } from '../../store/session';
 import { AuthPage } from './AuthPage';
 
+/** Plain HTTP is accepted only for loopback, where it never leaves the device. */
+const SECURE_ADDRESS = /^(https:|http:\/\/(localhost|127\.0\.0\.1)([:/]|$))/i;
+
 const serverInput = z.object({
   address: z
     .string()
     .trim()
     .overwrite(typed => (typed.includes('://') ? typed : `https://${typed}`).replace(/\/+$/, ''))
-    .regex(/^https?:\/\/[\w.-]+(:\d+)?(\/[\w./-]*)?$/i, i18n.t('auth.serverInvalid')),
+    .regex(/^https?:\/\/[\w.-]+(:\d+)?(\/[\w./-]*)?$/i, i18n.t('auth.serverInvalid'))
+    .regex(SECURE_ADDRESS, i18n.t('auth.serverInsecure')),
 });
 
 export function ServerScreen({ navigation }: ScreenProps<'Server'>) {
