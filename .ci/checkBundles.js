@@ -14,7 +14,13 @@ for (const platform of ['android', 'ios']) {
   assert.equal(magicHex, HERMES_MAGIC_HEX, `${bundlePath} is not Hermes bytecode`);
 
   const { sources } = readJson(`${bundlePath}.map`);
-  assert.ok(sources.includes('/src/device/native/index.ts'), `${bundlePath} lacks the native device`);
-  assert.deepEqual(sources.filter(source => NON_RELEASE_SOURCE.test(source)), []);
+  assert.ok(
+    sources.includes('/src/device/native/index.ts'),
+    `${bundlePath} lacks the native device`,
+  );
+  assert.deepEqual(
+    sources.filter(source => NON_RELEASE_SOURCE.test(source)),
+    [],
+  );
   console.log(`${platform}: Hermes bytecode of ${sources.length} release modules`);
 }

@@ -12,7 +12,7 @@ import { formatChecklistProgress, formatChecklistSize } from '../proof/checklist
 import { taskPill } from '../records/statuses';
 import { AssigneeSheet } from './AssigneeSheet';
 import { HoursMeter } from './Budget';
-import { usePagedRows } from './usePagedRows';
+import { usePagedRows } from '../common/usePagedRows';
 
 interface TaskRowProps {
   task: Row<'tasks'>;

@@ -8,7 +8,7 @@ import { usePerform } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { useLeadsDueToday } from '../../hooks/reminders';
 import { Inline, ItemRow, RoundButton, Section } from '../common';
-import { usePagedRows } from '../jobs/usePagedRows';
+import { usePagedRows } from '../common/usePagedRows';
 import { ReminderLabel } from './ReminderLabel';
 
 const PAGE_SIZE = 5;

@@ -45,6 +45,7 @@ export const common = {
     'Not saved: this phone’s storage is full or unavailable. Free some space and try again.',
   unexpected: 'That did not work. Please try again.',
   notOnPhone: 'Not on this phone',
+  showMore: 'Show more ({{count}})',
   showOlder: 'Show older',
   olderNeedsConnection: 'Anything closed over 60 days ago shows when you are back online.',
   olderFailed: 'Older items could not be loaded.',

@@ -21,7 +21,6 @@ export const jobs = {
   noneHintField: 'A job shows here once you have a task on it.',
   noneWithStatus: 'No jobs with this status',
   showAll: 'Show all jobs',
-  showMore: 'Show more ({{count}})',
   calendar: 'Calendar',
   newJob: 'New job',
   noQuoteNeeded: 'No quote needed',

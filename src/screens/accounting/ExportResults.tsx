@@ -2,7 +2,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import type { ExportKind } from '@jobwren/domain/accounting/settings';
 import { ActionButton, Banner, Blank, Glyph, ItemRow, Section } from '../../components/common';
-import { usePagedRows } from '../../components/jobs/usePagedRows';
+import { usePagedRows } from '../../components/common/usePagedRows';
 import { useFormats } from '../../hooks/business';
 import { useOpenRecord } from '../../hooks/openRecord';
 import type { ExportRun } from './useExport';

@@ -2,7 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Glyph, ItemRow, Section } from '../../components/common';
-import { usePagedRows } from '../../components/jobs/usePagedRows';
+import { usePagedRows } from '../../components/common/usePagedRows';
 import { getSiteTitle, useSites } from '../../hooks/clients';
 import { useGo } from '../../hooks/navigation';
 

@@ -10,7 +10,7 @@ import { useTodaysTasks } from '../../hooks/jobs';
 import { useRecords } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { useNow, useToday } from '../../hooks/time';
-import { FigureTiles } from './FigureTiles';
+import { FigureTiles } from '../../components/common/FigureTiles';
 
 /** The timesheet total for a date range, counting a running entry up to `now`. */
 function getWorkedMinutes(entries: Row<'timeEntries'>[], { from, to }: DateRange, now: string) {

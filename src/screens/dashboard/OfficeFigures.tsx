@@ -13,7 +13,7 @@ import { useFormats, useMe } from '../../hooks/business';
 import { useLocal } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import type { Records } from '../../services/recordStore';
-import { FigureTiles, type Figure } from './FigureTiles';
+import { FigureTiles, type Figure } from '../../components/common/FigureTiles';
 
 /** The working set includes every open or unpaid record, so these totals are complete offline. */
 function readOfficeTotals(records: Records) {

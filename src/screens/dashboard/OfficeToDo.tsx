@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { dismissFailedMail } from '@jobwren/domain/messages/dismissMail';
 import type { Row } from '@jobwren/domain/records/collections';
 import { Glyph, ItemRow, RoundButton, Section } from '../../components/common';
-import { usePagedRows } from '../../components/jobs/usePagedRows';
+import { usePagedRows } from '../../components/common/usePagedRows';
 import { numberOf } from '../../components/records/statuses';
 import { useLocal, usePerform, useRecords } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';

@@ -13,7 +13,7 @@ import {
   Waiting,
   type PillProps,
 } from '../../components/common';
-import { usePagedRows } from '../../components/jobs/usePagedRows';
+import { usePagedRows } from '../../components/common/usePagedRows';
 import { taskPill } from '../../components/records/statuses';
 import { useBusiness, useFormats } from '../../hooks/business';
 import { useClock } from '../../hooks/clock';

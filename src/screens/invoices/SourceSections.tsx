@@ -8,7 +8,7 @@ import { cents, sum } from '@jobwren/domain/money/decimal';
 import { sumGross } from '@jobwren/domain/money/totals';
 import type { Row } from '@jobwren/domain/records/collections';
 import { dotted, Section, TickRow } from '../../components/common';
-import { usePagedRows } from '../../components/jobs/usePagedRows';
+import { usePagedRows } from '../../components/common/usePagedRows';
 import { useFormats, useNames } from '../../hooks/business';
 import { useRecords } from '../../hooks/local';
 import { isInstalment, type NewInvoiceForm } from './useNewInvoiceForm';

@@ -17,7 +17,7 @@ import {
   WithRecord,
 } from '../../components/common';
 import { Budget, HoursMeter } from '../../components/jobs/Budget';
-import { usePagedRows } from '../../components/jobs/usePagedRows';
+import { usePagedRows } from '../../components/common/usePagedRows';
 import { useFormats, useIsOffice, useMe, useNames } from '../../hooks/business';
 import { useLines } from '../../hooks/documents';
 import { useLocal } from '../../hooks/local';

@@ -17,7 +17,7 @@ import {
   Txt,
   type PillProps,
 } from '../../components/common';
-import { usePagedRows } from '../../components/jobs/usePagedRows';
+import { usePagedRows } from '../../components/common/usePagedRows';
 import { useFormats, useIsOffice, useMe, useNames } from '../../hooks/business';
 import { useAccent } from '../../hooks/contexts';
 import { useLines } from '../../hooks/documents';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
 import { Inline, ItemRow, Section, Txt } from '../../components/common';
 import { FileThumbnail } from '../../components/files/FileThumbnail';
-import { usePagedRows } from '../../components/jobs/usePagedRows';
+import { usePagedRows } from '../../components/common/usePagedRows';
 import { useFormats, useNames } from '../../hooks/business';
 import { useFiles } from '../../hooks/files';
 import { useRecord, useRecords } from '../../hooks/local';

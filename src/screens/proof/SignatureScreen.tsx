@@ -6,7 +6,7 @@ import { inOrder } from '@jobwren/domain/records/order';
 import { say } from '@jobwren/domain/text/say';
 import { ItemRow, Section, Surface, Txt } from '../../components/common';
 import { FormPage, TextField } from '../../components/form';
-import { usePagedRows } from '../../components/jobs/usePagedRows';
+import { usePagedRows } from '../../components/common/usePagedRows';
 import { formatChecklistProgress } from '../../components/proof/checklistLabel';
 import { taskPill } from '../../components/records/statuses';
 import { useEntryForm } from '../../hooks/forms';

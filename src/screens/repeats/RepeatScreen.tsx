@@ -23,7 +23,7 @@ import {
   useConfirm,
   WithRecord,
 } from '../../components/common';
-import { usePagedRows } from '../../components/jobs/usePagedRows';
+import { usePagedRows } from '../../components/common/usePagedRows';
 import { jobPill, numberOf } from '../../components/records/statuses';
 import { formatFrequency, getRepeatPill } from '../../components/repeats/labels';
 import { useBusiness, useFormats } from '../../hooks/business';

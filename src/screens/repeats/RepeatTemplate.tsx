@@ -4,7 +4,7 @@ import type { Row } from '@jobwren/domain/records/collections';
 import { copyJobToRepeat } from '@jobwren/domain/repeats/repeats';
 import { getInstantAtMinute } from '@jobwren/domain/time/zone';
 import { ChoiceSheet, dotted, ItemRow, Section } from '../../components/common';
-import { usePagedRows } from '../../components/jobs/usePagedRows';
+import { usePagedRows } from '../../components/common/usePagedRows';
 import { formatChecklistSize } from '../../components/proof/checklistLabel';
 import { numberOf } from '../../components/records/statuses';
 import { useBusiness, useFormats, useNames } from '../../hooks/business';

@@ -4,7 +4,7 @@ import { formatField, getFieldLabel } from '@jobwren/domain/reports/format';
 import type { Report } from '@jobwren/domain/reports/report';
 import { Blank, TwoColumns } from '../../components/common';
 import { useFormats, useMe } from '../../hooks/business';
-import { FigureTiles } from '../dashboard/FigureTiles';
+import { FigureTiles } from '../../components/common/FigureTiles';
 import { getFigureIcon, reportIcons } from './icons';
 import { ReportChart } from './ReportChart';
 import { ReportTable } from './ReportTable';

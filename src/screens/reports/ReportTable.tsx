@@ -6,7 +6,7 @@ import { formatField, getFieldLabel } from '@jobwren/domain/reports/format';
 import type { Report, ReportRow, ReportValues } from '@jobwren/domain/reports/report';
 import type { Formats } from '@jobwren/domain/text/format';
 import { dotted, Section, Tappable, Txt } from '../../components/common';
-import { usePagedRows } from '../../components/jobs/usePagedRows';
+import { usePagedRows } from '../../components/common/usePagedRows';
 import { useFormats } from '../../hooks/business';
 import { useGo } from '../../hooks/navigation';
 import { useOpenRecord } from '../../hooks/openRecord';

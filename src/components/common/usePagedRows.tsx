@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../common';
+import { ActionButton } from './ActionButton';
 
 /** Limits the rows that a `Section` renders. `showMoreButton` is false once all are visible. */
 export function usePagedRows<Item>(rows: Item[], pageSize: number) {
@@ -12,7 +12,7 @@ export function usePagedRows<Item>(rows: Item[], pageSize: number) {
     showMoreButton: hiddenCount > 0 && (
       <ActionButton
         look="plain"
-        label={t('jobs.showMore', { count: hiddenCount })}
+        label={t('common.showMore', { count: hiddenCount })}
         onPress={() => setVisibleCount(visibleCount * 2)}
       />
     ),

@@ -1,9 +1,12 @@
 import { chunk, compact } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { Glyph, Inline, Stack, Tappable, Txt } from '../../components/common';
-import { cardStyle } from '../../components/common/Surface';
 import { space, type Tone } from '../../theme';
+import { Glyph } from './Glyph';
+import { Inline, Stack } from './Layout';
+import { cardStyle } from './Surface';
+import { Tappable } from './Tappable';
+import { Txt } from './Txt';
 
 export interface Figure {
   label: string;
