@@ -1,0 +1,75 @@
+import type { Knex } from 'knex';
+import { z } from 'zod';
+import { roles } from '@jobwren/domain/access/roles';
+import { sights } from '@jobwren/domain/access/sights';
+import { nameOf } from '@jobwren/domain/operations/context';
+import { collections } from '@jobwren/domain/records/collections';
+import { searchedFields, type SearchedKind } from '@jobwren/domain/search/fields';
+import {
+  IGNORED_CHARACTERS,
+  parseSearchTerms,
+  searchKinds,
+  ZERO_PADDING,
+  type SearchKind,
+  type SearchTerm,
+} from '@jobwren/domain/search/terms';
+import { sqlName } from '../db/tables';
+import { route, type Route } from '../http/route';
+import { listInput, listRecords, type PageSource } from '../records/listing';
+import { selectPage } from '../records/pageQuery';
+import type { Services } from '../services';
+
+const buildNormalizedSql = (expression: string) =>
+  `lower(regexp_replace(normalize(${expression}, nfd), :ignoredCharacters, '', 'g'))`;
+
+const buildColumnSql = (field: string) =>
+  field === 'number' ? `number, regexp_replace(number, :zeroPadding, '\\1', 'g')` : sqlName(field);
+
+/** The condition that a row of `kind`, or a record that it references, matches `term`. */
+function buildMatchSql(kind: SearchedKind, term: SearchTerm): string {
+  const { textFields, hasPhone, references } = searchedFields[kind];
+  const text = `concat_ws(' ', ${textFields.map(buildColumnSql).join(', ')})`;
+  const conditions = Object.entries(references).map(
+    ([foreignKey, referencedKind]) =>
+      `${sqlName(foreignKey)} in (select id from ${sqlName(referencedKind)}
+         where business_id = :businessId and ${buildMatchSql(referencedKind, term)})`,
+  );
+  conditions.push(`strpos(${buildNormalizedSql(text)}, ${buildNormalizedSql(':word')}) > 0`);
+  if (hasPhone && term.phoneDigits) {
+    conditions.push(`strpos(regexp_replace(phone, '\\D', '', 'g'), :phoneDigits) > 0`);
+  }
+  return `(${conditions.join(' or ')})`;
+}
+
+const buildMatch = (db: Knex, businessId: string, kind: SearchKind, term: SearchTerm) =>
+  db.raw(buildMatchSql(kind, term), {
+    ...term,
+    businessId,
+    ignoredCharacters: IGNORED_CHARACTERS.source,
+    zeroPadding: ZERO_PADDING.source,
+  });
+
+const createSearchRoute = ({ db, ledger }: Services, kind: SearchKind) =>
+  route({
+    route: `GET /search/${kind}`,
+    title: `Find each ${nameOf(kind).thing} by name, number, phone or address, newest first`,
+    roles: roles.filter(role => sights[role][kind]),
+    input: listInput,
+    output: z.object({ items: z.array(collections[kind].schema), next: z.string().nullable() }),
+    handle({ actor, input }) {
+      const source: PageSource = {
+        recordsOf: () => ledger.recordsOf(actor),
+        async page({ businessId }, _kind, pageQuery) {
+          const query = selectPage(db, businessId, kind, pageQuery);
+          for (const term of parseSearchTerms(input.q)) {
+            query.where(buildMatch(db, businessId, kind, term));
+          }
+          return query;
+        },
+      };
+      return listRecords(source, actor, kind, { ...input, q: '' });
+    },
+  });
+
+export const createSearchRoutes = (services: Services): Route[] =>
+  searchKinds.map(kind => createSearchRoute(services, kind));
