@@ -14,6 +14,7 @@ import { createQuoteRoutes } from './quotes/routes';
 import { recordRoutes } from './records/routes';
 import { createReportRoutes } from './reports/routes';
 import { createSalesRoutes } from './sales/routes';
+import { createSearchRoutes } from './search/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 import { buildTimesheetRoutes } from './timesheets/routes';
@@ -33,6 +34,7 @@ export function allRoutes(services: Services): Route[] {
     ...authRoutes(services),
     ...createBusinessRoutes(services),
     ...createSalesRoutes(services),
+    ...createSearchRoutes(services),
     ...syncRoutes(services.ledger),
     ...createPurchasingRoutes(services),
     ...createImportRoutes(services),

@@ -22,6 +22,7 @@ import { reports } from './en/reports';
 import { repeats } from './en/repeats';
 import { sales } from './en/sales';
 import { schedule } from './en/schedule';
+import { search } from './en/search';
 import { timesheets } from './en/timesheets';
 
 const translation = {
@@ -48,6 +49,7 @@ const translation = {
   repeats,
   sales,
   schedule,
+  search,
   timesheets,
 };
 

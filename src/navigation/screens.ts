@@ -16,6 +16,7 @@ import { reportScreens } from '../screens/reports';
 import { repeatScreens } from '../screens/repeats';
 import { salesScreens } from '../screens/sales';
 import { scheduleScreens } from '../screens/schedule';
+import { searchScreens } from '../screens/search';
 import { timesheetScreens } from '../screens/timesheets';
 import { Tabs } from './Tabs';
 
@@ -25,6 +26,7 @@ export const signedInScreens: Screens = {
   ...salesScreens,
   ...clientScreens,
   ...inboxScreens,
+  ...searchScreens,
   ...quoteScreens,
   ...purchasingScreens,
   ...importScreens,

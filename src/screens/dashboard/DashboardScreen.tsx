@@ -4,6 +4,7 @@ import { InboxButton } from '../../components/inbox/InboxButton';
 import { DueReminders } from '../../components/sales/DueReminders';
 import { useBusiness, useFormats, useIsOffice, useMe } from '../../hooks/business';
 import { useToday } from '../../hooks/time';
+import { SearchButton } from '../search/SearchButton';
 import { TimeToReview } from '../timesheets/TimeToReview';
 import { ClockCard } from './ClockCard';
 import { FieldFigures } from './FieldFigures';
@@ -22,7 +23,12 @@ export function DashboardScreen() {
       title={t('dashboard.hello', { name: me.name.split(' ')[0] })}
       subtitle={useFormats().day(useToday())}
       leading={<Initials name={me.name} />}
-      actions={<InboxButton />}
+      actions={
+        <>
+          <SearchButton />
+          <InboxButton />
+        </>
+      }
       band={
         <Inline>
           <Pill label={dotted(t(`common.roles.${me.role}`), useBusiness().name)} />
