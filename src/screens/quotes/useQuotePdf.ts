@@ -5,9 +5,9 @@ import { appendPdf, isPdf, loadPdf, PDF_MIME } from '@jobwren/domain/documents/p
 import { isPhoto, splitFileName } from '@jobwren/domain/files/fileTypes';
 import { loadQuoteDocument } from '@jobwren/domain/quotes/document';
 import type { Row } from '@jobwren/domain/records/collections';
-import { Unreachable } from '../../api/api';
 import { useDevice, useWorkspace } from '../../hooks/contexts';
 import { flash } from '../../hooks/feedback';
+import { useFileReader } from '../../hooks/fileContent';
 
 /** Attachments are merged in memory, so their total size on a phone is capped. */
 const MAX_MERGED_BYTES = 25 * 1024 * 1024;
@@ -21,18 +21,8 @@ interface Attachment {
 export function useQuotePdf(quoteId: string) {
   const { t } = useTranslation();
   const { printer, sharing, fileSystem } = useDevice();
-  const { replica, fileCache, syncer } = useWorkspace();
-
-  /** Resolves to null if the file is not cached and cannot be downloaded now. */
-  async function readFile(file: Row<'files'>): Promise<string | null> {
-    if (!syncer.state.online && !fileCache.isCached(file)) {
-      return null;
-    }
-    return fileCache
-      .fetchUri(file)
-      .then(uri => fileSystem.readBase64(uri))
-      .catch(error => (error instanceof Unreachable ? null : Promise.reject(error)));
-  }
+  const { replica } = useWorkspace();
+  const readFile = useFileReader();
 
   async function readAttachments(files: Row<'files'>[]): Promise<Attachment[]> {
     const attachments: Attachment[] = [];
