@@ -1,4 +1,4 @@
-import { groupBy, Mutex } from 'es-toolkit';
+import { groupBy, Mutex, uniqBy } from 'es-toolkit';
 import {
   collections,
   withDefaults,
@@ -34,6 +34,8 @@ export class LocalCopy {
   readonly records = new RecordStore();
   mark?: Mark;
   private readonly turn = new Mutex();
+  /** One change for each bucket that is not stored yet. A failed write leaves it for the next. */
+  private unstoredChanges: Change[] = [];
 
   constructor(private readonly storage: Storage) {}
 
@@ -74,8 +76,13 @@ export class LocalCopy {
     this.records.apply(changes);
     await this.turn.acquire();
     try {
-      if (changes.length > 0) {
-        await this.storage.setMany(this.bucketsHolding(changes));
+      this.unstoredChanges = uniqBy(
+        [...this.unstoredChanges, ...changes],
+        ({ kind, id }) => `${kind}/${bucketOf(id)}`,
+      );
+      if (this.unstoredChanges.length > 0) {
+        await this.storage.setMany(this.bucketsHolding(this.unstoredChanges));
+        this.unstoredChanges = [];
       }
       if (mark) {
         await this.storage.setItem(MARK, JSON.stringify(mark));

@@ -1,4 +1,4 @@
-import { isEqual, Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import { applyWrite } from '@jobwren/domain/operations/apply';
 import type { Origin } from '@jobwren/domain/operations/context';
@@ -86,9 +86,8 @@ export class Replica {
   /** Queues a refused write again, corrected or as it was, with those that it held. */
   async retry(entry: Entry, input = entry.write.input): Promise<void> {
     const held = this.outbox.refused.filter(other => other.heldBy === entry.write.id);
-    const write = isEqual(input, entry.write.input)
-      ? entry.write
-      : { ...entry.write, id: uuid(), input };
+    // The id stays, because the ids of the records that the held writes refer to derive from it.
+    const write = { ...entry.write, input };
     await this.retryAll([{ ...entry, write }, ...held]);
   }
 
