@@ -38,6 +38,26 @@ export class Gateway extends EventEmitter {
 
   forwardToOtherServer = request => this.send(request, (this.serverIndex + 1) % SERVER_COUNT);
 
+  /** Starts `runTransfer` and withholds its first reply. The returned function lets it finish. */
+  async holdReply(runTransfer) {
+    const events = new EventEmitter();
+    const [held, released] = [once(events, 'held'), once(events, 'released')];
+    this.interceptors = [
+      request =>
+        this.forward(request).finally(() => {
+          events.emit('held');
+          return released;
+        }),
+    ];
+    const transfer = runTransfer();
+    await Promise.race([held, transfer]);
+    this.interceptors = [];
+    return () => {
+      events.emit('released');
+      return transfer;
+    };
+  }
+
   private async send({ path, ...options }, serverIndex) {
     const response = await fetch(this.cluster.servers[serverIndex].url + path, options);
     const { status } = response;

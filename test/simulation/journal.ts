@@ -1,10 +1,11 @@
 import { isEqual } from 'es-toolkit';
+import { FAILED_ORDER_ROUTES, ORDER_ROUTES } from './generators/purchasing';
 
 /** What the simulation did and observed in one round. The invariants compare the end state with it. */
 export class Journal {
   /** Every write that a phone stored, by id, in the order in which they were made. */
   writes = new Map();
-  /** The ids of refused writes that a user discarded, corrected or did over. */
+  /** The ids of refused writes that a user discarded or did over. */
   dismissedWriteIds = new Set();
   /** The versions at which the servers reported each write as applied, by write id. */
   appliedVersions = new Map();
@@ -17,6 +18,8 @@ export class Journal {
   serverErrors = [];
   /** The name of each fault that took effect. */
   faults = [];
+  /** The faults that took effect, and the routes of the writes that are applied or still queued. */
+  coverage = new Set();
   trace = [];
 
   addTrace(event, details = {}) {
@@ -25,6 +28,7 @@ export class Journal {
 
   recordFault(name) {
     this.faults.push(name);
+    this.coverage.add(name);
     this.addTrace('fault', { name });
   }
 
@@ -33,8 +37,18 @@ export class Journal {
     for (const { write } of phone.outbox.entries) {
       if (!isEqual(this.writes.get(write.id), write)) {
         this.writes.set(write.id, write);
+        this.coverage.add(write.route);
         this.addTrace('write', { phone: phone.name, ...write });
       }
+    }
+  }
+
+  /** Removes from `coverage` the routes whose writes were all refused, and those that they need. */
+  updateCoverage({ appliedWrites }) {
+    const routes = appliedWrites.filter(({ id }) => this.writes.has(id)).map(({ route }) => route);
+    this.coverage = new Set([...routes, ...this.faults]);
+    if (!FAILED_ORDER_ROUTES.every(route => this.coverage.has(route))) {
+      ORDER_ROUTES.forEach(route => this.coverage.delete(route));
     }
   }
 

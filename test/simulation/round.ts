@@ -10,7 +10,6 @@ import { Journal } from './journal';
 import { recover } from './recovery';
 import { runStep } from './steps';
 
-const STEPS_PER_PHASE = 1000;
 const STEPS_PER_FOCUS = 200;
 const MAX_REPORTED_VIOLATIONS = 10;
 const TRACE_DIRECTORY = '.data/simulation';
@@ -70,23 +69,24 @@ async function writeTrace({ seed, journal, cluster }) {
 }
 
 /**
- * Runs a fixed number of steps with faults, recovers, and checks every invariant. Returns the
+ * Runs `stepCount` steps with faults, recovers, and checks every invariant. Returns the
  * database snapshot, or throws an error that names the seed and the trace file.
  */
-export async function runPhase(round, priorityRoutes = []) {
+export async function runPhase(round, stepCount) {
   try {
     let focusId;
-    for (let stepIndex = 0; stepIndex < STEPS_PER_PHASE; stepIndex++) {
+    for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
       if (stepIndex % STEPS_PER_FOCUS === 0) {
         focusId = round.random.nextId();
       }
-      await runStep({ ...round, focusId, priorityRoutes });
+      await runStep({ ...round, focusId });
     }
     const endState = await recover(round);
     const violations = findViolations(endState);
     if (violations.length > 0) {
       throw new Error(violations.slice(0, MAX_REPORTED_VIOLATIONS).join('\n'));
     }
+    round.journal.updateCoverage(endState.snapshot);
     return endState.snapshot;
   } catch (cause) {
     const tracePath = await writeTrace(round);

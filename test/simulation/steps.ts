@@ -3,14 +3,16 @@ import { Random } from '../../bench/data/random';
 import { actions, ignoreExpectedError } from './actions';
 import { SERVER_COUNT } from './cluster';
 import { faults } from './faults';
-import { pickWeighted } from './weights';
+import { lastingFaults } from './lastingFaults';
+import { favourUncovered, pickWeighted } from './weights';
 
 const ACTION_WEIGHTS = {
-  performOperation: 1000,
-  push: 10,
+  performOperation: 1400,
+  push: 7,
   pull: 8,
   pushAndPull: 16,
   syncAllPhones: 3,
+  workDuringSlowReply: 4,
   upload: 8,
   addFile: 6,
   renameQueuedFile: 2,
@@ -20,16 +22,17 @@ const ACTION_WEIGHTS = {
   discardRefusedWrite: 30,
   deliverDelayedRequest: 3,
   restartApp: 1,
-  setClock: 3,
-  expireToken: 2,
-  setMailServerState: 2,
-  reassignTask: 2,
+  wrongClock: 3,
+  expiredToken: 2,
+  mailServerDown: 2,
+  reassignment: 2,
+  roleChange: 3,
 };
 
 const STORAGE_FAULT_WEIGHTS = { none: 20, appKill: 1, fullStorage: 1 };
 
 const TRANSFER_FAULT_WEIGHTS = {
-  none: 50,
+  none: 30,
   lostRequest: 6,
   lostReply: 14,
   concurrentDuplicate: 8,
@@ -37,7 +40,7 @@ const TRANSFER_FAULT_WEIGHTS = {
   appKill: 10,
   fullStorage: 4,
   droppedDatabaseConnections: 2,
-  serverKill: 0.5,
+  serverKill: 0.3,
 };
 
 /** The faults that each action can meet. */
@@ -53,14 +56,9 @@ const FAULT_WEIGHTS = {
   upload: TRANSFER_FAULT_WEIGHTS,
 };
 
-/** The faults that wrap one action, and those that an action leaves in force. */
-export const FAULT_NAMES = [
-  ...Object.keys(faults),
-  'wrongClock',
-  'expiredToken',
-  'mailServerDown',
-  'reassignment',
-];
+export const FAULT_NAMES = [...Object.keys(faults), ...Object.keys(lastingFaults)];
+
+const allActions = { ...actions, ...lastingFaults };
 
 /**
  * Runs one random action on one random phone, possibly under a fault. Each step has its own
@@ -68,9 +66,11 @@ export const FAULT_NAMES = [
  */
 export async function runStep(round) {
   const { phones, journal } = round;
+  const uncovered = FAULT_NAMES.filter(name => !journal.coverage.has(name));
   const random = new Random(round.random.nextInteger(0, 2 ** 31 - 1));
-  const actionName = pickWeighted(round.random, ACTION_WEIGHTS);
-  const faultName = pickWeighted(round.random, FAULT_WEIGHTS[actionName] ?? { none: 1 });
+  const actionName = pickWeighted(round.random, favourUncovered(ACTION_WEIGHTS, uncovered));
+  const faultWeights = FAULT_WEIGHTS[actionName] ?? { none: 1 };
+  const faultName = pickWeighted(round.random, favourUncovered(faultWeights, uncovered));
   const phone = round.random.pickOne(phones);
   const step = { ...round, phone, random, recordFault: once(() => journal.recordFault(faultName)) };
 
@@ -83,7 +83,7 @@ export async function runStep(round) {
 
   async function runAction() {
     try {
-      await actions[actionName](step);
+      await allActions[actionName](step);
     } catch (error) {
       ignoreExpectedError(error);
     }

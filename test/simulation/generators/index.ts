@@ -1,9 +1,10 @@
 import { operations } from '@jobwren/domain/operations/catalogue';
-import { pickWeighted } from '../weights';
+import { favourUncovered, pickWeighted } from '../weights';
 import { businessGenerators } from './business';
-import { createInputSource } from './inputSource';
+import { createInputSource, getRole } from './inputSource';
 import { invoiceGenerators } from './invoices';
 import { jobGenerators } from './jobs';
+import { kitGenerators } from './kits';
 import { lineGenerators } from './lines';
 import { proofGenerators } from './proof';
 import { purchasingGenerators } from './purchasing';
@@ -24,17 +25,19 @@ export const generators = {
   ...invoiceGenerators,
   ...proofGenerators,
   ...repeatGenerators,
+  ...kitGenerators,
 };
 
 /** Printing a PDF costs as much as a hundred other operations. */
 const PDF_WEIGHT = 0.15;
 const DELETE_WEIGHT = 0.4;
-const PRIORITY_WEIGHT = 3;
 
 const ROUTE_WEIGHTS = {
   'POST /line-items': 10,
   'PATCH /line-items/:id': 4,
   'POST /quotes': 2,
+  'POST /quotes/:id/accept': 2,
+  'POST /quotes/:id/convert': 2,
   'POST /tasks': 2,
   'POST /work-records': 3,
   'POST /invoices': 5,
@@ -50,15 +53,13 @@ const ROUTE_WEIGHTS = {
 
 const getWeight = route => ROUTE_WEIGHTS[route] ?? (route.startsWith('DELETE') ? DELETE_WEIGHT : 1);
 
-/** Picks an operation that the phone's user may perform, favouring `priorityRoutes`. */
-export function pickRoute({ phone, random, priorityRoutes }) {
+/** Picks an operation that the phone's user may perform. */
+export function pickRoute({ phone, random, journal }) {
   const weights = operations
-    .filter(({ route, roles }) => route in generators && roles.includes(phone.account.user.role))
-    .map(({ route }) => [
-      route,
-      getWeight(route) + (priorityRoutes.includes(route) ? PRIORITY_WEIGHT : 0),
-    ]);
-  return pickWeighted(random, Object.fromEntries(weights));
+    .filter(({ route, roles }) => route in generators && roles.includes(getRole(phone)))
+    .map(({ route }) => [route, getWeight(route)]);
+  const uncovered = Object.keys(generators).filter(route => !journal.coverage.has(route));
+  return pickWeighted(random, favourUncovered(Object.fromEntries(weights), uncovered));
 }
 
 export const generateInput = (step, route) => generators[route](createInputSource(step));

@@ -15,6 +15,9 @@ export const isLabel = value => /^label-\w+$/.test(value);
 export const addMinutes = (instant, minutes) =>
   new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
 
+export const getRole = ({ view, account }) =>
+  (view.get('users', account.user.id) ?? account.user).role;
+
 /** Random values and records from which a generator builds an input, as one phone sees them. */
 export function createInputSource({ phone, phones, random, focusId }) {
   const staffIds = phones.map(({ account }) => account.user.id);
@@ -43,7 +46,7 @@ export function createInputSource({ phone, phones, random, focusId }) {
     random,
     view: phone.view,
     userId: phone.account.user.id,
-    isField: phone.account.user.role === 'field',
+    isField: getRole(phone) === 'field',
     /** The admin, the office user and the field worker. */
     staffIds,
     pickOne,

@@ -1,11 +1,13 @@
 import { generateId } from './inputSource';
 import { isUnconverted } from './quotes';
 
+const PARENT_TYPES = ['quote', 'quote', 'quote', 'job', 'job', 'invoice', 'kit'];
+
 const isPlanned = line =>
   line.parentType === 'job' && line.kind !== 'labour' && (!line.used || line.plannedQty !== null);
 
 function pickParent({ isField, pickOne, pickId }) {
-  const parentType = isField ? 'job' : pickOne(['quote', 'quote', 'quote', 'job', 'invoice']);
+  const parentType = isField ? 'job' : pickOne(PARENT_TYPES);
   const predicate = parentType === 'quote' ? isUnconverted : undefined;
   return { parentType, parentId: pickId(`${parentType}s`, predicate) };
 }

@@ -29,3 +29,8 @@ export const purchasingGenerators = {
   'POST /purchase-orders/:id/mark-sent': generateFailedOrderId,
   'DELETE /purchase-orders/:id': generateFailedOrderId,
 };
+
+const routes = Object.keys(purchasingGenerators);
+export const ORDER_ROUTES = routes.filter(route => route.endsWith('/order'));
+/** These apply only after one of `ORDER_ROUTES` has made an order whose mail failed. */
+export const FAILED_ORDER_ROUTES = routes.filter(route => route.includes('/purchase-orders/'));

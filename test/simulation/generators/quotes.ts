@@ -14,6 +14,7 @@ export const quoteGenerators = {
     ]);
     return { title: nextLabel(), ...generateRecipient() };
   },
+  'POST /variations': ({ pickId, nextLabel }) => ({ jobId: pickId('jobs'), title: nextLabel() }),
   'PATCH /quotes/:id': ({ pickId, pickFields, nextLabel, nextTaxRate }) => ({
     id: pickId('quotes', isUnconverted),
     ...pickFields({ title: nextLabel(), specification: nextLabel(), taxRate: nextTaxRate() }),

@@ -1,7 +1,7 @@
 import { addMinutes, generateId } from './inputSource';
 
 /** One span in twenty is long enough to be flagged. */
-function generateSpan({ random, nextInstant }) {
+export function generateSpan({ random, nextInstant }) {
   const start = nextInstant(-30, -1);
   const maxMinutes = random.nextBoolean(0.05) ? 1400 : 300;
   return { start, end: addMinutes(start, random.nextInteger(1, maxMinutes)) };

@@ -6,6 +6,7 @@ import {
 } from './claims';
 import { checkAdminCopyMatchesTables, checkPhonesMatchServer } from './convergence';
 import { checkFilesStored, checkMailsSentOnce } from './delivery';
+import { checkChecklistTicks, checkRepeatJobsCreatedOnce } from './jobs';
 import { checkDocumentTotals, checkInvoiceBalances, checkLeadValues } from './totals';
 import { checkUsage } from './usage';
 import {
@@ -31,6 +32,8 @@ const invariants = [
   checkInvoiceBalances,
   checkLeadValues,
   checkUsage,
+  checkChecklistTicks,
+  checkRepeatJobsCreatedOnce,
   checkFilesStored,
   checkMailsSentOnce,
 ];
