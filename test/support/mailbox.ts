@@ -14,8 +14,11 @@ export async function startMailbox() {
   let resumed = Promise.resolve();
   let isAvailable = true;
   const smtp = new SMTPServer({
-    onConnect: (_session, done) =>
-      resumed.then(() => done(isAvailable ? undefined : createSmtpError(421, 'Not available'))),
+    async onConnect(_session, done) {
+      events.emit('connected');
+      await resumed;
+      done(isAvailable ? undefined : createSmtpError(421, 'Not available'));
+    },
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
