@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import dotenv from 'dotenv';
+import { handleOutageRejections } from './background/outageRejections';
 import { readSettings } from './settings';
 import { startServer } from './start';
 
@@ -10,6 +11,7 @@ try {
   const server = await startServer(readSettings(process.env), {
     afterRestore: values['after-restore'],
   });
+  handleOutageRejections(server.services.log);
   server.services.log.info(`Jobwren is listening at ${server.url}`);
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => server.stop());

@@ -39,7 +39,10 @@ export const tickChecklistItem = operation({
     if (!parseChecklist(task.checklist).includes(item)) {
       refuseField('item', 'proof.itemRemoved', { item }, 409);
     }
-    if (task.checklistTicks.some(tick => tick.item === item && tick.at > ctx.at)) {
+    const lastTick = task.checklistTicks.find(tick => tick.item === item);
+    // A phone's own ticks apply in queue order, even if its clock was changed between them.
+    const followsOwnTick = !!ctx.deviceId && lastTick?.userId === ctx.actor.id;
+    if (lastTick && lastTick.at > ctx.at && !followsOwnTick) {
       return id;
     }
     const otherTicks = task.checklistTicks.filter(tick => tick.item !== item);

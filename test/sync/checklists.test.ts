@@ -39,6 +39,18 @@ test('a later untick stands over an earlier tick that arrives after it', async (
   expect(await listTickUserIds(admin, task)).toEqual([undefined, undefined]);
 });
 
+test('an untick stands although the phone’s clock was set back after its tick', async () => {
+  const { admin, worker, task } = await createChecklistJob(server);
+  const phone = await openPhone(server, worker);
+  phone.clockError = 24 * 3600_000;
+  await phone.perform(tickChecklistItem, { id: task.id, item: 'Isolate supply' });
+  phone.clockError = 0;
+  await phone.perform(tickChecklistItem, { id: task.id, item: 'Isolate supply', done: false });
+  expect(phone.view.get('tasks', task.id).checklistTicks).toMatchObject([{ done: false }]);
+  await phone.sync();
+  expect((await admin.get(`/tasks/${task.id}`)).checklistTicks).toMatchObject([{ done: false }]);
+});
+
 test('an offline tick follows its item when the office reorders the checklist', async () => {
   const { admin, worker, task } = await createChecklistJob(server);
   const phone = await openPhone(server, worker);
