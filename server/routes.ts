@@ -1,3 +1,4 @@
+import { createAcceptanceRoutes } from './acceptance/routes';
 import { createAccountingRoutes } from './accounting/routes';
 import { authRoutes } from './auth/routes';
 import { createFileRoutes } from './files/routes';
@@ -40,6 +41,7 @@ export function allRoutes(services: Services): Route[] {
     ...createImportRoutes(services),
     ...createFileRoutes(services),
     ...createQuoteRoutes(services),
+    ...createAcceptanceRoutes(services),
     ...buildTimesheetRoutes(services),
     ...createInvoicePdfRoutes(services),
     ...createProofRoutes(services),

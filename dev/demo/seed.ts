@@ -3,6 +3,7 @@ import { seedFieldWork } from './fieldWork';
 import { demoStaff, foundFirm, type DemoServer } from './firm';
 import { seedInvoices } from './invoices';
 import { seedJobs } from './jobs';
+import { seedOnlineAnswers } from './onlineAnswers';
 import { seedPastTrading } from './pastTrading';
 import { seedProof } from './proof';
 import { seedPurchasing } from './purchasing';
@@ -21,6 +22,7 @@ export async function seedDemo(server: DemoServer): Promise<void> {
   await seedPastTrading(firm);
   await seedQuotes(firm);
   await seedInvoices(firm);
+  await seedOnlineAnswers(firm, server);
   await seedSales(firm);
   await seedWonWork(firm);
   await seedFiles(firm);

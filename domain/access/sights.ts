@@ -71,6 +71,7 @@ const field: Sights = {
       'defaultMargin',
       'bankDetails',
       'quoteTerms',
+      'followUpExcludedClientIds',
       'nextQuoteNumber',
       'nextOrderNumber',
       'nextInvoiceNumber',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { roles } from '../access/roles';
 import * as field from '../core/fields';
+import { followUpFields } from '../followUps/fields';
 import { collection } from '../records/collection';
 import { workingHoursFields } from '../schedule/workingHours';
 import { say } from '../text/say';
@@ -40,6 +41,7 @@ export const business = collection({
     bankDetails: field.text(1000),
     quoteTerms: field.text(field.LONG_TEXT),
     quoteValidDays: field.whole(1, 365).default(30),
+    ...followUpFields,
     quotePrefix: prefix('Q-'),
     nextQuoteNumber: nextNumber,
     jobPrefix: prefix('J-'),

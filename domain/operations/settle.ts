@@ -1,4 +1,5 @@
 import { settleFiles } from '../files/settleFiles';
+import { settleFollowUps } from '../followUps/followUps';
 import { settleBilling } from '../invoices/billing';
 import { settleJobs } from '../jobs/settle';
 import { settleUsage } from '../jobs/usage';
@@ -21,6 +22,7 @@ export async function settleWrite(ctx: Context): Promise<void> {
   await settleFiles(ctx.records);
   await settleRepeats(ctx.records);
   await settleDeferredQuoteMail(ctx);
+  await settleFollowUps(ctx);
 }
 
 /** The totals of the jobs touched, once for a whole batch. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { acceptanceFields } from '../acceptance/fields';
 import * as field from '../core/fields';
 import { documentFields } from '../documents/fields';
 import { collection } from '../records/collection';
@@ -24,6 +25,7 @@ export const quotes = collection({
   },
   managed: {
     ...documentFields,
+    ...acceptanceFields,
     status: z.enum(quoteStatuses).default('draft'),
     jobId: field.optional(field.id),
     /** Its job has the status `invoiced`, so phones no longer need the quote for billing. */

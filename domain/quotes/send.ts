@@ -1,3 +1,5 @@
+import { acceptanceFields } from '../acceptance/fields';
+import { loadQuoteFingerprint } from '../acceptance/fingerprint';
 import { officeStaff } from '../access/roles';
 import * as field from '../core/fields';
 import { refuse, refuseField } from '../core/refusal';
@@ -45,7 +47,8 @@ async function queueDeferredMail(ctx: Context, quoteId: string): Promise<void> {
     ctx.update('quotes', quote, { deferredMail: { ...mail, pendingFileIds: missingIds } });
     return;
   }
-  ctx.update('quotes', quote, { deferredMail: null });
+  const sentFingerprint = await loadQuoteFingerprint(ctx.records, quote);
+  ctx.update('quotes', quote, { deferredMail: null, sentFingerprint });
   await queueMail(ctx, { ...mail, kind: 'quote', parentKind: 'quotes', parentId: quoteId });
 }
 
@@ -63,8 +66,8 @@ export const sendQuote = operation({
   kind: 'quotes',
   roles: officeStaff,
   seals: true,
-  input: sendInput.extend({ pendingFileIds: field.ids() }),
-  async run(ctx, { id, expectedTotal, message, pendingFileIds, to: typedAddress }) {
+  input: sendInput.extend({ pendingFileIds: field.ids(), serverUrl: acceptanceFields.serverUrl }),
+  async run(ctx, { id, expectedTotal, message, pendingFileIds, serverUrl, to: typedAddress }) {
     const quote = await issueQuote(ctx, id, expectedTotal);
     const business = await ctx.business();
     if (quote.expiryDate && isExpired(quote, dayOf(ctx.at, business.timeZone))) {
@@ -77,6 +80,7 @@ export const sendQuote = operation({
       mailStatus: 'queued',
       mailError: '',
       sentTotal: quote.total,
+      serverUrl: serverUrl ?? quote.serverUrl,
     });
     await queueDeferredMail(ctx, id);
     return id;
@@ -101,6 +105,7 @@ export const handOverQuote = operation({
       status: getStatusAfterDelivery(quote),
       sentAt: ctx.at,
       sentTotal: quote.total,
+      sentFingerprint: await loadQuoteFingerprint(ctx.records, quote),
       deferredMail: null,
       mailStatus: null,
       mailError: '',

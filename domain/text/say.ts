@@ -1,7 +1,9 @@
 import { createInstance } from 'i18next';
+import { acceptance } from './acceptance';
 import { auth } from './auth';
 import { common } from './common';
 import { files } from './files';
+import { followUps } from './followUps';
 import { imports } from './imports';
 import { invoices } from './invoices';
 import { jobs } from './jobs';
@@ -16,9 +18,11 @@ import { schedule } from './schedule';
 import { timesheets } from './timesheets';
 
 const english = {
+  acceptance,
   auth,
   common,
   files,
+  followUps,
   imports,
   invoices,
   jobs,

@@ -1,5 +1,6 @@
 import { deleteExpiredCredentials } from '../auth/expiredCredentials';
 import { removeAbandonedUploads } from '../files/storage';
+import { sendFollowUps } from '../followUps/sendFollowUps';
 import { deleteExpiredCsvUploads } from '../imports/csvUploads';
 import { sweepRepeatJobs } from '../repeats/createRepeatJobs';
 import type { Services } from '../services';
@@ -16,5 +17,6 @@ export const periodicTasks: Record<string, PeriodicTask> = {
   deleteExpiredCredentials: { schedule: '17 3 * * *', run: deleteExpiredCredentials },
   deleteExpiredCsvUploads: { schedule: '41 * * * *', run: deleteExpiredCsvUploads },
   sweepRepeatJobs: { schedule: '7 * * * *', run: sweepRepeatJobs },
+  sendFollowUps: { schedule: '12 * * * *', run: sendFollowUps },
   removeAbandonedUploads: { schedule: '23 3 * * *', run: removeAbandonedUploads },
 };

@@ -14,6 +14,7 @@ import * as invoices from '../migrations/012_invoices';
 import * as proof from '../migrations/015_proof';
 import * as reports from '../migrations/013_reports';
 import * as refusedWrites from '../migrations/019_refused_writes';
+import * as online from '../migrations/016_online';
 
 // Listed here, and not read from a folder, because the server is built into one file.
 const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
@@ -32,6 +33,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '015_proof': proof,
   '013_reports': reports,
   '019_refused_writes': refusedWrites,
+  '016_online': online,
 };
 
 type Entry = [name: string, migration: Pick<Knex.Migration, 'up'>];

@@ -8,11 +8,22 @@ export interface Content {
   /** Plain text. Empty ones are left out. */
   paragraphs: string[];
   code?: string;
+  /** A button after the paragraphs. */
+  link?: { label: string; url: string };
   attachments?: { filename: string; content: Buffer; contentType?: string }[];
 }
 
+const renderButton = ({ label, url }: NonNullable<Content['link']>) =>
+  html`<p style="margin:0 0 24px">
+    <a
+      href="${url}"
+      style="display:inline-block;padding:13px 24px;border-radius:12px;background:#14284b;color:#fff;font-weight:600;text-decoration:none"
+      >${label}</a
+    >
+  </p>`;
+
 /** Every mail's one look, as plain text and as HTML. */
-export function layOut({ paragraphs, code }: Content, business: Row<'business'>) {
+export function layOut({ paragraphs, code, link }: Content, business: Row<'business'>) {
   const body = compact(paragraphs);
   const signature = compact([business.name, business.phone, business.email]).join('\n');
   const paragraph = (text: string) =>
@@ -31,7 +42,7 @@ export function layOut({ paragraphs, code }: Content, business: Row<'business'>)
             ${business.name}
           </div>
           <div style="padding:24px 24px 8px">
-            ${body.map(paragraph)}
+            ${body.map(paragraph)} ${link && renderButton(link)}
             ${code && html`<p style="margin:0 0 16px;font:700 28px monospace;letter-spacing:2px">${code}</p>`}
             <div style="color:#4b5563">${paragraph(signature)}</div>
           </div>
@@ -41,5 +52,5 @@ export function layOut({ paragraphs, code }: Content, business: Row<'business'>)
         </p>
       </body>
     </html>`;
-  return { text: compact([...body, code, signature]).join('\n\n'), html: page.source };
+  return { text: compact([...body, link?.url, code, signature]).join('\n\n'), html: page.source };
 }

@@ -1,5 +1,7 @@
 import type { Row } from '@jobwren/domain/records/collections';
+import { quoteAnswerEmail } from '../acceptance/emails';
 import { inviteLetter, resetLetter } from '../auth/letters';
+import { invoiceFollowUpEmail, quoteFollowUpEmail } from '../followUps/emails';
 import { invoiceLetter } from '../invoices/letter';
 import { statusUpdateEmail } from '../jobs/statusUpdateEmail';
 import { purchaseOrderEmail } from '../purchasing/orderEmail';
@@ -17,4 +19,7 @@ export const letters: Record<Row<'mails'>['kind'], Letter> = {
   reminder: reminderEmail,
   invoice: invoiceLetter,
   statusUpdate: statusUpdateEmail,
+  quoteAnswer: quoteAnswerEmail,
+  quoteFollowUp: quoteFollowUpEmail,
+  invoiceFollowUp: invoiceFollowUpEmail,
 };

@@ -1,11 +1,13 @@
 import { compact, sumBy } from 'es-toolkit';
 import { refuse } from '@jobwren/domain/core/refusal';
 import { getDownloadName } from '@jobwren/domain/files/fileTypes';
-import { loadQuoteDocument, type QuoteDocument } from '@jobwren/domain/quotes/document';
+import type { QuoteDocument } from '@jobwren/domain/quotes/document';
 import { isUndecided } from '@jobwren/domain/quotes/expiry';
 import { recordQuoteMail } from '@jobwren/domain/quotes/send';
 import { formatsFor } from '@jobwren/domain/text/format';
 import { say } from '@jobwren/domain/text/say';
+import { createAnswerPrompt } from '../acceptance/emails';
+import { loadOffer } from '../acceptance/links';
 import { readStoredFile } from '../files/storage';
 import type { Letter } from '../mail/letter';
 import type { Services } from '../services';
@@ -14,7 +16,7 @@ import { renderQuotePdf } from './pdf';
 /** Base64 adds a third, which keeps the message under the 25 MB that most mailboxes accept. */
 const MAX_ATTACHMENT_MEGABYTES = 18;
 
-async function buildAttachments(services: Services, document: QuoteDocument) {
+export async function buildAttachments(services: Services, document: QuoteDocument) {
   const { fileName, pdf, separateFiles } = await renderQuotePdf(services, document);
   if (pdf.length + sumBy(separateFiles, file => file.size) > MAX_ATTACHMENT_MEGABYTES * 1e6) {
     refuse(413, 'quotes.attachmentsTooLarge', { limit: MAX_ATTACHMENT_MEGABYTES });
@@ -31,9 +33,7 @@ async function buildAttachments(services: Services, document: QuoteDocument) {
 
 export const quoteEmail: Letter = {
   async write({ mail, business, services }) {
-    const document = await services.ledger.read(mail, records =>
-      loadQuoteDocument(records, mail.parentId),
-    );
+    const document = await services.ledger.read(mail, records => loadOffer(records, mail.parentId));
     const { quote, paper } = document;
     const { money, date } = formatsFor(paper.parties.from);
     // A line edited after the send was queued would put a total in the email that nobody approved.
@@ -47,14 +47,16 @@ export const quoteEmail: Letter = {
         quote.expiryDate &&
         say('quotes.mail.validUntil', { date: date(quote.expiryDate) }),
     ]);
+    const answerPrompt = await createAnswerPrompt(services, document);
     return {
       subject: say('quotes.mail.subject', { number, business: business.name }),
       paragraphs: [
         say('common.document.greeting', { name: paper.parties.to.name }),
         mail.message,
         summary.join(' '),
-        isUndecided(quote) ? say('quotes.mail.howToAccept') : '',
+        answerPrompt.text,
       ],
+      link: answerPrompt.link,
       attachments: await buildAttachments(services, document),
     };
   },

@@ -8,6 +8,7 @@ import { dashboard } from './en/dashboard';
 import { dateRange } from './en/dateRange';
 import { documents } from './en/documents';
 import { files } from './en/files';
+import { followUps } from './en/followUps';
 import { imports } from './en/imports';
 import { history } from './en/history';
 import { inbox } from './en/inbox';
@@ -35,6 +36,7 @@ const translation = {
   dateRange,
   documents,
   files,
+  followUps,
   imports,
   history,
   inbox,

@@ -3,6 +3,7 @@ import { accountingScreens } from '../screens/accounting';
 import { businessScreens } from '../screens/business';
 import { clientScreens } from '../screens/clients';
 import { fileScreens } from '../screens/files';
+import { followUpScreens } from '../screens/followUps';
 import { importScreens } from '../screens/imports';
 import { inboxScreens } from '../screens/inbox';
 import { invoiceScreens } from '../screens/invoices';
@@ -37,6 +38,7 @@ export const signedInScreens: Screens = {
   ...timesheetScreens,
   ...mapScreens,
   ...invoiceScreens,
+  ...followUpScreens,
   ...accountingScreens,
   ...reportScreens,
   ...fileScreens,

@@ -44,6 +44,7 @@ export const quotes = {
   extend_one: 'Extend {{count}} day',
   extend_other: 'Extend {{count}} days',
   changedSinceSent: 'The client’s copy says {{total}}.',
+  unsentEdits: 'Changed since it was sent. The client cannot accept it online.',
   waitingForFiles: 'The email goes out once the quote’s files have uploaded.',
   subtotal: 'Subtotal',
   total: 'Total',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { parse } from '@jobwren/domain/core/parse';
+import { SERVER_URL_PATTERN } from '@jobwren/domain/core/serverUrl';
 import { TextField } from '../../components/form';
 import { useAppDispatch, useBackend } from '../../hooks/contexts';
 import { useEntryForm } from '../../hooks/forms';
@@ -17,7 +18,7 @@ const serverInput = z.object({
     .string()
     .trim()
     .overwrite(typed => (typed.includes('://') ? typed : `https://${typed}`).replace(/\/+$/, ''))
-    .regex(/^https?:\/\/[\w.-]+(:\d+)?(\/[\w./-]*)?$/i, i18n.t('auth.serverInvalid'))
+    .regex(SERVER_URL_PATTERN, i18n.t('auth.serverInvalid'))
     .regex(SECURE_ADDRESS, i18n.t('auth.serverInsecure')),
 });
 

@@ -8,6 +8,7 @@ import Database from 'lucide-react-native/icons/database';
 import Navigation from 'lucide-react-native/icons/navigation';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import MailClock from 'lucide-react-native/icons/mail-clock';
 import Receipt from 'lucide-react-native/icons/receipt';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -127,6 +128,13 @@ export const menuSections: { title: ParseKeys; items: MenuItem[] }[] = [
         title: 'schedule.workingHours',
         hint: 'schedule.workingHoursHint',
         icon: CalendarClock,
+        roles: adminOnly,
+      },
+      {
+        screen: 'FollowUps',
+        title: 'followUps.title',
+        hint: 'followUps.menuHint',
+        icon: MailClock,
         roles: adminOnly,
       },
       {

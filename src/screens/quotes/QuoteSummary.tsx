@@ -6,7 +6,9 @@ import { quoteWrites } from '@jobwren/domain/quotes/quotes';
 import type { Row } from '@jobwren/domain/records/collections';
 import { Banner, Glyph, ItemRow } from '../../components/common';
 import { Delivery } from '../../components/documents/Delivery';
+import { OnlineAnswerBanner } from '../../components/quotes/OnlineAnswerBanner';
 import { useQuoteStatus } from '../../components/quotes/QuoteRow';
+import { useHasUnsentEdits } from '../../components/quotes/useHasUnsentEdits';
 import { useBusiness, useFormats } from '../../hooks/business';
 import { usePerform } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
@@ -19,6 +21,7 @@ export function QuoteSummary({ quote, editable }: { quote: Row<'quotes'>; editab
   const { money } = useFormats();
   const { pill, expiryText } = useQuoteStatus(quote);
   const { id, sentTotal } = quote;
+  const hasUnsentEdits = useHasUnsentEdits(id);
   const openSendScreen = () => go.navigate('SendQuote', { id });
   const sendAgain = { label: t('quotes.sendAgain'), onPress: openSendScreen };
   const extendExpiry = () =>
@@ -51,6 +54,10 @@ export function QuoteSummary({ quote, editable }: { quote: Row<'quotes'>; editab
           action={sendAgain}
         />
       )}
+      {hasUnsentEdits && sentTotal === quote.total && (
+        <Banner tone="warning" text={t('quotes.unsentEdits')} action={sendAgain} />
+      )}
+      <OnlineAnswerBanner quote={quote} />
       {quote.deferredMail ? (
         <Banner text={t('quotes.waitingForFiles')} action={sendAgain} />
       ) : (

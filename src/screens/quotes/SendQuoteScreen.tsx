@@ -7,6 +7,7 @@ import { handOverQuote, sendQuote } from '@jobwren/domain/quotes/send';
 import type { Row } from '@jobwren/domain/records/collections';
 import { ActionButton, Chips, Inline, Surface, Txt, WithRecord } from '../../components/common';
 import { SendForm } from '../../components/documents/SendForm';
+import { useBackend } from '../../hooks/contexts';
 import { usePerform, useRecords } from '../../hooks/local';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
 import { useRecipient } from '../../hooks/quotes';
@@ -16,6 +17,7 @@ import { useQuotePdf } from './useQuotePdf';
 function SendQuote({ quote }: { quote: Row<'quotes'> }) {
   const { t } = useTranslation();
   const [go, perform] = [useGo(), usePerform()];
+  const { serverUrl } = useBackend();
   const { id } = quote;
   const { previewPdf, sharePdf } = useQuotePdf(id);
   const files = useRecords('files', { quoteId: id });
@@ -30,7 +32,7 @@ function SendQuote({ quote }: { quote: Row<'quotes'> }) {
   return (
     <SendForm
       operation={sendQuote}
-      extraInput={{ pendingFileIds }}
+      extraInput={{ pendingFileIds, serverUrl }}
       document={quote}
       recipient={useRecipient(quote)}
     >
