@@ -89,7 +89,12 @@ export async function listRecords(
     const items = await Promise.all(
       wanted.map(async stored => ({ stored, item: await present(records, actor, kind, stored) })),
     );
-    found.push(...items.flatMap(({ item, stored }) => (item ? { item, stored } : [])));
+    // Filters apply to `item` too, so that they cannot match a field that the actor does not see.
+    found.push(
+      ...items.flatMap(({ item, stored }) =>
+        item && matcher(asked)(item) ? { item, stored } : [],
+      ),
+    );
     const last = rows[limit];
     query.after = last && placeOf(last);
   } while (query.after && found.length <= limit);
