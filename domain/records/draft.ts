@@ -1,35 +1,37 @@
-import { isEqual } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import { fieldOf, type Change, type Kind, type Row } from './collections';
-import { matcher, type Source, type Where } from './source';
+import { IndexedRows } from './indexedRows';
+import type { Source, Where } from './source';
 
 /** Changes laid over a source. Nothing reaches the source, so a refused write leaves no trace. */
 export class Draft implements Source {
   readonly base: Source;
   private readonly written = new Map<Kind, Map<string, Row | null>>();
+  /** Built for a kind when it is first listed, so that a long batch does not scan its own rows. */
+  private readonly indexedRows = new Map<Kind, IndexedRows>();
 
   constructor(base: Source) {
     this.base = base;
   }
 
   async get<K extends Kind>(kind: K, id: string | null): Promise<Row<K> | undefined> {
-    const own = id === null ? null : this.rowsOf(kind).get(id);
+    const own = id === null ? null : this.getWrittenRows(kind)?.get(id);
     return own === undefined ? this.base.get(kind, id) : (own ?? undefined);
   }
 
   async list<K extends Kind>(kind: K, where?: Where<K>): Promise<Row<K>[]> {
-    const own = this.rowsOf(kind);
-    const rows = (await this.base.list(kind, where)).filter(row => !own.has(row.id));
-    const matches = matcher(where);
-    for (const row of own.values()) {
-      if (row && matches(row)) {
-        rows.push(row);
-      }
+    const baseRows = await this.base.list(kind, where);
+    const written = this.getWrittenRows(kind);
+    if (!written) {
+      return [...baseRows];
     }
-    return rows;
+    const indexed = this.indexedRows.get(kind) ?? new IndexedRows(compact([...written.values()]));
+    this.indexedRows.set(kind, indexed);
+    return [...baseRows.filter(row => !written.has(row.id)), ...(indexed.list(where) as Row<K>[])];
   }
 
   put<K extends Kind>(kind: K, row: Row<K>): Row<K> {
-    this.rowsOf(kind).set(row.id, row);
+    this.setRow(kind, row.id, row);
     return row;
   }
 
@@ -41,7 +43,7 @@ export class Draft implements Source {
   }
 
   remove(kind: Kind, id: string): void {
-    this.rowsOf(kind).set(id, null);
+    this.setRow(kind, id, null);
   }
 
   async removeAll<K extends Kind>(kind: K, where: Where<K>): Promise<void> {
@@ -52,7 +54,7 @@ export class Draft implements Source {
 
   apply(changes: Change[]): void {
     for (const { kind, id, row } of changes) {
-      this.rowsOf(kind).set(id, row);
+      this.setRow(kind, id, row);
     }
   }
 
@@ -72,7 +74,7 @@ export class Draft implements Source {
   /** Each changed record of a kind, as it was and as it is. */
   changesOf<K extends Kind>(kind: K): Promise<{ before?: Row<K>; after?: Row<K> }[]> {
     return Promise.all(
-      [...this.rowsOf(kind)].map(async ([id, row]) => ({
+      [...(this.getWrittenRows(kind) ?? [])].map(async ([id, row]) => ({
         before: await this.base.get(kind, id),
         after: row ?? undefined,
       })),
@@ -85,10 +87,12 @@ export class Draft implements Source {
     return [...new Set(rows.flatMap(row => (row && idOf(row)) ?? []))];
   }
 
-  private rowsOf<K extends Kind>(kind: K) {
-    if (!this.written.has(kind)) {
-      this.written.set(kind, new Map());
-    }
-    return this.written.get(kind) as Map<string, Row<K> | null>;
+  private getWrittenRows<K extends Kind>(kind: K) {
+    return this.written.get(kind) as Map<string, Row<K> | null> | undefined;
+  }
+
+  private setRow(kind: Kind, id: string, row: Row | null): void {
+    this.written.set(kind, (this.written.get(kind) ?? new Map()).set(id, row));
+    this.indexedRows.get(kind)?.set(id, row);
   }
 }
