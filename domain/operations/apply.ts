@@ -2,7 +2,7 @@ import { parse } from '../core/parse';
 import { problem, refuse, Refusal } from '../core/refusal';
 import { Draft } from '../records/draft';
 import type { Source } from '../records/source';
-import type { Applied, Outcome, Write } from '../sync/protocol';
+import type { Applied, Outcome, RefusedAttempt, Write } from '../sync/protocol';
 import { operationAt } from './catalogue';
 import { Context, type Origin } from './context';
 import { settleBatch, settleWrite } from './settle';
@@ -20,12 +20,18 @@ export async function applyWrite(batch: Draft, origin: Origin, write: Write): Pr
   return recordId;
 }
 
-/** Runs writes in order. Each is applied or refused alone; one applied before is only answered. */
+const getAttemptKey = ({ id, attempt }: Pick<Write, 'id' | 'attempt'>) => `${id}/${attempt}`;
+
+/**
+ * Runs writes in order. Each is applied or refused alone. A write in `earlier`, or an attempt in
+ * `earlierRefusals`, is only answered, so a duplicate request changes nothing.
+ */
 export async function applyBatch(
   source: Source,
   origin: Origin,
   writes: Write[],
   earlier: Applied[],
+  earlierRefusals: RefusedAttempt[] = [],
 ) {
   const batch = new Draft(source);
   const known = new Map(earlier.map(applied => [applied.id, applied]));
@@ -63,9 +69,27 @@ export async function applyBatch(
     }
   }
 
+  const refusals = new Map(earlierRefusals.map(refusal => [getAttemptKey(refusal), refusal]));
+  const freshRefusals: RefusedAttempt[] = [];
+
+  async function runAttemptOnce(write: Write): Promise<Outcome> {
+    const { id, attempt } = write;
+    const earlierRefusal = refusals.get(getAttemptKey(write));
+    if (earlierRefusal) {
+      return { id, status: 'refused', problem: earlierRefusal.problem };
+    }
+    const outcome = await outcomeOf(write);
+    if (attempt && outcome.status === 'refused') {
+      const refusal = { id, attempt, problem: outcome.problem };
+      refusals.set(getAttemptKey(write), refusal);
+      freshRefusals.push(refusal);
+    }
+    return outcome;
+  }
+
   for (const write of writes) {
-    outcomes.push(await outcomeOf(write));
+    outcomes.push(await runAttemptOnce(write));
   }
   await settleBatch(batch);
-  return { batch, outcomes, fresh };
+  return { batch, outcomes, fresh, freshRefusals };
 }

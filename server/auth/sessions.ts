@@ -4,6 +4,7 @@ import type { Knex } from 'knex';
 import type { Actor } from '@jobwren/domain/access/roles';
 import type { Tokens } from '@jobwren/domain/business/signUp';
 import { refuse } from '@jobwren/domain/core/refusal';
+import { runPrepared } from '../db/prepared';
 
 const ACCESS_LIFE = '15m';
 const REFRESH_LIFE = '90 days';
@@ -81,7 +82,8 @@ export async function createSessions(db: Knex, secret: string) {
       if (!verified) {
         return undefined;
       }
-      const { rows } = await db.raw(
+      const rows = await runPrepared<Actor>(
+        db,
         `select users.id, users.business_id as "businessId", role from sessions
          join users on (users.business_id, users.id) = (sessions.business_id, user_id)
          where sessions.business_id = ? and sessions.id = ? and active`,

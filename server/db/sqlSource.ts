@@ -2,56 +2,78 @@ import DataLoader from 'dataloader';
 import { memoize } from 'es-toolkit';
 import type { Knex } from 'knex';
 import type { Kind, Row } from '@jobwren/domain/records/collections';
+import { IndexedRows } from '@jobwren/domain/records/indexedRows';
 import type { Source, Where } from '@jobwren/domain/records/source';
-import { selectRows } from './tables';
+import { getJsonColumns } from './jsonColumns';
+import { SelectBatcher, type SqlFragment } from './selectBatcher';
+import { buildCondition, sqlName } from './tables';
+
+/** Filters with the same shape can share a condition. */
+const getFilterShape = (kind: Kind, where: object) =>
+  [kind, ...Object.entries(where).map(([field, value]) => `${field} ${value === null}`)].join();
 
 /**
- * One business's records in PostgreSQL. It remembers what it has read, so it must not outlive
- * its request or transaction.
+ * One business's records in PostgreSQL. Concurrent reads become one statement. It caches what it
+ * has read, so it must not outlive its request or transaction.
  */
 export class SqlSource implements Source {
-  private readonly lists = new Map<string, Promise<Row[]>>();
-  private latest: Promise<unknown> = Promise.resolve();
+  readonly batcher: SelectBatcher;
+  private readonly listLoaders = new Map<string, DataLoader<object, Row[], string>>();
 
-  private readonly loaderOf = memoize(
+  private readonly getRowLoader = memoize(
     (kind: Kind) =>
       new DataLoader<string, Row | undefined>(async ids => {
-        const rows = await this.inTurn(
-          selectRows(this.db, this.businessId, kind).whereRaw('id = any(?)', [[...ids]]),
+        const rows = await this.selectWhere(
+          kind,
+          buildCondition(
+            kind,
+            ids.map(id => ({ id })),
+          ),
         );
-        const byId = new Map(rows.map(row => [row.id, row]));
-        return ids.map(id => byId.get(id));
+        const rowsById = new Map(rows.map(row => [row.id, row]));
+        return ids.map(id => rowsById.get(id));
       }),
   );
 
   constructor(
-    private readonly db: Knex,
-    private readonly businessId: string,
-  ) {}
+    db: Knex,
+    readonly businessId: string,
+  ) {
+    this.batcher = new SelectBatcher(db);
+  }
 
   async get<K extends Kind>(kind: K, id: string | null) {
-    return id === null ? undefined : ((await this.loaderOf(kind).load(id)) as Row<K> | undefined);
+    return id === null
+      ? undefined
+      : ((await this.getRowLoader(kind).load(id)) as Row<K> | undefined);
   }
 
-  list<K extends Kind>(kind: K, where?: Where<K>) {
-    const key = kind + JSON.stringify(where);
-    if (!this.lists.has(key)) {
-      this.lists.set(key, this.read(kind, selectRows(this.db, this.businessId, kind, where)));
-    }
-    return this.lists.get(key) as Promise<Row<K>[]>;
+  list<K extends Kind>(kind: K, where: Where<K> = {}) {
+    const shape = getFilterShape(kind, where);
+    const loader = this.listLoaders.get(shape) ?? this.createListLoader(kind);
+    this.listLoaders.set(shape, loader);
+    return loader.load(where) as Promise<Row<K>[]>;
   }
 
-  /** Runs a query that `selectRows` began, and remembers its rows. */
-  async read(kind: Kind, query: Knex.QueryBuilder): Promise<Row[]> {
-    const rows = await this.inTurn(query);
-    rows.forEach(row => this.loaderOf(kind).prime(row.id, row));
+  /** The rows that match `condition`, which may end with `order by` and `limit` clauses. */
+  async selectWhere(kind: Kind, condition: SqlFragment): Promise<Row[]> {
+    const rows = await this.batcher.select<Row>({
+      sql: `select ${getJsonColumns(kind)}
+        from (select * from ${sqlName(kind)} where business_id = ? and ${condition.sql}) matches`,
+      bindings: [this.businessId, ...condition.bindings],
+    });
+    const rowLoader = this.getRowLoader(kind);
+    rows.forEach(row => rowLoader.prime(row.id, row));
     return rows;
   }
 
-  // A transaction's connection takes one query at a time.
-  private inTurn(query: Knex.QueryBuilder): Promise<Row[]> {
-    const rows = this.latest.then(() => query);
-    this.latest = rows;
-    return rows;
+  private createListLoader(kind: Kind) {
+    return new DataLoader<object, Row[], string>(
+      async filters => {
+        const rows = new IndexedRows(await this.selectWhere(kind, buildCondition(kind, filters)));
+        return filters.map(where => rows.list(where));
+      },
+      { cacheKeyFn: where => JSON.stringify(where) },
+    );
   }
 }

@@ -2,7 +2,7 @@ import type { Knex } from 'knex';
 import { collections, type Kind } from '@jobwren/domain/records/collections';
 import { selectRows, sqlName } from '../db/tables';
 import type { PageQuery } from '../sync/ledger';
-import { IN_WORKING_SET } from '../sync/workingSet';
+import { IS_ARCHIVED } from '../sync/workingSet';
 
 const SEARCHED_RELATIONS = [
   ['clientId', 'clients'],
@@ -42,7 +42,7 @@ export function selectPage(
     addWordFilter(query, businessId, kind, search.fields, word);
   }
   if (archivedOnly) {
-    query.whereRaw(`${IN_WORKING_SET} is not true`, [businessId]);
+    query.whereRaw(IS_ARCHIVED, [businessId]);
   }
   if (after) {
     const operator = order.direction === 'asc' ? '>' : '<';

@@ -6,8 +6,8 @@ import { refuse } from '@jobwren/domain/core/refusal';
 import { operations } from '@jobwren/domain/operations/catalogue';
 import { nameOf } from '@jobwren/domain/operations/context';
 import { byId } from '@jobwren/domain/operations/operation';
-import { collections, kinds, type Kind } from '@jobwren/domain/records/collections';
-import { rootOf } from '@jobwren/domain/records/families';
+import { collections, kinds, type Change, type Kind } from '@jobwren/domain/records/collections';
+import { familyKinds, rootKinds, rootOf } from '@jobwren/domain/records/families';
 import type { Source } from '@jobwren/domain/records/source';
 import { route, type Route } from '../http/route';
 import type { Ledger } from '../sync/ledger';
@@ -23,6 +23,32 @@ export async function findVisible<K extends Kind>(
 ) {
   const visible = await present(records, actor, kind, await records.get(kind, id));
   return visible ?? refuse(404, 'common.notFound', nameOf(kind));
+}
+
+const familyInput = byId.extend({
+  /** Comma-separated. Limits the other members to these kinds. */
+  kinds: z
+    .string()
+    .transform(text => text.split(','))
+    .pipe(z.array(z.enum(familyKinds)))
+    .optional(),
+});
+
+/** The record `id`, followed by the members of its family. */
+async function readFamily(
+  ledger: Ledger,
+  actor: Actor,
+  kind: Kind,
+  { id, kinds: memberKinds = familyKinds }: z.output<typeof familyInput>,
+): Promise<Change[]> {
+  // A root's id is its family's, so it needs no separate read.
+  if (rootKinds.includes(kind)) {
+    const members = await ledger.family(actor, id, [kind, ...memberKinds]);
+    const isVisible = members.some(member => member.kind === kind && member.id === id);
+    return isVisible ? members : refuse(404, 'common.notFound', nameOf(kind));
+  }
+  const row = await findVisible(ledger.recordsOf(actor), actor, kind, id);
+  return [{ kind, id, row }, ...(await ledger.family(actor, rootOf(kind, row) ?? id, memberKinds))];
 }
 
 function readRoutes(ledger: Ledger, kind: Kind): Route[] {
@@ -62,13 +88,10 @@ function readRoutes(ledger: Ledger, kind: Kind): Route[] {
       route: `GET ${path}/:id/family`,
       title: `One ${thing}, with all that belongs to the same lead, quote or job`,
       roles,
-      input: byId,
-      async handle({ actor, input: { id } }) {
-        const row = await find(actor, id);
-        return {
-          changes: [{ kind, id, row }, ...(await ledger.family(actor, rootOf(kind, row) ?? id))],
-        };
-      },
+      input: familyInput,
+      handle: async ({ actor, input }) => ({
+        changes: await readFamily(ledger, actor, kind, input),
+      }),
     }),
   ];
 }

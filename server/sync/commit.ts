@@ -7,6 +7,7 @@ import type { Draft } from '@jobwren/domain/records/draft';
 import { isOpen, RECENT_DAYS, rootKinds, rootOf } from '@jobwren/domain/records/families';
 import type { Applied } from '@jobwren/domain/sync/protocol';
 import { jobsFor } from '../background/triggers';
+import { runPrepared } from '../db/prepared';
 import { sqlName } from '../db/tables';
 import { NEWS_CHANNEL } from './news';
 
@@ -98,7 +99,8 @@ export async function commit(
   const needed = steps.filter(([, rows]) => rows.length > 0);
   const jobs = await jobsFor(draft);
 
-  await trx.raw(
+  await runPrepared(
+    trx,
     `with ${needed.map(([sql], index) => `step${index} as (${sql.replace(':rows', `:rows${index}`)}),`).join('\n')}
        head as (update sync_heads set version = :version where business_id = :businessId),
        logged as (insert into sync_versions values (:businessId, :version, :token, :kinds, :size))

@@ -1,4 +1,3 @@
-import type { Knex } from 'knex';
 import { NIL } from 'uuid';
 import { refuseField } from '@jobwren/domain/core/refusal';
 import { kinds, type Ref } from '@jobwren/domain/records/collections';
@@ -27,6 +26,3 @@ export function readCursor(text: string): Cursor {
     CURSOR.exec(text) ?? refuseField('since', 'common.field.invalid');
   return { version: Number(version), token, reached: kind ? ({ kind, id } as Ref) : undefined };
 }
-
-export const versionsOf = (db: Knex, businessId: string) =>
-  db('sync_versions').where('business_id', businessId);

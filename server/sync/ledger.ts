@@ -25,8 +25,8 @@ export interface Ledger {
   appliedAmong(actor: Actor, ids: string[]): Promise<Applied[]>;
   /** What the actor may see of all that changed since a cursor. */
   changes(actor: Actor, since?: string): Promise<ChangePage>;
-  /** What the actor may see of one lead, quote or job, with all its children. */
-  family(actor: Actor, rootId: string): Promise<Change[]>;
+  /** What the actor may see of one lead, quote or job, with its children of `memberKinds`. */
+  family(actor: Actor, rootId: string, memberKinds?: Kind[]): Promise<Change[]>;
   /** Ends at the business's next write, or when the signal fires. */
   nextWrite(actor: Actor, signal: AbortSignal): Promise<void>;
 }

@@ -1,35 +1,34 @@
-import type { Knex } from 'knex';
 import { present, sightOf } from '@jobwren/domain/access/present';
 import type { Actor } from '@jobwren/domain/access/roles';
-import { kinds, type Change, type Kind } from '@jobwren/domain/records/collections';
-import { SqlSource } from '../db/sqlSource';
-import { selectRows } from '../db/tables';
+import { kinds, type Change, type Kind, type Row } from '@jobwren/domain/records/collections';
+import { familyKinds } from '@jobwren/domain/records/families';
+import type { SqlFragment } from '../db/selectBatcher';
+import type { SqlSource } from '../db/sqlSource';
+import { buildCondition } from '../db/tables';
 
-/** Reads rows for one user's phone, within one consistent view of the database. */
+/** Reads rows as one user may see them. */
 export class Reader {
-  readonly kinds: Kind[];
-  private readonly records: SqlSource;
+  readonly visibleKinds: Kind[];
 
   constructor(
-    readonly db: Knex,
+    readonly records: SqlSource,
     readonly actor: Actor,
   ) {
-    this.kinds = kinds.filter(kind => sightOf(actor, kind));
-    this.records = new SqlSource(db, actor.businessId);
+    this.visibleKinds = kinds.filter(kind => sightOf(actor, kind));
   }
 
-  select(kind: Kind): Knex.QueryBuilder {
-    return selectRows(
-      this.db,
-      this.actor.businessId,
-      kind,
-      sightOf(this.actor, kind)?.where?.(this.actor),
-    );
+  /** The rows that match `condition` and the plain part of the actor's access rule. */
+  async selectChanges(kind: Kind, condition: SqlFragment): Promise<Change[]> {
+    const access = buildCondition(kind, [sightOf(this.actor, kind)?.where?.(this.actor) ?? {}]);
+    const rows = await this.records.selectWhere(kind, {
+      sql: `${access.sql} and ${condition.sql}`,
+      bindings: [...access.bindings, ...condition.bindings],
+    });
+    return this.presentRows(kind, rows);
   }
 
-  /** Each row of a query as this user sees it, which is null where they do not. */
-  async read(kind: Kind, query: Knex.QueryBuilder): Promise<Change[]> {
-    const rows = await this.records.read(kind, query);
+  /** A change's `row` is null if the actor may not see it. */
+  presentRows(kind: Kind, rows: Row[]): Promise<Change[]> {
     return Promise.all(
       rows.map(async row => ({
         kind,
@@ -39,13 +38,17 @@ export class Reader {
     );
   }
 
-  async families(rootIds: string[]): Promise<Change[]> {
-    const changes: Change[][] = [];
-    for (const kind of rootIds.length > 0 ? this.kinds : []) {
-      changes.push(
-        await this.read(kind, this.select(kind).whereRaw('root_id = any(?)', [rootIds])),
-      );
+  /** Reads all kinds in one statement, so the members agree even outside a transaction. */
+  async readFamilies(rootIds: string[], memberKinds = familyKinds): Promise<Change[]> {
+    if (rootIds.length === 0) {
+      return [];
     }
+    const filters = rootIds.map(rootId => ({ rootId }));
+    const changes = await Promise.all(
+      this.visibleKinds
+        .filter(kind => memberKinds.includes(kind))
+        .map(kind => this.selectChanges(kind, buildCondition(kind, filters))),
+    );
     return changes.flat().filter(change => change.row);
   }
 }

@@ -1,11 +1,36 @@
 import { z } from 'zod';
-import { everyone } from '@jobwren/domain/access/roles';
+import { everyone, type Actor } from '@jobwren/domain/access/roles';
 import { whole } from '@jobwren/domain/core/fields';
-import { correctClock, lostInput, syncInput } from '@jobwren/domain/sync/protocol';
+import { correctClock, lostInput, syncInput, type ChangePage } from '@jobwren/domain/sync/protocol';
 import { route } from '../http/route';
 import type { Ledger } from './ledger';
 
 const LONGEST_WAIT_SECONDS = 25;
+
+const isEmptyPage = ({ changes, more, fresh }: ChangePage) =>
+  changes.length === 0 && !more && !fresh;
+
+/** Waits through writes that `actor` may not see, which would otherwise cost a request each. */
+async function waitForChanges(
+  ledger: Ledger,
+  actor: Actor,
+  since: string | undefined,
+  signal: AbortSignal,
+): Promise<ChangePage> {
+  // Subscribes before each read, so that no write falls between the two.
+  let nextWrite = ledger.nextWrite(actor, signal);
+  let page = await ledger.changes(actor, since);
+  let shouldWait = page.cursor === since;
+  while (shouldWait) {
+    await nextWrite;
+    nextWrite = ledger.nextWrite(actor, signal);
+    const { cursor } = page;
+    page = await ledger.changes(actor, cursor);
+    // An unchanged cursor means a timeout, a shutdown or a reconnection to the database.
+    shouldWait = isEmptyPage(page) && page.cursor !== cursor && !signal.aborted;
+  }
+  return page;
+}
 
 export const syncRoutes = (ledger: Ledger) => [
   route({
@@ -44,20 +69,16 @@ export const syncRoutes = (ledger: Ledger) => [
       wait: whole(0, LONGEST_WAIT_SECONDS).default(LONGEST_WAIT_SECONDS),
     }),
     async handle({ actor, input: { since, wait }, response }) {
-      const patience = new AbortController();
-      const timer = setTimeout(() => patience.abort(), wait * 1000);
+      if (wait === 0) {
+        return ledger.changes(actor, since);
+      }
+      const timeout = new AbortController();
+      const timer = setTimeout(() => timeout.abort(), wait * 1000);
       response.once('close', () => {
         clearTimeout(timer);
-        patience.abort();
+        timeout.abort();
       });
-      // Listening begins before the first look, so that no write falls between the two.
-      const written = ledger.nextWrite(actor, patience.signal);
-      const page = await ledger.changes(actor, since);
-      if (page.cursor !== since || wait === 0) {
-        return page;
-      }
-      await written;
-      return response.closed ? undefined : ledger.changes(actor, since);
+      return waitForChanges(ledger, actor, since, timeout.signal);
     },
   }),
 ];

@@ -9,24 +9,29 @@ import { settleBatch, settleWrite } from '@jobwren/domain/operations/settle';
 import type { Kind, Row } from '@jobwren/domain/records/collections';
 import type { Applied, Outcome, Write } from '@jobwren/domain/sync/protocol';
 import { isOutage } from '../db/connect';
+import { runPrepared } from '../db/prepared';
 import { SqlSource } from '../db/sqlSource';
+import { buildValuesCondition } from '../db/tables';
 import { priceFinder } from '../purchasing/prices';
 import { selectPage } from '../records/pageQuery';
-import { changesSince } from './changes';
+import { ChangeFeed } from './changeFeed';
 import { commit } from './commit';
 import type { Ledger, PageQuery } from './ledger';
 import type { News } from './news';
+import { prefetchRecords } from './prefetch';
 import { Reader } from './reader';
+import { loadRefusedAttempts, saveRefusedAttempts } from './refusedWrites';
 
 /**
  * Takes the business's version counter for the rest of the transaction. One business's writes
  * therefore commit in the order of their versions, and a cursor never skips a row.
  */
 async function lock(trx: Knex, businessId: string): Promise<ServerKnowledge> {
-  const head = await trx('sync_heads')
-    .where('business_id', businessId)
-    .forNoKeyUpdate()
-    .first('version');
+  const [head] = await runPrepared<{ version: number }>(
+    trx,
+    'select version from sync_heads where business_id = ? for no key update',
+    [businessId],
+  );
   return {
     version: (head ?? refuse(401, 'auth.signIn')).version + 1,
     hasAccount: async email => !!(await trx('users').where({ email }).first('id')),
@@ -34,7 +39,22 @@ async function lock(trx: Knex, businessId: string): Promise<ServerKnowledge> {
   };
 }
 
+function selectApplied(
+  { batcher }: SqlSource,
+  actor: Actor,
+  writeIds: string[],
+): Promise<Applied[]> {
+  const hasId = buildValuesCondition('id', writeIds);
+  return batcher.select({
+    sql: `select id, route, record_id as "recordId", version, 'applied' as status
+      from applied_writes where business_id = ? and user_id = ? and ${hasId.sql}`,
+    bindings: [actor.businessId, actor.id, ...hasId.bindings],
+  });
+}
+
 export class SqlLedger implements Ledger {
+  private readonly changeFeed = new ChangeFeed((actor, read) => this.read(actor, read));
+
   constructor(
     private readonly db: Knex,
     private readonly news: News,
@@ -67,11 +87,8 @@ export class SqlLedger implements Ledger {
     }
   }
 
-  async appliedAmong(actor: Actor, ids: string[], db = this.db): Promise<Applied[]> {
-    return db('applied_writes')
-      .where({ business_id: actor.businessId, user_id: actor.id })
-      .whereRaw('id = any(?)', [ids])
-      .select('id', 'route', 'record_id as recordId', 'version', db.raw("'applied' as status"));
+  appliedAmong(actor: Actor, ids: string[]): Promise<Applied[]> {
+    return selectApplied(this.recordsOf(actor), actor, ids);
   }
 
   /** A write that the server begins by itself, on a user's behalf. It is settled and synced like any other. */
@@ -93,11 +110,11 @@ export class SqlLedger implements Ledger {
   }
 
   changes(actor: Actor, since?: string) {
-    return this.consistently(trx => changesSince(trx, actor, since));
+    return this.changeFeed.readPage(actor, since);
   }
 
-  family(actor: Actor, rootId: string) {
-    return this.consistently(trx => new Reader(trx, actor).families([rootId]));
+  family(actor: Actor, rootId: string, memberKinds?: Kind[]) {
+    return new Reader(this.recordsOf(actor), actor).readFamilies([rootId], memberKinds);
   }
 
   nextWrite(actor: Actor, signal: AbortSignal) {
@@ -109,28 +126,30 @@ export class SqlLedger implements Ledger {
     { businessId }: Pick<Actor, 'businessId'>,
     read: (records: SqlSource) => Promise<T>,
   ): Promise<T> {
-    return this.consistently(trx => read(new SqlSource(trx, businessId)));
-  }
-
-  private consistently<T>(read: (trx: Knex) => Promise<T>): Promise<T> {
-    return this.db.transaction(read, { isolationLevel: 'repeatable read', readOnly: true });
+    return this.db.transaction(trx => read(new SqlSource(trx, businessId)), {
+      isolationLevel: 'repeatable read',
+      readOnly: true,
+    });
   }
 
   private applyTogether({ actor, deviceId }: Origin, writes: Write[]) {
     return this.db.transaction(async trx => {
       const server = await lock(trx, actor.businessId);
-      const earlier = await this.appliedAmong(
-        actor,
-        writes.flatMap(({ id, after = [] }) => [id, ...after]),
-        trx,
-      );
       const source = new SqlSource(trx, actor.businessId);
-      const { batch, outcomes, fresh } = await applyBatch(
+      const writeIds = writes.flatMap(({ id, after = [] }) => [id, ...after]);
+      const [earlier, earlierRefusals] = await Promise.all([
+        selectApplied(source, actor, writeIds),
+        loadRefusedAttempts(source, actor, writes),
+        prefetchRecords(source, actor, writes),
+      ]);
+      const { batch, outcomes, fresh, freshRefusals } = await applyBatch(
         source,
         { actor, deviceId, server },
         writes,
         earlier,
+        earlierRefusals,
       );
+      await saveRefusedAttempts(trx, actor, freshRefusals);
       await commit(trx, actor, server.version, batch, fresh);
       return { outcomes, records: batch.over(this.recordsOf(actor)) };
     });
