@@ -38,5 +38,9 @@ export async function ensureDatabase(name: string): Promise<string> {
   return databaseUrl(name);
 }
 
-export const dropDatabase = (name: string) =>
-  administer(`drop database if exists ${name} with (force)`);
+/** `with (force)` is not used: without superuser rights, it fails while autovacuum is running. */
+export async function dropDatabase(name: string): Promise<void> {
+  await administer(`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = '${name}' and usename = current_user`);
+  await administer(`drop database if exists ${name}`);
+}

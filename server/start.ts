@@ -4,6 +4,7 @@ import { limitRequestRate } from './auth/requestLimit';
 import { createSessions } from './auth/sessions';
 import { startBackgroundJobs } from './background/runner';
 import { connect } from './db/connect';
+import { loadJsonColumns } from './db/jsonColumns';
 import { migrate } from './db/migrate';
 import { createApp } from './http/app';
 import { createLogger } from './logger';
@@ -20,6 +21,7 @@ export async function startServer(settings: Settings, { afterRestore = false } =
   const log = createLogger(settings.LOG_LEVEL);
   const db = connect(settings.DATABASE_URL, log);
   await migrate(db);
+  await loadJsonColumns(db);
   const news = new News(settings.DATABASE_URL, log);
   await news.listen();
 

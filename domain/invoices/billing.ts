@@ -49,9 +49,7 @@ async function settleQuotes(records: Draft): Promise<void> {
 /** Keeps each job's billed and owing sums. A job that is complete and fully billed is invoiced. */
 export async function settleBilling(records: Draft): Promise<void> {
   const invoicedJobIds = await records.touched('invoices', invoice => invoice.jobId);
-  for (const jobId of invoicedJobIds) {
-    await settleJobTotals(records, jobId);
-  }
+  await Promise.all(invoicedJobIds.map(jobId => settleJobTotals(records, jobId)));
   const jobIds = uniq([
     ...invoicedJobIds,
     ...(await records.touched('jobs', job => job.id)),
@@ -60,8 +58,6 @@ export async function settleBilling(records: Draft): Promise<void> {
     ...(await records.touched('lineItems', line => line.jobId)),
     ...(await records.touched('writeOffs', writeOff => writeOff.jobId)),
   ]);
-  for (const jobId of jobIds) {
-    await settleJobStatus(records, jobId);
-  }
+  await Promise.all(jobIds.map(jobId => settleJobStatus(records, jobId)));
   await settleQuotes(records);
 }

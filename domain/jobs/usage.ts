@@ -33,11 +33,17 @@ async function readShare(records: Source, { jobId, userId }: Share) {
 
 const timeUsed = (minutesUsed: number) => ({ minutesUsed, hoursUsed: hoursOf(minutesUsed) });
 
-async function settleShare(records: Draft, share: Share): Promise<void> {
+async function readShareChange(records: Draft, share: Share) {
   const [before, after] = await Promise.all([
     readShare(records.base, share),
     readShare(records, share),
   ]);
+  return { share, before, after };
+}
+
+type ShareChange = Awaited<ReturnType<typeof readShareChange>>;
+
+async function settleShare(records: Draft, { share, before, after }: ShareChange): Promise<void> {
   const growth = (taskId?: string) => {
     const [was, is] = [before.usage(taskId), after.usage(taskId)];
     return {
@@ -83,8 +89,15 @@ export async function settleUsage(records: Draft): Promise<void> {
   const shares = compact(changed.flatMap(({ before, after }) => [before, after])).flatMap(
     ({ jobId, userId }) => (jobId ? { jobId, userId } : []),
   );
-  for (const share of uniqBy(shares, row => `${row.jobId} ${row.userId}`)) {
-    await settleShare(records, share);
+  // Read concurrently, so that the server batches the queries. Updates stay sequential,
+  // because two shares can belong to one job.
+  const shareChanges = await Promise.all(
+    uniqBy(shares, row => `${row.jobId} ${row.userId}`).map(share =>
+      readShareChange(records, share),
+    ),
+  );
+  for (const shareChange of shareChanges) {
+    await settleShare(records, shareChange);
   }
   for (const { before, after } of await records.changesOf('lineItems')) {
     const growth = exact(getMaterialCost(after)).minus(getMaterialCost(before));

@@ -1,7 +1,7 @@
 import { exact } from '../money/decimal';
 import { isRepeatOpen } from '../repeats/recurrence';
 import { isOpenStage } from '../sales/records';
-import type { Kind, Row } from './collections';
+import { kinds, type Kind, type Row } from './collections';
 
 // A phone keeps a working set. A lead, quote or job comes with all its children (its family)
 // while it is open or lately changed. Any other record comes by itself on the same terms.
@@ -54,6 +54,9 @@ const memberships: { [K in Kind]: Membership<K> } = {
   notices: { open: notice => !notice.readAt },
   mails: { open: mail => mail.status === 'queued' || mail.status === 'failed' },
 };
+
+/** The kinds whose records can belong to a family. */
+export const familyKinds = kinds.filter(kind => memberships[kind].root);
 
 export const rootOf = <K extends Kind>(kind: K, row: Row<K>) =>
   memberships[kind].root?.(row) ?? null;

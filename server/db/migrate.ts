@@ -11,6 +11,7 @@ import * as schedule from '../migrations/009_schedule';
 import * as files from '../migrations/010_files';
 import * as location from '../migrations/011_location';
 import * as invoices from '../migrations/012_invoices';
+import * as performance from '../migrations/014_performance';
 import * as proof from '../migrations/015_proof';
 import * as reports from '../migrations/013_reports';
 import * as refusedWrites from '../migrations/019_refused_writes';
@@ -30,6 +31,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '010_files': files,
   '011_location': location,
   '012_invoices': invoices,
+  '014_performance': performance,
   '015_proof': proof,
   '013_reports': reports,
   '019_refused_writes': refusedWrites,
