@@ -1,0 +1,16 @@
+export const variations = {
+  variation: 'Variation',
+  numbered: 'Variation {{number}}',
+  unnumbered: 'Draft variation',
+  add: 'Add variation',
+  addHint: 'Quote for extra work on this job',
+  create: 'Create variation',
+  titleExample: 'Extra power points in the study',
+  hint: 'Once the client accepts it, its lines, tasks and budget are added to this job.',
+  section: 'Quote and variations',
+  agreedTotal: 'Agreed total',
+  accepted: 'Accepted',
+  confirmTitle: 'Add this variation to the job?',
+  confirmText: 'Its lines, tasks and budget go onto the job. This cannot be undone.',
+  confirm: 'Accept and add',
+};
