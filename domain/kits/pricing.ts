@@ -23,7 +23,10 @@ interface PricingOptions {
 }
 
 /** The kit line's margin on today's cost. `sell` stays exact while neither has changed. */
-export function getCurrentPrice(line: Line, { listedCost, business, quote }: PricingOptions): Price {
+export function getCurrentPrice(
+  line: Line,
+  { listedCost, business, quote }: PricingOptions,
+): Price {
   const cost = listedCost ?? line.cost;
   const marginPct = (line.kind === 'material' && quote?.materialMargin) || line.marginPct;
   if (exact(cost).eq(line.cost) && marginPct === line.marginPct) {

@@ -47,9 +47,13 @@ export function useListedPrices(lines: Line[]) {
   const suppliersWithList = useSuppliers().filter(supplier => supplier.editionId);
   const pendingSuppliers = usePendingSuppliers();
   const getLinesFrom = (suppliers: Row<'suppliers'>[]): Line[] =>
-    lines.filter(hasSupplierCode).filter(line => suppliers.some(({ id }) => id === line.supplierId));
+    lines
+      .filter(hasSupplierCode)
+      .filter(line => suppliers.some(({ id }) => id === line.supplierId));
   const pendingLines = getLinesFrom(pendingSuppliers);
-  const searchedLines = getLinesFrom(suppliersWithList).filter(line => !pendingLines.includes(line));
+  const searchedLines = getLinesFrom(suppliersWithList).filter(
+    line => !pendingLines.includes(line),
+  );
   const { data: prices, isPending } = useQuery({
     queryKey: ['listedPrices', searchedLines, suppliersWithList.map(({ editionId }) => editionId)],
     queryFn: ({ signal }) => findListedPrices(priceEditions, searchedLines, signal),

@@ -17,7 +17,9 @@ export function JobVariations({ job }: { job: Row<'jobs'> }) {
     return null;
   }
   const quotes = compact([jobQuote, ...sortBy(variations, ['createdAt'])]);
-  const agreedTotals = quotes.filter(quote => quote.status === 'converted').map(quote => quote.total);
+  const agreedTotals = quotes
+    .filter(quote => quote.status === 'converted')
+    .map(quote => quote.total);
   return (
     <Section title={t('variations.section')}>
       {quotes.map(quote => (

@@ -17,8 +17,6 @@ export const kits = {
   taskCount_one: '{{count}} task',
   taskCount_other: '{{count}} tasks',
   after: 'After {{names}}',
-  checklist: 'Checklist',
-  checklistHint: 'One item on each line.',
   save: {
     title: 'Save as kit',
     submit: 'Save kit',
@@ -32,11 +30,14 @@ export const kits = {
     qtyHint: 'Multiplies the quantities and the tasks’ hours.',
     subtotal: 'Adds before tax',
     unlisted: 'No longer listed',
-    unlistedCount_one: '{{count}} item is no longer in its supplier’s price list. It keeps the kit’s cost.',
-    unlistedCount_other: '{{count}} items are no longer in their suppliers’ price lists. They keep the kit’s costs.',
+    unlistedCount_one:
+      '{{count}} item is no longer in its supplier’s price list. It keeps the kit’s cost.',
+    unlistedCount_other:
+      '{{count}} items are no longer in their suppliers’ price lists. They keep the kit’s costs.',
     pending: 'Price to come',
     pendingHint: 'A price list is still downloading. Its items are repriced when this phone syncs.',
-    labourOmitted: 'Labour lines are left out, because a job’s labour comes from its recorded time.',
+    labourOmitted:
+      'Labour lines are left out, because a job’s labour comes from its recorded time.',
     added: 'Kit added',
   },
 };

@@ -64,9 +64,18 @@ export function AddKitScreen({ route: { params }, navigation }: ScreenProps<'Add
         <ChoiceField
           {...form.field('kitId')}
           label={t('kits.kit')}
-          options={kits.map(kit => ({ value: kit.id, label: kit.name, detail: formatContents(kit) }))}
+          options={kits.map(kit => ({
+            value: kit.id,
+            label: kit.name,
+            detail: formatContents(kit),
+          }))}
         />
-        <TextField {...form.field('qty')} label={t('kits.add.qty')} hint={t('kits.add.qtyHint')} kind="decimal" />
+        <TextField
+          {...form.field('qty')}
+          label={t('kits.add.qty')}
+          hint={t('kits.add.qtyHint')}
+          kind="decimal"
+        />
       </Surface>
       {addedLines.length < kitLines.length && <Banner text={t('kits.add.labourOmitted')} />}
       {lookup.isLoading ? (

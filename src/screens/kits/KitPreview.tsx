@@ -28,13 +28,18 @@ export function KitPreview({ kitId, kitQty, lines, lookup }: KitPreviewProps) {
     if (unlistedLines.some(line => line.id === id)) {
       return { label: t('kits.add.unlisted'), tone: 'warning' };
     }
-    return pendingLines.some(line => line.id === id) && { label: t('kits.add.pending'), tone: 'info' };
+    return (
+      pendingLines.some(line => line.id === id) && { label: t('kits.add.pending'), tone: 'info' }
+    );
   }
 
   return (
     <>
       {unlistedLines.length > 0 && (
-        <Banner tone="warning" text={t('kits.add.unlistedCount', { count: unlistedLines.length })} />
+        <Banner
+          tone="warning"
+          text={t('kits.add.unlistedCount', { count: unlistedLines.length })}
+        />
       )}
       {pendingLines.length > 0 && <Banner text={t('kits.add.pendingHint')} />}
       {lines.length > 0 && (

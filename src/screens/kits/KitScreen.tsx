@@ -4,7 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteKit } from '@jobwren/domain/kits/kits';
 import type { Row } from '@jobwren/domain/records/collections';
-import { Banner, DeleteButton, Page, RoundButton, Section, WithRecord } from '../../components/common';
+import {
+  Banner,
+  DeleteButton,
+  Page,
+  RoundButton,
+  Section,
+  WithRecord,
+} from '../../components/common';
 import { LinesSection } from '../../components/documents/LinesSection';
 import { useKitTasks } from '../../hooks/kits';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
@@ -23,7 +30,12 @@ function KitEditor({ kit }: { kit: Row<'kits'> }) {
       title={kit.name}
       subtitle={t('kits.kit')}
       actions={
-        <RoundButton onBand icon={Pencil} label={t('kits.rename')} onPress={() => setIsRenaming(true)} />
+        <RoundButton
+          onBand
+          icon={Pencil}
+          label={t('kits.rename')}
+          onPress={() => setIsRenaming(true)}
+        />
       }
     >
       <Banner text={t('kits.pricesHint')} />
@@ -34,7 +46,12 @@ function KitEditor({ kit }: { kit: Row<'kits'> }) {
         action={{ label: t('jobs.addTask'), icon: Plus, onPress: () => openTaskForm() }}
       >
         {tasks.map(task => (
-          <KitTaskRow key={task.id} task={task} siblings={tasks} onPress={() => openTaskForm(task.id)} />
+          <KitTaskRow
+            key={task.id}
+            task={task}
+            siblings={tasks}
+            onPress={() => openTaskForm(task.id)}
+          />
         ))}
       </Section>
       <DeleteButton operation={deleteKit} id={kit.id} warning={t('kits.deleteWarning')} />

@@ -47,8 +47,8 @@ export function KitTaskFormScreen({ route, navigation }: ScreenProps<'KitTaskFor
         <TextField {...form.field('notes')} label={t('common.notes')} kind="long" />
         <TextField
           {...form.field('checklist')}
-          label={t('kits.checklist')}
-          hint={t('kits.checklistHint')}
+          label={t('proof.checklist')}
+          hint={t('proof.checklistHint')}
           kind="long"
         />
       </Surface>

@@ -21,7 +21,7 @@ export function KitTaskRow({ task, siblings, onPress }: KitTaskRowProps) {
       title={task.name}
       meta={[
         Number(task.estHours) > 0 && t('common.hours', { hours: hours(task.estHours) }),
-        task.checklist && t('kits.checklist'),
+        task.checklist && t('proof.checklist'),
         predecessorNames.length > 0 && t('kits.after', { names: predecessorNames.join(', ') }),
       ]}
       onPress={onPress}

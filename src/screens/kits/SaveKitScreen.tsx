@@ -41,7 +41,11 @@ export function SaveKitScreen({ route: { params }, navigation }: ScreenProps<'Sa
   return (
     <FormPage form={form} title={t('kits.save.title')} submitLabel={t('kits.save.submit')}>
       <Surface>
-        <TextField {...form.field('name')} label={t('kits.name')} placeholder={t('kits.nameExample')} />
+        <TextField
+          {...form.field('name')}
+          label={t('kits.name')}
+          placeholder={t('kits.nameExample')}
+        />
       </Surface>
       <SelectionSection
         title={t('documents.lines')}

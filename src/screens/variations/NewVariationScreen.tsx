@@ -21,7 +21,12 @@ export function NewVariationScreen({ route, navigation }: ScreenProps<'NewVariat
     },
   });
   return (
-    <FormPage form={form} title={t('variations.add')} subtitle={job?.title} submitLabel={t('variations.create')}>
+    <FormPage
+      form={form}
+      title={t('variations.add')}
+      subtitle={job?.title}
+      submitLabel={t('variations.create')}
+    >
       <Banner text={t('variations.hint')} />
       <Surface>
         <TextField
