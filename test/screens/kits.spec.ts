@@ -59,7 +59,7 @@ test('a kit adds tasks and planned materials to a job', async ({ openApp, server
   await app.see('Labour lines are left out');
   await app.submit({ 'How many': '2' }, 'Add kit to job');
   await app.see('Connect and test');
-  await app.tab('Materials');
+  await app.chip('Materials');
   await app.seeFact('Planned', '20 m');
 });
 
