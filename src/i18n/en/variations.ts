@@ -1,7 +1,7 @@
 export const variations = {
   variation: 'Variation',
   numbered: 'Variation {{number}}',
-  unnumbered: 'Draft variation',
+  unnumbered: 'Variation',
   add: 'Add variation',
   addHint: 'Quote for extra work on this job',
   create: 'Create variation',

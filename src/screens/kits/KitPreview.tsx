@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { multiplyQuantity } from '@jobwren/domain/kits/pricing';
 import type { Row } from '@jobwren/domain/records/collections';
 import { Banner, Section, type PillProps } from '../../components/common';
+import { usePagedRows } from '../../components/common/usePagedRows';
 import { LineRow } from '../../components/documents/LineRow';
-import { usePagedRows } from '../../components/jobs/usePagedRows';
 import { useKitTasks, type PriceLookup } from '../../hooks/kits';
 import { KitTaskRow } from './KitTaskRow';
 

@@ -1,7 +1,7 @@
 import { xor } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Section, TickRow, type Option } from '../../components/common';
-import { usePagedRows } from '../../components/jobs/usePagedRows';
+import { usePagedRows } from '../../components/common/usePagedRows';
 
 interface SelectionSectionProps {
   title: string;
