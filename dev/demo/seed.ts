@@ -4,6 +4,7 @@ import { demoStaff, foundFirm, type DemoServer } from './firm';
 import { seedInvoices } from './invoices';
 import { seedJobs } from './jobs';
 import { seedOnlineAnswers } from './onlineAnswers';
+import { seedKits } from './kits';
 import { seedPastTrading } from './pastTrading';
 import { seedProof } from './proof';
 import { seedPurchasing } from './purchasing';
@@ -28,6 +29,7 @@ export async function seedDemo(server: DemoServer): Promise<void> {
   await seedFiles(firm);
   await seedJobs(firm);
   await seedPurchasing(firm);
+  await seedKits(firm);
   await seedFieldWork(firm);
   await seedSchedule(firm);
   await seedProof(firm);

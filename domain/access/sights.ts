@@ -41,6 +41,8 @@ const admin: Required<Sights> = {
   jobs: {},
   tasks: {},
   repeatJobs: {},
+  kits: {},
+  kitTasks: {},
   lineItems: {},
   purchaseOrders: {},
   timeEntries: {},

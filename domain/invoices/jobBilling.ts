@@ -93,6 +93,18 @@ export function getJobBilling(records: JobRecords): JobBilling {
   // A job is billed by its quote or by its actual work. The one that is billed covers the other.
   const quoteCoversWork = billedQuoteIds.has(job.quoteId);
   const workCoversQuotes = billsWork && !billsQuote;
+  // A variation and the work records of its own tasks cover each other in the same way.
+  const coveredTaskIds = new Set(
+    records.quotes
+      .filter(quote => billedQuoteIds.has(quote.id))
+      .flatMap(quote => quote.variationTaskIds),
+  );
+  const isWorkCovered = ({ taskId }: Row<'workRecords'>) =>
+    quoteCoversWork || coveredTaskIds.has(taskId);
+  const hasBilledWork = (taskId: string) =>
+    workRecords.some(record => record.taskId === taskId && record.invoiceId);
+  const isQuoteCovered = (quote: Row<'quotes'>) =>
+    workCoversQuotes && (!quote.variationOfJobId || quote.variationTaskIds.some(hasBilledWork));
   const writtenOffIds = new Set(records.writeOffs.flatMap(writeOff => writeOff.itemIds));
   const isChargeable = ({ id }: { id: string }) => !writtenOffIds.has(id);
 
@@ -108,9 +120,11 @@ export function getJobBilling(records: JobRecords): JobBilling {
     billsActuals: billsWork || jobLines.some(line => line.invoiceId),
     claimable,
     unbilled: {
-      workRecords: quoteCoversWork ? [] : claimable.workRecords.filter(isChargeable),
+      workRecords: claimable.workRecords.filter(
+        record => isChargeable(record) && !isWorkCovered(record),
+      ),
       lines: claimable.lines.filter(isSpent).filter(isChargeable),
-      quotes: workCoversQuotes ? [] : openQuotes.filter(({ quote }) => isChargeable(quote)),
+      quotes: openQuotes.filter(({ quote }) => isChargeable(quote) && !isQuoteCovered(quote)),
     },
   };
 }

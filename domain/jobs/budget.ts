@@ -19,7 +19,11 @@ export async function settleBudgetHours(records: Draft): Promise<void> {
     .map(({ before, after }) => (after ?? before)?.jobId);
   for (const jobId of uniq(compact(jobIds))) {
     const job = await records.get('jobs', jobId);
-    if (job && !job.quoteId && (await sumEstimates(records.base, jobId)).eq(job.budgetHours)) {
+    if (!job || job.quoteId) {
+      continue;
+    }
+    const { budgetHours: previousBudget } = (await records.base.get('jobs', jobId)) ?? job;
+    if ((await sumEstimates(records.base, jobId)).eq(previousBudget)) {
       records.derive('jobs', job, { budgetHours: (await sumEstimates(records, jobId)).toFixed() });
     }
   }

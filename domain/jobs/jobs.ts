@@ -21,6 +21,9 @@ async function removeJobChildren(ctx: Context, job: Row<'jobs'>): Promise<void> 
   if (job.quoteId) {
     refuse(409, 'jobs.jobHasQuote');
   }
+  if ((await ctx.records.list('quotes', { variationOfJobId: job.id })).length > 0) {
+    refuse(409, 'variations.jobHasVariations');
+  }
   for (const kind of DELETE_BLOCKING_KINDS) {
     if ((await ctx.records.list(kind, { jobId: job.id })).length > 0) {
       refuse(409, 'jobs.jobHasRecords');

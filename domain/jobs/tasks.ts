@@ -18,14 +18,21 @@ async function siblingsOf(ctx: Context, { jobId, quoteId }: Task): Promise<Task[
   return jobId || quoteId ? ctx.records.list('tasks', jobId ? { jobId } : { quoteId }) : [];
 }
 
-function checkDependencies(task: Task, siblings: Task[]): void {
+type DependencyNode = Pick<Task, 'id' | 'name' | 'dependsOn'>;
+
+/** Refuses, at `fieldName`, a cycle or a dependency that is not in `siblings`. */
+export function checkDependencies(
+  task: DependencyNode,
+  siblings: DependencyNode[],
+  fieldName = 'dependsOn',
+): void {
   const others = new Map([...siblings, task].map(sibling => [sibling.id, sibling]));
   const visited = new Set<string>();
-  const follow = (from: Task, path: Task[]): void => {
+  const follow = (from: DependencyNode, path: DependencyNode[]): void => {
     for (const id of from.dependsOn) {
-      const next = others.get(id) ?? refuseField('dependsOn', 'jobs.taskOfOtherJob');
+      const next = others.get(id) ?? refuseField(fieldName, 'jobs.taskOfOtherJob');
       if (next.id === task.id) {
-        refuseField('dependsOn', 'jobs.dependencyCycle', {
+        refuseField(fieldName, 'jobs.dependencyCycle', {
           names: [...path, task].map(step => step.name).join(' → '),
         });
       }

@@ -2,12 +2,13 @@ import { everyone } from '../access/roles';
 import { refuse } from '../core/refusal';
 import { invoiceLines } from '../invoices/lines';
 import { jobLines } from '../jobs/lines';
+import { kitLines } from '../kits/lines';
 import { recordOperations } from '../operations/recordOperations';
 import { quoteLines } from '../quotes/lines';
 import { nextPosition } from '../records/order';
 import { priceLine, setsMoney } from './price';
 
-const parents = { quote: quoteLines, job: jobLines, invoice: invoiceLines };
+const parents = { quote: quoteLines, job: jobLines, invoice: invoiceLines, kit: kitLines };
 
 export const lineWrites = recordOperations('lineItems', {
   roles: everyone,

@@ -60,6 +60,11 @@ export async function priceLine(
   } else if (!before || (ctx.actor.role === 'field' && isOtherProduct(row, before))) {
     line = await fromPriceList(ctx, row, defaultMargin);
   }
+  return withCheckedAmount(line);
+}
+
+/** Sets `amount`, and refuses a line whose amount or total cost exceeds `MOST_MONEY`. */
+export function withCheckedAmount(line: Line): Line {
   const amount = lineAmount(line.qty, line.sell);
   if ([amount, lineAmount(line.qty, line.cost)].some(value => exact(value).abs().gt(MOST_MONEY))) {
     refuseField('qty', 'quotes.lineTooLarge', { limit: MOST_MONEY });

@@ -6,7 +6,7 @@ export const lineKinds = ['material', 'labour', 'sundry', 'manual'] as const;
 
 export const lineItems = collection({
   path: '/line-items',
-  fixed: { parentType: z.enum(['quote', 'job', 'invoice']), parentId: field.id },
+  fixed: { parentType: z.enum(['quote', 'job', 'invoice', 'kit']), parentId: field.id },
   editable: {
     kind: z.enum(lineKinds).default('material'),
     priceItemId: field.optional(field.id),

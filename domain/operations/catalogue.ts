@@ -2,6 +2,7 @@ import { businessOperations } from '../business/operations';
 import { fileOperations } from '../files/operations';
 import { invoiceOperations } from '../invoices/operations';
 import { jobOperations } from '../jobs/operations';
+import { kitOperations } from '../kits/operations';
 import { lineOperations } from '../lines/operations';
 import { locationOperations } from '../location/operations';
 import { proofOperations } from '../proof/operations';
@@ -12,6 +13,7 @@ import { salesOperations } from '../sales/operations';
 import { scheduleOperations } from '../schedule/operations';
 import { timeOperations } from '../time/operations';
 import { timesheetOperations } from '../timesheets/operations';
+import { createVariation } from '../variations/variations';
 import type { Operation } from './operation';
 
 /** Every operation. The server's write routes and a phone's queue both come from this list. */
@@ -19,7 +21,9 @@ export const operations: Operation[] = [
   ...businessOperations,
   ...salesOperations,
   ...quoteOperations,
+  createVariation,
   ...lineOperations,
+  ...kitOperations,
   ...purchasingOperations,
   ...jobOperations,
   ...repeatOperations,

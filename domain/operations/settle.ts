@@ -9,12 +9,14 @@ import { settleDeferredQuoteMail } from '../quotes/send';
 import type { Draft } from '../records/draft';
 import { settleRepeats } from '../repeats/settle';
 import { settleLeadValues } from '../sales/leadValue';
+import { settleVariations } from '../variations/variations';
 import type { Context } from './context';
 
 // Stored figures follow from what a draft changed, so that no operation has to remember them.
 
 /** What the next write of the same batch may depend on. */
 export async function settleWrite(ctx: Context): Promise<void> {
+  await settleVariations(ctx);
   await settleDocumentTotals(ctx.records);
   await settleLeadValues(ctx.records);
   await settleJobs(ctx);

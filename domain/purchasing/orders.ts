@@ -101,6 +101,12 @@ async function orderLines(ctx: Context, job: Row<'jobs'>, jobLines: Line[], inpu
   }
 }
 
+/** The `jobLines` that are copies of `quoteLines`. A job with variations has several quotes. */
+export function selectCopies(jobLines: Line[], quoteLines: Line[]): Line[] {
+  const quoteLineIds = new Set(quoteLines.map(line => line.id));
+  return jobLines.filter(line => line.sourceLineId && quoteLineIds.has(line.sourceLineId));
+}
+
 const orderOperation = {
   title: say('purchasing.order'),
   roles: officeStaff,
@@ -125,10 +131,11 @@ export const orderQuoteMaterials = operation({
   kind: 'quotes',
   async run(ctx, input) {
     const quote = await ctx.find('quotes', input.id);
-    const job = await ctx.find('jobs', quote.jobId ?? refuse(409, 'purchasing.convertFirst'));
+    const noJobCode = quote.variationOfJobId ? 'variations.notAccepted' : 'purchasing.convertFirst';
+    const job = await ctx.find('jobs', quote.jobId ?? refuse(409, noJobCode));
     const jobLines = await ctx.records.list('lineItems', { parentId: job.id });
-    const quotedLines = jobLines.filter(line => line.sourceLineId);
-    await orderLines(ctx, job, quotedLines, input);
+    const quoteLines = await ctx.records.list('lineItems', { parentId: quote.id });
+    await orderLines(ctx, job, selectCopies(jobLines, quoteLines), input);
     return quote.id;
   },
 });

@@ -7,6 +7,7 @@ import { lineAmount } from '../money/pricing';
 import { derivedId, type Context } from '../operations/context';
 import { byId, operation } from '../operations/operation';
 import type { Row } from '../records/collections';
+import { inOrder, nextPosition } from '../records/order';
 import { ensureLeadClient } from '../sales/conversion';
 import { moveLead } from '../sales/leads';
 import { say } from '../text/say';
@@ -18,10 +19,44 @@ export const idOnJob = (sourceId: string) => derivedId(sourceId, 'job');
 export const costOfLines = (lines: Row<'lineItems'>[]) =>
   cents(sum(lines.map(line => lineAmount(line.qty, line.cost))));
 
-function budgetHours(tasks: Row<'tasks'>[], lines: Row<'lineItems'>[]): string {
+function getBudgetHours(tasks: Row<'tasks'>[], lines: Row<'lineItems'>[]): string {
   const estimated = sum(tasks.map(task => task.estHours));
   const labour = sum(lines.filter(line => line.kind === 'labour').map(line => line.qty));
   return (estimated.isZero() ? labour : estimated).toFixed();
+}
+
+/** Copies the quote's lines and tasks to the job, and returns their budget and the new task ids. */
+export async function copyQuoteToJob(ctx: Context, quoteId: string, jobId: string) {
+  const lines = inOrder(await ctx.records.list('lineItems', { parentId: quoteId }));
+  const tasks = inOrder(await ctx.records.list('tasks', { quoteId }));
+  const firstLinePosition = nextPosition(await ctx.records.list('lineItems', { parentId: jobId }));
+  const firstTaskPosition = nextPosition(await ctx.records.list('tasks', { jobId }));
+  for (const [index, line] of lines.entries()) {
+    ctx.insert('lineItems', {
+      ...line,
+      id: idOnJob(line.id),
+      parentType: 'job',
+      parentId: jobId,
+      jobId,
+      sourceLineId: line.id,
+      position: firstLinePosition + index,
+    });
+  }
+  for (const [index, task] of tasks.entries()) {
+    ctx.insert('tasks', {
+      ...task,
+      id: idOnJob(task.id),
+      quoteId: null,
+      jobId,
+      dependsOn: task.dependsOn.map(idOnJob),
+      position: firstTaskPosition + index,
+    });
+  }
+  return {
+    budgetHours: getBudgetHours(tasks, lines),
+    budgetCost: costOfLines(lines),
+    taskIds: tasks.map(task => idOnJob(task.id)),
+  };
 }
 
 async function winClient(ctx: Context, quote: Row<'quotes'>): Promise<Row<'clients'>> {
@@ -51,14 +86,13 @@ export const convertQuote = operation({
     const client = await winClient(ctx, accepted);
     // Converting the lead can set the quote's clientId and siteId.
     const quote = await ctx.related('quotes', id);
-    const lines = await ctx.records.list('lineItems', { parentId: id });
-    const tasks = await ctx.records.list('tasks', { quoteId: id });
     const places = [
       await ctx.records.get('sites', quote.siteId),
       await ctx.records.get('leads', quote.leadId),
     ];
     const { lat, lng } = places.find(place => place && place.lat !== null) ?? places[0] ?? client;
     const jobId = idOnJob(id);
+    const { budgetHours, budgetCost } = await copyQuoteToJob(ctx, id, jobId);
 
     ctx.insert('jobs', {
       id: jobId,
@@ -70,28 +104,9 @@ export const convertQuote = operation({
       quoteId: id,
       lat,
       lng,
-      budgetHours: budgetHours(tasks, lines),
-      budgetCost: costOfLines(lines),
+      budgetHours,
+      budgetCost,
     });
-    for (const line of lines) {
-      ctx.insert('lineItems', {
-        ...line,
-        id: idOnJob(line.id),
-        parentType: 'job',
-        parentId: jobId,
-        jobId,
-        sourceLineId: line.id,
-      });
-    }
-    for (const task of tasks) {
-      ctx.insert('tasks', {
-        ...task,
-        id: idOnJob(task.id),
-        quoteId: null,
-        jobId,
-        dependsOn: task.dependsOn.map(idOnJob),
-      });
-    }
     ctx.update('quotes', quote, { status: 'converted', jobId, clientId: client.id });
     const text = say('quotes.converted', { number: quote.number ?? '' });
     addHistory(ctx, { parentType: 'job', parentId: jobId, kind: 'quote', text });

@@ -20,13 +20,14 @@ export async function loadQuoteDocument(records: Source, id: string) {
   const lines = inOrder(await records.list('lineItems', { parentId: id }));
   const files = sortBy(await records.list('files', { quoteId: id }), ['createdAt', 'name']);
   const site = await records.get('sites', quote.siteId);
+  const variedJob = await records.get('jobs', quote.variationOfJobId);
   // A draft whose email failed has stored parties, but has not reached the client.
   const issuedParties = quote.status === 'draft' ? null : quote.parties;
   const parties = issuedParties ?? partiesOf(business, await loadRecipient(records, quote));
   const { date } = formatsFor(parties.from);
 
   const paper: Paper = {
-    title: say('quotes.document.title'),
+    title: say(quote.variationOfJobId ? 'variations.document.title' : 'quotes.document.title'),
     number: quote.number,
     logo: await getLogo(records),
     parties,
@@ -36,6 +37,7 @@ export async function loadQuoteDocument(records: Source, id: string) {
         ? [{ label: say('quotes.document.site'), value: site.address }]
         : [],
     facts: [
+      { label: say('variations.document.job'), value: variedJob?.number ?? null },
       { label: say('quotes.document.date'), value: date(quote.issueDate ?? quote.createdAt) },
       {
         label: say('quotes.document.validUntil'),

@@ -19,7 +19,8 @@ export const COPIED_FIELDS = [
 
 /**
  * Makes a new draft with the same details, lines and tasks. Attachments and task dates are not
- * copied. Any other input field replaces the original's.
+ * copied. Any other input field replaces the original's. A copy of an unaccepted variation
+ * for the same client is a variation of the same job.
  */
 export const duplicateQuote = operation({
   route: 'POST /quotes/:id/duplicate',
@@ -34,6 +35,12 @@ export const duplicateQuote = operation({
       ...pick(original, COPIED_FIELDS),
       ...overrides,
     });
+    const copy = await ctx.related('quotes', copyId);
+    const isRevision =
+      original.status !== 'converted' && copy.clientId === original.clientId && !copy.leadId;
+    if (isRevision) {
+      ctx.update('quotes', copy, { variationOfJobId: original.variationOfJobId });
+    }
     const getCopiedId = (sourceId: string) => derivedId(copyId, sourceId);
 
     inOrder(await ctx.records.list('lineItems', { parentId: id })).forEach((line, index) =>

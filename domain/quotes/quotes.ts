@@ -14,9 +14,12 @@ import { getDefaultExpiryDate } from './expiry';
 /** A converted quote is the record of what was agreed, so nothing on it changes. */
 export function checkUnconverted(quote: Row<'quotes'>): void {
   if (quote.status === 'converted') {
-    refuse(409, 'quotes.alreadyConverted');
+    refuse(409, quote.variationOfJobId ? 'variations.alreadyAdded' : 'quotes.alreadyConverted');
   }
 }
+
+export const isAddedVariation = (quote: Row<'quotes'>) =>
+  quote.variationOfJobId !== null && quote.status === 'converted';
 
 export const quoteWrites = recordOperations('quotes', {
   roles: officeStaff,
@@ -47,6 +50,9 @@ export const quoteWrites = recordOperations('quotes', {
       return { ...row, number: await takeNumber(ctx, 'quote') };
     }
     const recipientChanged = row.clientId !== before.clientId || row.leadId !== before.leadId;
+    if (recipientChanged && row.variationOfJobId) {
+      refuseField('clientId', 'variations.recipientFixed');
+    }
     return recipientChanged ? { ...row, parties: null } : row;
   },
   async removing(ctx, quote) {
@@ -79,9 +85,14 @@ const answer = (verb: 'accept' | 'decline', status: 'accepted' | 'declined') =>
     title: say(`quotes.${verb}`),
     kind: 'quotes',
     roles: officeStaff,
+    // Accepting a variation converts it.
+    seals: verb === 'accept',
     input: byId,
     async run(ctx, { id }) {
       const quote = await ctx.find('quotes', id);
+      if (verb === 'accept' && isAddedVariation(quote)) {
+        return id;
+      }
       checkUnconverted(quote);
       if (quote.status !== status) {
         ctx.update('quotes', quote, { status });

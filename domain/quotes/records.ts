@@ -28,6 +28,10 @@ export const quotes = collection({
     ...acceptanceFields,
     status: z.enum(quoteStatuses).default('draft'),
     jobId: field.optional(field.id),
+    /** Makes the quote a variation of that job. Its `jobId` is set only once it is accepted. */
+    variationOfJobId: field.optional(field.id),
+    /** The tasks that an accepted variation added to its job. */
+    variationTaskIds: z.array(field.id).default([]),
     /** Its job has the status `invoiced`, so phones no longer need the quote for billing. */
     jobInvoiced: field.flag(),
     /** The total when the quote was last emailed or handed over. */

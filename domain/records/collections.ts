@@ -4,6 +4,7 @@ import { logos } from '../documents/records';
 import { files } from '../files/records';
 import { invoiceCopies, invoices, payments, writeOffs } from '../invoices/records';
 import { jobs, tasks } from '../jobs/records';
+import { kits, kitTasks } from '../kits/records';
 import { lineItems } from '../lines/records';
 import { history, mails, notices } from '../messages/records';
 import { signatures } from '../proof/records';
@@ -28,6 +29,8 @@ export const collections = {
   jobs,
   tasks,
   repeatJobs,
+  kits,
+  kitTasks,
   lineItems,
   purchaseOrders,
   timeEntries,

@@ -40,7 +40,12 @@ const memberships: { [K in Kind]: Membership<K> } = {
     open: task => !task.jobId && !task.quoteId && task.status !== 'done',
   },
   repeatJobs: { open: isRepeatOpen },
-  lineItems: { root: line => line.jobId ?? line.parentId },
+  kits: always,
+  kitTasks: always,
+  lineItems: {
+    root: line => (line.parentType === 'kit' ? null : (line.jobId ?? line.parentId)),
+    open: line => line.parentType === 'kit',
+  },
   purchaseOrders: ofJob,
   timeEntries: { ...ofJob, open: entry => !entry.clockOut || !!entry.flag },
   workRecords: ofJob,

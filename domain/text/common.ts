@@ -52,6 +52,8 @@ export const common = {
     notices: 'notice',
     suppliers: 'supplier',
     quotes: 'quote',
+    kits: 'kit',
+    kitTasks: 'kit task',
     lineItems: 'line',
     purchaseOrders: 'purchase order',
     jobs: 'job',

@@ -7,6 +7,7 @@ import { followUps } from './followUps';
 import { imports } from './imports';
 import { invoices } from './invoices';
 import { jobs } from './jobs';
+import { kits } from './kits';
 import { location } from './location';
 import { proof } from './proof';
 import { purchasing } from './purchasing';
@@ -16,6 +17,7 @@ import { repeats } from './repeats';
 import { sales } from './sales';
 import { schedule } from './schedule';
 import { timesheets } from './timesheets';
+import { variations } from './variations';
 
 const english = {
   acceptance,
@@ -26,6 +28,7 @@ const english = {
   imports,
   invoices,
   jobs,
+  kits,
   location,
   proof,
   purchasing,
@@ -35,6 +38,7 @@ const english = {
   sales,
   schedule,
   timesheets,
+  variations,
 };
 
 type Paths<T> = {

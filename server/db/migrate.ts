@@ -16,6 +16,7 @@ import * as proof from '../migrations/015_proof';
 import * as reports from '../migrations/013_reports';
 import * as refusedWrites from '../migrations/019_refused_writes';
 import * as online from '../migrations/016_online';
+import * as kits from '../migrations/017_kits';
 
 // Listed here, and not read from a folder, because the server is built into one file.
 const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
@@ -36,6 +37,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '013_reports': reports,
   '019_refused_writes': refusedWrites,
   '016_online': online,
+  '017_kits': kits,
 };
 
 type Entry = [name: string, migration: Pick<Knex.Migration, 'up'>];

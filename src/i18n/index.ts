@@ -14,6 +14,7 @@ import { history } from './en/history';
 import { inbox } from './en/inbox';
 import { invoices } from './en/invoices';
 import { jobs } from './en/jobs';
+import { kits } from './en/kits';
 import { map } from './en/map';
 import { more } from './en/more';
 import { proof } from './en/proof';
@@ -25,6 +26,7 @@ import { sales } from './en/sales';
 import { schedule } from './en/schedule';
 import { search } from './en/search';
 import { timesheets } from './en/timesheets';
+import { variations } from './en/variations';
 
 const translation = {
   accounting,
@@ -42,6 +44,7 @@ const translation = {
   inbox,
   invoices,
   jobs,
+  kits,
   map,
   more,
   proof,
@@ -53,6 +56,7 @@ const translation = {
   schedule,
   search,
   timesheets,
+  variations,
 };
 
 declare module 'i18next' {

@@ -8,6 +8,7 @@ import { importScreens } from '../screens/imports';
 import { inboxScreens } from '../screens/inbox';
 import { invoiceScreens } from '../screens/invoices';
 import { jobScreens } from '../screens/jobs';
+import { kitScreens } from '../screens/kits';
 import { mapScreens } from '../screens/map';
 import { moreScreens } from '../screens/more';
 import { proofScreens } from '../screens/proof';
@@ -19,6 +20,7 @@ import { salesScreens } from '../screens/sales';
 import { scheduleScreens } from '../screens/schedule';
 import { searchScreens } from '../screens/search';
 import { timesheetScreens } from '../screens/timesheets';
+import { variationScreens } from '../screens/variations';
 import { Tabs } from './Tabs';
 
 /** The tabs, and every screen that can be pushed over them. */
@@ -29,6 +31,8 @@ export const signedInScreens: Screens = {
   ...inboxScreens,
   ...searchScreens,
   ...quoteScreens,
+  ...variationScreens,
+  ...kitScreens,
   ...purchasingScreens,
   ...importScreens,
   ...jobScreens,

@@ -84,13 +84,10 @@ test('the CSV keeps a formula as text and a loss as a number', async () => {
 
 describe('variations', () => {
   async function addVariation(owner, job) {
-    const { id } = await owner.post('/quotes', { clientId: job.clientId });
+    const { id } = await owner.post('/variations', { jobId: job.id, title: 'Ceiling fan' });
     const line = { parentType: 'quote', parentId: id, description: 'Fan', sell: '80' };
     await owner.post('/line-items', line);
-    await server.services
-      .db('quotes')
-      .where({ id })
-      .update({ job_id: job.id, status: 'converted' });
+    await owner.post(`/quotes/${id}/accept`);
   }
 
   async function getQuoteVsActualRows(owner, job) {

@@ -39,7 +39,11 @@ export function QuoteRow({ quote, card }: QuoteRowProps) {
     <ItemRow
       card={card}
       title={quote.title || t('quotes.untitled')}
-      meta={[quote.number, card ? `${recipient.name}\n${dateText}` : dateText]}
+      meta={[
+        quote.variationOfJobId && t('variations.variation'),
+        quote.number,
+        card ? `${recipient.name}\n${dateText}` : dateText,
+      ]}
       pill={pill}
       value={money(quote.total)}
       onPress={() => go.navigate('Quote', { id: quote.id })}

@@ -1,3 +1,4 @@
+import { isAddedVariation } from '@jobwren/domain/quotes/quotes';
 import type { Row } from '@jobwren/domain/records/collections';
 import { say } from '@jobwren/domain/text/say';
 import { i18n } from '../../i18n';
@@ -29,9 +30,9 @@ export const leadPill = ({ stage }: Pick<Row<'leads'>, 'stage'>): PillProps => (
   tone: toneOf[stage],
 });
 
-export const quotePill = ({ status }: Row<'quotes'>): PillProps => ({
-  label: i18n.t(`quotes.statuses.${status}`),
-  tone: toneOf[status],
+export const quotePill = (quote: Row<'quotes'>): PillProps => ({
+  label: i18n.t(isAddedVariation(quote) ? 'variations.added' : `quotes.statuses.${quote.status}`),
+  tone: toneOf[quote.status],
 });
 
 export const jobPill = ({ status }: Row<'jobs'>): PillProps => ({

@@ -2,8 +2,11 @@ import { compact } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Package from 'lucide-react-native/icons/package';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import User from 'lucide-react-native/icons/user';
@@ -20,6 +23,7 @@ import {
 import type { Row } from '@jobwren/domain/records/collections';
 import { Glyph, ItemRow, RoundButton, Sheet, type Action } from '../../components/common';
 import { useRepeatMenuItem } from '../../components/repeats/useRepeatMenuItem';
+import { useHasKits } from '../../hooks/kits';
 import { usePerform, useRecords } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 
@@ -31,6 +35,7 @@ function useMenuItems(job: Row<'jobs'>): MenuItem[] {
   const { t } = useTranslation();
   const [go, perform] = [useGo(), usePerform()];
   const { id, quoteId, clientId } = job;
+  const hasKits = useHasKits();
   const openTaskCount = useRecords('tasks', { jobId: id }).filter(
     task => task.status !== 'done',
   ).length;
@@ -53,6 +58,22 @@ function useMenuItems(job: Row<'jobs'>): MenuItem[] {
       onPress: () => go.navigate('Quote', { id: quoteId }),
     },
     repeatItem,
+    !isJobFinished(job) && {
+      label: t('variations.add'),
+      detail: t('variations.addHint'),
+      icon: FilePlus,
+      onPress: () => go.navigate('NewVariation', { jobId: id }),
+    },
+    hasKits && {
+      label: t('kits.add.title'),
+      icon: PackagePlus,
+      onPress: () => go.navigate('AddKit', { jobId: id }),
+    },
+    {
+      label: t('kits.save.title'),
+      icon: Package,
+      onPress: () => go.navigate('SaveKit', { jobId: id }),
+    },
     isJobUnderWay(job) && {
       label: holdJob.title,
       detail: t('jobs.holdHint'),

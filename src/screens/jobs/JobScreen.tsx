@@ -11,6 +11,7 @@ import { TasksSection } from '../../components/jobs/TasksSection';
 import { SignOffSection } from '../../components/proof/SignOffSection';
 import { JobPurchaseOrders } from '../../components/purchasing/JobPurchaseOrders';
 import { numberOf } from '../../components/records/statuses';
+import { JobVariations } from '../../components/variations/JobVariations';
 import { useIsOffice } from '../../hooks/business';
 import { usePerform, useRecords } from '../../hooks/local';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
@@ -93,6 +94,7 @@ function JobDetail({ job, tab, onTabChange }: JobDetailProps) {
           <>
             <JobTabBar value={tab} onChange={onTabChange} />
             <TabContent jobId={job.id} tab={tab} />
+            {isOffice && <JobVariations job={job} />}
           </>
         }
       />

@@ -9,6 +9,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MailClock from 'lucide-react-native/icons/mail-clock';
+import Package from 'lucide-react-native/icons/package';
 import Receipt from 'lucide-react-native/icons/receipt';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -102,6 +103,13 @@ export const menuSections: { title: ParseKeys; items: MenuItem[] }[] = [
         title: 'purchasing.priceLists',
         hint: 'purchasing.priceListsHint',
         icon: Tags,
+        roles: officeStaff,
+      },
+      {
+        screen: 'Kits',
+        title: 'kits.title',
+        hint: 'kits.menuHint',
+        icon: Package,
         roles: officeStaff,
       },
     ],

@@ -2,6 +2,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { selectCopies } from '@jobwren/domain/purchasing/orders';
 import { isOrderable } from '@jobwren/domain/purchasing/orderSplit';
 import { convertQuote } from '@jobwren/domain/quotes/convert';
 import type { Row } from '@jobwren/domain/records/collections';
@@ -14,14 +15,13 @@ import { usePurchaseOrders } from '../../hooks/purchaseOrders';
 import { OrderBuilder } from './OrderBuilder';
 
 /** The builder, and then the job's orders with the live state of their emails. */
-function JobOrdering({ job, quotedOnly }: { job: Row<'jobs'>; quotedOnly?: boolean }) {
+function JobOrdering({ job, quoteLines }: { job: Row<'jobs'>; quoteLines?: Row<'lineItems'>[] }) {
   const { t } = useTranslation();
   const navigation = useGo();
   const orders = usePurchaseOrders({ jobId: job.id });
   const [hasOrdered, setHasOrdered] = useState(false);
-  const lines = useLines(job.id)
-    .filter(isOrderable)
-    .filter(line => !quotedOnly || line.sourceLineId);
+  const jobLines = useLines(job.id).filter(isOrderable);
+  const lines = quoteLines ? selectCopies(jobLines, quoteLines) : jobLines;
 
   if (lines.length > 0 && !hasOrdered) {
     return <OrderBuilder job={job} lines={lines} onOrdered={() => setHasOrdered(true)} />;
@@ -53,10 +53,11 @@ function JobOrdering({ job, quotedOnly }: { job: Row<'jobs'>; quotedOnly?: boole
 function QuoteOrdering({ quote }: { quote: Row<'quotes'> }) {
   const { t } = useTranslation();
   const perform = usePerform();
+  const quoteLines = useLines(quote.id);
   if (quote.jobId) {
     return (
       <WithRecord kind="jobs" id={quote.jobId}>
-        {job => <JobOrdering job={job} quotedOnly />}
+        {job => <JobOrdering job={job} quoteLines={quoteLines} />}
       </WithRecord>
     );
   }

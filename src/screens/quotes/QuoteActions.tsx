@@ -1,6 +1,8 @@
 import { compact } from 'es-toolkit';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Copy from 'lucide-react-native/icons/copy';
 import FileDown from 'lucide-react-native/icons/file-down';
+import Package from 'lucide-react-native/icons/package';
 import Send from 'lucide-react-native/icons/send';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Target from 'lucide-react-native/icons/target';
@@ -20,10 +22,17 @@ export function QuoteActions({ quote }: { quote: Row<'quotes'> }) {
   const { t } = useTranslation();
   const [go, perform, openRecord] = [useGo(), usePerform(), useOpenRecord()];
   const [client, lead] = [useRecord('clients', quote.clientId), useRecord('leads', quote.leadId)];
+  const variedJob = useRecord('jobs', quote.variationOfJobId);
   const { id, status } = quote;
   const hasMaterials = useLines(id).some(line => line.kind === 'material');
   const canOrder = hasMaterials && (status === 'accepted' || status === 'converted');
   const actions = [
+    variedJob && {
+      icon: Briefcase,
+      title: variedJob.title,
+      hint: t('variations.job'),
+      onPress: () => openRecord('jobs', variedJob.id),
+    },
     client && {
       icon: User,
       title: client.name,
@@ -50,6 +59,11 @@ export function QuoteActions({ quote }: { quote: Row<'quotes'> }) {
       icon: Copy,
       title: t('quotes.duplicate'),
       onPress: () => go.navigate('QuoteForm', { copyOfId: id }),
+    },
+    {
+      icon: Package,
+      title: t('kits.save.title'),
+      onPress: () => go.navigate('SaveKit', { quoteId: id }),
     },
     {
       icon: FileDown,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { convertQuote } from '@jobwren/domain/quotes/convert';
 import { acceptQuote, declineQuote } from '@jobwren/domain/quotes/quotes';
 import type { Row } from '@jobwren/domain/records/collections';
-import { ActionButton, Inline } from '../../components/common';
+import { ActionButton, Inline, useConfirm } from '../../components/common';
 import { usePerform } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { QuoteTotals } from './QuoteTotals';
@@ -16,15 +16,27 @@ interface QuoteFooterProps {
 /** The totals, and the two likeliest next steps for the quote's status. */
 export function QuoteFooter({ quote, lines }: QuoteFooterProps) {
   const { t } = useTranslation();
-  const [perform, go] = [usePerform(), useGo()];
-  const { id, jobId } = quote;
+  const [perform, go, confirm] = [usePerform(), useGo(), useConfirm()];
+  const { id, jobId, variationOfJobId } = quote;
+
+  async function markAccepted() {
+    const question = {
+      title: t('variations.confirmTitle'),
+      text: t('variations.confirmText'),
+      yes: t('variations.confirm'),
+    };
+    if (!variationOfJobId || (await confirm(question))) {
+      await perform(acceptQuote, { id });
+    }
+  }
+
   const send = {
     label: t('quotes.send'),
     icon: Send,
     disabled: lines.length === 0,
     onPress: () => go.navigate('SendQuote', { id }),
   };
-  const accept = { label: t('quotes.accept'), onPress: () => perform(acceptQuote, { id }) };
+  const accept = { label: t('quotes.accept'), onPress: markAccepted };
   const decline = { label: t('quotes.decline'), onPress: () => perform(declineQuote, { id }) };
   const convert = {
     label: t('quotes.convert'),
@@ -46,7 +58,7 @@ export function QuoteFooter({ quote, lines }: QuoteFooterProps) {
     sent: [accept, { ...decline, look: 'tinted' }],
     accepted: [{ ...send, look: 'tinted' }, convert],
     declined: [{ ...accept, look: 'tinted' }, duplicate],
-    converted: [{ ...convert, look: 'tinted' }, openJob],
+    converted: variationOfJobId ? [openJob] : [{ ...convert, look: 'tinted' as const }, openJob],
   } as const;
 
   return (

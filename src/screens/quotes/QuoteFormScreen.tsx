@@ -58,22 +58,24 @@ export function QuoteFormScreen({ route: { params }, navigation }: ScreenProps<'
       title={params.id ? t('quotes.edit') : createTitle}
       submitLabel={params.id ? undefined : t('quotes.create')}
     >
-      <Surface>
-        <ClientField
-          {...form.field('clientId')}
-          none={t('quotes.noClient')}
-          onChosen={chosenId => chosenId !== clientId && form.set({ siteId: null })}
-        />
-        {clientId && <SiteField {...form.field('siteId')} clientId={clientId} />}
-        {leadOptions.length > 0 && (
-          <ChoiceField
-            {...form.field('leadId')}
-            label={t('quotes.lead')}
-            none={t('quotes.noLead')}
-            options={leadOptions}
+      {!quote?.variationOfJobId && (
+        <Surface>
+          <ClientField
+            {...form.field('clientId')}
+            none={t('quotes.noClient')}
+            onChosen={chosenId => chosenId !== clientId && form.set({ siteId: null })}
           />
-        )}
-      </Surface>
+          {clientId && <SiteField {...form.field('siteId')} clientId={clientId} />}
+          {leadOptions.length > 0 && (
+            <ChoiceField
+              {...form.field('leadId')}
+              label={t('quotes.lead')}
+              none={t('quotes.noLead')}
+              options={leadOptions}
+            />
+          )}
+        </Surface>
+      )}
       <Surface>
         <TextField
           {...form.field('title')}

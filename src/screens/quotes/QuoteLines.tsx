@@ -1,5 +1,6 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Percent from 'lucide-react-native/icons/percent';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { isCostedMaterial } from '@jobwren/domain/quotes/lineOperations';
 import type { Row } from '@jobwren/domain/records/collections';
 import { ActionButton, Inline, LongList, Stack, type PillProps } from '../../components/common';
 import { LineRow } from '../../components/documents/LineRow';
+import { useHasKits } from '../../hooks/kits';
 import { useGo } from '../../hooks/navigation';
 import { i18n } from '../../i18n';
 import { MarginSheet } from './MarginSheet';
@@ -31,6 +33,7 @@ interface QuoteLinesProps {
 export function QuoteLines({ quote, lines, editable }: QuoteLinesProps) {
   const { t } = useTranslation();
   const go = useGo();
+  const hasKits = useHasKits();
   const [isMarginOpen, setMarginOpen] = useState(false);
   const openLineForm = (id?: string) =>
     go.navigate('LineForm', { parentType: 'quote', parentId: quote.id, id });
@@ -57,6 +60,14 @@ export function QuoteLines({ quote, lines, editable }: QuoteLinesProps) {
             onPress={() => go.navigate('ReorderLines', { quoteId: quote.id })}
           />
         </Inline>
+      )}
+      {editable && hasKits && (
+        <ActionButton
+          look="tinted"
+          icon={PackagePlus}
+          label={t('kits.add.title')}
+          onPress={() => go.navigate('AddKit', { quoteId: quote.id })}
+        />
       )}
     </Stack>
   );

@@ -31,11 +31,12 @@ function QuoteEditor({ quote }: { quote: Row<'quotes'> }) {
     details: 0,
   };
   const editable = quote.status !== 'converted';
+  const textGroup = quote.variationOfJobId ? 'variations' : 'quotes';
 
   return (
     <Page
       layout="fill"
-      title={quote.number ? t('quotes.numbered', quote) : t('quotes.unnumbered')}
+      title={quote.number ? t(`${textGroup}.numbered`, quote) : t(`${textGroup}.unnumbered`)}
       subtitle={useRecipient(quote).name}
       actions={<RoundButton onBand icon={Eye} label={t('quotes.preview')} onPress={previewPdf} />}
       footer={<QuoteFooter quote={quote} lines={lines} />}

@@ -20,6 +20,7 @@ const KINDS_BY_PARENT = {
   quote: ['material', 'labour', 'sundry'],
   job: ['material', 'sundry'],
   invoice: lineKinds,
+  kit: ['material', 'labour', 'sundry'],
 } as const;
 
 interface LineEditorProps {
