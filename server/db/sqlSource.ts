@@ -56,8 +56,8 @@ export class SqlSource implements Source {
   }
 
   /** The rows that match `condition`, which may end with `order by` and `limit` clauses. */
-  async selectWhere(kind: Kind, condition: SqlFragment): Promise<Row[]> {
-    const rows = await this.batcher.select<Row>({
+  async selectWhere<K extends Kind>(kind: K, condition: SqlFragment): Promise<Row<K>[]> {
+    const rows = await this.batcher.select<Row<K>>({
       sql: `select ${getJsonColumns(kind)}
         from (select * from ${sqlName(kind)} where business_id = ? and ${condition.sql}) matches`,
       bindings: [this.businessId, ...condition.bindings],

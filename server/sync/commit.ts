@@ -2,14 +2,15 @@ import { randomBytes } from 'node:crypto';
 import { groupBy, mapKeys, uniq } from 'es-toolkit';
 import type { Knex } from 'knex';
 import type { Actor } from '@jobwren/domain/access/roles';
-import { collections, type Change, type Kind, type Row } from '@jobwren/domain/records/collections';
+import type { Change, Kind, Row } from '@jobwren/domain/records/collections';
 import type { Draft } from '@jobwren/domain/records/draft';
 import { isOpen, RECENT_DAYS, rootKinds, rootOf } from '@jobwren/domain/records/families';
 import type { Applied } from '@jobwren/domain/sync/protocol';
 import { jobsFor } from '../background/triggers';
 import { runPrepared } from '../db/prepared';
-import { sqlName } from '../db/tables';
+import { listStoredFields, sqlName } from '../db/tables';
 import { NEWS_CHANNEL } from './news';
+import { buildTimeTotalsSql, listTimeDifferences } from './timeTotals';
 
 /** A step of the commit, and the rows that it reads from its `:rows` parameter. */
 type Step = [sql: string, rows: object[]];
@@ -23,9 +24,7 @@ export const toColumns = (kind: Kind, row: Row) => ({
 
 function storeRows(kind: Kind, changes: Change[]): Step[] {
   const table = sqlName(kind);
-  const columns = [...Object.keys(collections[kind].shape), 'stamps', 'rootId', 'isOpen'].map(
-    field => sqlName(field),
-  );
+  const columns = [...listStoredFields(kind), 'rootId', 'isOpen'].map(field => sqlName(field));
   return [
     [
       `insert into ${table} select * from json_populate_recordset(null::${table}, :rows)
@@ -85,6 +84,10 @@ export async function commit(
       storeRows(kind as Kind, group),
     ),
     touchFamilies(changes),
+    [
+      buildTimeTotalsSql('json_populate_recordset(null::time_entries, :rows)'),
+      await listTimeDifferences(draft),
+    ],
     [
       `insert into deletions select :businessId, :version, kind, id
        from json_to_recordset(:rows) as gone(kind text, id uuid)`,
