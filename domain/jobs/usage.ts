@@ -5,7 +5,7 @@ import type { Row } from '../records/collections';
 import type { Draft } from '../records/draft';
 import type { Source } from '../records/source';
 import { hoursOf } from '../time/rounding';
-import { usageOf } from '../time/usage';
+import { getUnclockedMinutes, usageOf } from '../time/usage';
 
 // Totals move by the difference that a draft makes to one worker's share. That is exact, reads
 // few rows, and also works on a worker's phone, which holds nobody else's time.
@@ -23,6 +23,8 @@ async function readShare(records: Source, { jobId, userId }: Share) {
   const onTask = <T extends { taskId: string | null }>(rows: T[], taskId?: string) =>
     taskId ? rows.filter(row => row.taskId === taskId) : rows;
   return {
+    entries,
+    work,
     taskIds: compact([...entries, ...work].map(row => row.taskId)),
     usage: (taskId?: string) => ({
       ...usageOf(onTask(entries, taskId), onTask(work, taskId)),
@@ -53,6 +55,10 @@ async function settleShare(records: Draft, { share, before, after }: ShareChange
     };
   };
 
+  for (const record of after.work) {
+    const unclockedMinutes = getUnclockedMinutes(record, after.entries);
+    records.derive('workRecords', record, { unclockedMinutes });
+  }
   const job = await records.get('jobs', share.jobId);
   if (job) {
     const { minutes, cost, newWork } = growth();

@@ -43,5 +43,11 @@ export const workRecords = collection({
     notes: field.text(field.LONG_TEXT),
     ...field.pin,
   },
-  managed: { ...counted, jobId: field.id, invoiceId: field.optional(field.id) },
+  managed: {
+    ...counted,
+    jobId: field.id,
+    invoiceId: field.optional(field.id),
+    /** The rounded part that the user's time entries on the job do not cover. */
+    unclockedMinutes: field.counter,
+  },
 });

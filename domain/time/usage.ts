@@ -4,17 +4,28 @@ import { labourAmount } from '../money/pricing';
 import type { Row } from '../records/collections';
 import { minuteOf, roundMinutes } from './rounding';
 
-function uncoveredMinutes(record: Row<'workRecords'>, entries: Row<'timeEntries'>[]): number {
+const isCounted = (entry: Row<'timeEntries'>) => entry.flag !== 'overlap';
+
+/** The rounded minutes of `record` that its user's `entries` do not cover. */
+export function getUnclockedMinutes(
+  record: Row<'workRecords'>,
+  entries: Row<'timeEntries'>[],
+): number {
+  const overlapping = entries.filter(
+    entry =>
+      isCounted(entry) &&
+      entry.userId === record.userId &&
+      entry.clockIn < record.end &&
+      (entry.clockOut ?? '') > record.start,
+  );
   const end = minuteOf(record.end);
   let reached = minuteOf(record.start);
   let uncovered = 0;
-  for (const entry of entries) {
-    if (entry.clockOut && entry.userId === record.userId) {
-      uncovered += Math.max(0, Math.min(minuteOf(entry.clockIn), end) - reached);
-      reached = Math.max(reached, minuteOf(entry.clockOut));
-    }
+  for (const { clockIn, clockOut } of sortBy(overlapping, ['clockIn'])) {
+    uncovered += Math.max(0, minuteOf(clockIn) - reached);
+    reached = Math.max(reached, minuteOf(clockOut ?? clockIn));
   }
-  return uncovered + Math.max(0, end - reached);
+  return roundMinutes(uncovered + Math.max(0, end - reached), record.timeInterval);
 }
 
 /**
@@ -22,14 +33,11 @@ function uncoveredMinutes(record: Row<'workRecords'>, entries: Row<'timeEntries'
  * that the same worker's clock does not cover. An unreviewed overlap counts for nothing.
  */
 export function usageOf(entries: Row<'timeEntries'>[], records: Row<'workRecords'>[]) {
-  const clocked = sortBy(
-    entries.filter(entry => entry.flag !== 'overlap'),
-    ['clockIn'],
-  );
+  const clocked = entries.filter(isCounted);
   const parts = [
     ...clocked.map(entry => ({ minutes: entry.roundedMinutes, rate: entry.costRate })),
     ...records.map(record => ({
-      minutes: roundMinutes(uncoveredMinutes(record, clocked), record.timeInterval),
+      minutes: getUnclockedMinutes(record, clocked),
       rate: record.costRate,
     })),
   ];

@@ -12,6 +12,7 @@ import * as files from '../migrations/010_files';
 import * as location from '../migrations/011_location';
 import * as invoices from '../migrations/012_invoices';
 import * as performance from '../migrations/014_performance';
+import * as timeTotals from '../migrations/014_time_totals';
 import * as proof from '../migrations/015_proof';
 import * as reports from '../migrations/013_reports';
 import * as refusedWrites from '../migrations/019_refused_writes';
@@ -33,6 +34,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '011_location': location,
   '012_invoices': invoices,
   '014_performance': performance,
+  '014_time_totals': timeTotals,
   '015_proof': proof,
   '013_reports': reports,
   '019_refused_writes': refusedWrites,

@@ -1,11 +1,10 @@
-import type { Knex } from 'knex';
 import type { Actor } from '@jobwren/domain/access/roles';
 import { listArrivalTasks, type WorkerPosition } from '@jobwren/domain/location/clientAlerts';
 import { isRecent } from '@jobwren/domain/location/positions';
 import { queueMail } from '@jobwren/domain/messages/mail';
 import type { Row } from '@jobwren/domain/records/collections';
 import { dayOf } from '@jobwren/domain/time/zone';
-import { selectRows } from '../db/tables';
+import type { SqlSource } from '../db/sqlSource';
 import { needed } from '../mail/letter';
 import type { Services } from '../services';
 
@@ -20,18 +19,16 @@ interface Alert {
 const METRES_PER_LATITUDE_DEGREE = 110_000;
 
 /** Narrows the worker's jobs by latitude alone. `listArrivalTasks` measures the exact distance. */
-function listNearbyJobs(
-  db: Knex,
-  business: Row<'business'>,
-  position: WorkerPosition,
-): Promise<Row<'jobs'>[]> {
-  return selectRows(db, business.id, 'jobs', { crewIds: position.userId })
-    .where('is_open', true)
-    .whereRaw('abs(lat - ?) * ? <= coalesce(alert_radius, ?)', [
+function listNearbyJobs(records: SqlSource, business: Row<'business'>, position: WorkerPosition) {
+  return records.selectWhere('jobs', {
+    sql: 'is_open and ? = any(crew_ids) and abs(lat - ?) * ? <= coalesce(alert_radius, ?)',
+    bindings: [
+      position.userId,
       position.lat,
       METRES_PER_LATITUDE_DEGREE,
       business.clientAlertRadius,
-    ]);
+    ],
+  });
 }
 
 /** Queues one email for those of the alert's tasks that have had none on its day. */
@@ -77,7 +74,7 @@ export async function queueClientAlerts(
   const records = services.ledger.recordsOf(actor);
   const business = await needed(records, 'business', actor.businessId);
   const day = dayOf(position.at, business.timeZone);
-  for (const job of await listNearbyJobs(services.db, business, position)) {
+  for (const job of await listNearbyJobs(records, business, position)) {
     const tasks = await listArrivalTasks(records, business, job, position);
     const client = tasks.length > 0 ? await records.get('clients', job.clientId) : undefined;
     if (client?.email) {

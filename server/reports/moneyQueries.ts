@@ -32,7 +32,7 @@ export const profitAndLossQuery: ReportQuery = {
       select job_id, day, subtotal as invoiced, 0 as labour_cost, 0 as material_cost
       from (${ISSUED_INVOICES}) issued
       union all
-      select job_id, day, 0, labour_cost, 0 from (${LABOUR}) labour
+      select job_id, day, 0, cost_cents * 0.01, 0 from (${LABOUR}) labour
       union all
       select job_id, day, 0, 0, material_cost from (${SPENT_MATERIALS}) materials`,
     job_totals: `

@@ -24,6 +24,10 @@ export const isInstantInRange = (instant: string) => `
   ${instant} >= :from::date - 1 and ${instant} < :to::date + 2
   and ${toLocalDate(instant)} between :from and :to`;
 
+/** Equivalent to `labourAmount`, in cents. */
+export const toLabourCents = (hourlyRate: string, minutes: string) =>
+  `round(${hourlyRate} * 100 * ${minutes} / 60)::bigint`;
+
 /** Null unless `whole` is positive. */
 export const toPercent = (part: string, whole: string) =>
   `case when ${whole} > 0 then 100.0 * (${part}) / (${whole}) end`;

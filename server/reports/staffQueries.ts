@@ -5,29 +5,31 @@ const JOIN_USER = 'join users on users.business_id = :businessId and users.id = 
 
 const LABOUR_BY_USER_AND_JOB = `
   select user_id, job_id, max(day) as last_day, sum(minutes) as minutes,
-    sum(labour_cost) as labour_cost, sum(charge_value) as charge_value
+    sum(cost_cents) * 0.01 as labour_cost, sum(charge_cents) * 0.01 as charge_value
   from (${LABOUR}) labour
   group by user_id, job_id`;
 
 export const staffQuery: ReportQuery = {
   sources: {
-    labour: LABOUR_BY_USER_AND_JOB,
+    labour: LABOUR,
+    user_jobs: 'select distinct user_id, job_id from labour',
+    job_counts: 'select user_id, count(job_id) as job_count from user_jobs group by user_id',
     user_totals: `
-      select user_id, max(last_day) as day, count(job_id) as job_count,
+      select user_id, max(day) as day,
         coalesce(sum(minutes) filter (where job_id is not null), 0) as job_minutes,
         coalesce(sum(minutes) filter (where job_id is null), 0) as other_minutes,
-        coalesce(sum(charge_value) filter (where job_id is not null), 0) as charge_value,
-        sum(labour_cost) as labour_cost
+        coalesce(sum(charge_cents) filter (where job_id is not null), 0) * 0.01 as charge_value,
+        sum(cost_cents) * 0.01 as labour_cost
       from labour
       group by user_id`,
   },
   rows: `
-    select users.id, users.name as person, user_totals.*,
+    select users.id, users.name as person, user_totals.*, job_count,
       ${toPercent('job_minutes', 'job_minutes + other_minutes')} as utilisation
-    from user_totals ${JOIN_USER}`,
+    from user_totals join job_counts using (user_id) ${JOIN_USER}`,
   orderBy: 'job_minutes desc, person',
   totals: {
-    jobCount: '(select count(distinct job_id) from labour)',
+    jobCount: '(select count(job_id) from (select distinct job_id from user_jobs) job_ids)',
     utilisation: toPercent('sum(job_minutes)', 'sum(job_minutes + other_minutes)'),
   },
   chart: 'select person as label, job_minutes, other_minutes from report_rows',

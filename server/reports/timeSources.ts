@@ -1,5 +1,5 @@
 // The time rules of domain/time and domain/timesheets, in SQL. A property test compares the two.
-import { isInstantInRange, toLocalDate } from './sql';
+import { isInstantInRange, toLabourCents, toLocalDate } from './sql';
 
 /** Equivalent to `minuteOf`. */
 const toMinute = (instant: string) => `floor(date_part('epoch', ${instant}) / 60)::integer`;
@@ -22,33 +22,17 @@ const roundMinutes = (minutes: string, interval: string) =>
 const IS_COUNTED = `entry.clock_out is not null and entry.flag is distinct from 'overlap'`;
 const ENTRY_RANGE = toMinuteRange('entry.clock_in', 'entry.clock_out');
 
-const CLOCKED_PART_OF_WORK = `(
-  select range_agg(${ENTRY_RANGE} * ${toMinuteRange('work.start', 'work.end')})
-  from time_entries entry
-  where entry.business_id = :businessId and entry.job_id = work.job_id
-    and entry.user_id = work.user_id and entry.clock_in < work.end and entry.clock_out > work.start
-    and ${IS_COUNTED}
-)`;
-
-const UNCLOCKED_MINUTES = `${countMinutes('work.start', 'work.end')} - clocked.minutes`;
-
-/** Equivalent to `usageOf`: a row per time entry, and one for the unclocked part of a work record. */
+/** Equivalent to `usageOf`: clocked time per day, and the unclocked part of each work record. */
 export const LABOUR = `
-  select job_id, user_id, day, minutes,
-    round(cost_rate * minutes / 60, 2) as labour_cost,
-    round(charge_rate * minutes / 60, 2) as charge_value
-  from (
-    select job_id, user_id, day, rounded_minutes as minutes, cost_rate, charge_rate
-    from time_entries entry
-    where business_id = :businessId and day between :from and :to and ${IS_COUNTED}
-    union all
-    select job_id, user_id, ${toLocalDate('work.start')},
-      ${roundMinutes(UNCLOCKED_MINUTES, 'time_interval')}, cost_rate, charge_rate
-    from work_records work
-    cross join lateral ${sumRanges(CLOCKED_PART_OF_WORK)} clocked
-    where business_id = :businessId and ${isInstantInRange('work.start')}
-  ) parts
-  where minutes > 0`;
+  select job_id, user_id, day, minutes, cost_cents, charge_cents
+  from time_totals
+  where business_id = :businessId and day between :from and :to and minutes > 0
+  union all
+  select job_id, user_id, ${toLocalDate('start')}, unclocked_minutes::bigint,
+    ${toLabourCents('cost_rate', 'unclocked_minutes')},
+    ${toLabourCents('charge_rate', 'unclocked_minutes')}
+  from work_records
+  where business_id = :businessId and unclocked_minutes > 0 and ${isInstantInRange('start')}`;
 
 /** Equivalent to `buildTimesheetDays`: a row per user and day. */
 export const TIMESHEET_DAYS = `

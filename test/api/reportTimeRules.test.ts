@@ -69,6 +69,35 @@ test(
 );
 
 test(
+  'reported hours and labour cost follow edits and deletions of time entries',
+  async () => {
+    const property = fc.asyncProperty(scenarioArbitrary, async scenario => {
+      const { jobId, range } = await recordScenario(scenario);
+      const entries = await admin.list(`/time-entries?jobId=${jobId}`);
+      for (const [index, { id, clockIn }] of entries.entries()) {
+        await (index % 2 === 0
+          ? admin.patch(`/time-entries/${id}`, { clockOut: addMinutes(clockIn, 37) })
+          : admin.delete(`/time-entries/${id}`));
+      }
+      const { minutesUsed, costUsed } = await admin.get(`/jobs/${jobId}`);
+      const { totals } = await admin.get(`/reports/staff-jobs?${range}`);
+      expect(totals).toMatchObject({ jobMinutes: minutesUsed, labourCost: costUsed });
+    });
+    await fc.assert(property, PROPERTY_OPTIONS);
+  },
+  TIMEOUT_MS,
+);
+
+test('time that is taken off its job is reported as other time', async () => {
+  const spans = [{ startSeconds: 0, durationSeconds: 3600, kind: 'entry' }];
+  const { jobId, range } = await recordScenario({ timeInterval: 15, costRate: '40.00', spans });
+  const [entry] = await admin.list(`/time-entries?jobId=${jobId}`);
+  await admin.patch(`/time-entries/${entry.id}`, { jobId: null, taskId: null });
+  const { totals } = await admin.get(`/reports/staff?${range}`);
+  expect(totals).toMatchObject({ jobMinutes: 0, otherMinutes: 60, jobCount: 0 });
+});
+
+test(
   'time clock days equal the timesheet days',
   async () => {
     const property = fc.asyncProperty(scenarioArbitrary, async scenario => {
