@@ -1,13 +1,11 @@
-import { createReadStream } from 'node:fs';
+import '../textDecoderPolyfill';
+import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-import { text as collectText } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import AutoDetectDecoderStream from 'autodetect-decoder-stream';
+import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 import { refuse } from '@jobwren/domain/core/refusal';
 
-const ENCODING_SAMPLE_BYTES = 1024 * 1024;
 const CHUNK_CHARACTERS = 128 * 1024;
 const MAX_CHUNKS_PER_ROW = 8;
 // The signatures of ZIP (.xlsx, .ods, .numbers) and PDF, or the NUL runs of other binary formats.
@@ -15,11 +13,7 @@ const BINARY_CONTENT = /^PK\p{Cc}{2}|^%PDF|\0\0/u;
 
 /** The file's text, with every line ending normalized to LF. */
 export async function readCsvText(filePath: string): Promise<string> {
-  const text = await pipeline(
-    createReadStream(filePath),
-    new AutoDetectDecoderStream({ consumeSize: ENCODING_SAMPLE_BYTES }),
-    collectText,
-  );
+  const text = ensureString(await readFile(filePath));
   if (BINARY_CONTENT.test(text.slice(0, 1024))) {
     refuse(422, 'imports.notCsv');
   }
