@@ -97,12 +97,14 @@ export class Exchange {
       if (!page.more) {
         const { changes } = this.incoming;
         this.incoming = undefined;
+        const freshMark = { cursor, version, takenAt: this.phone.now() };
         await this.show(
-          await this.copy.replace(changes, { cursor, version, takenAt: this.phone.now() }),
+          await this.copy.replace(changes, freshMark).catch(this.handleStorageFailure),
         );
       }
     } else if (current && cursor !== current.cursor) {
-      await this.show(await this.copy.add(page.changes, { ...current, cursor, version }));
+      const nextMark = { ...current, cursor, version };
+      await this.show(await this.copy.add(page.changes, nextMark).catch(this.handleStorageFailure));
     }
     return page.more;
   }
@@ -118,7 +120,7 @@ export class Exchange {
     const changes = await fetchRecords();
     // A deletion pulled meanwhile would be undone by this older answer.
     return asked === this.copy.mark
-      ? this.replica.refresh(await this.copy.add(changes))
+      ? this.replica.refresh(await this.copy.add(changes).catch(this.handleStorageFailure))
       : this.addFetchedRecords(fetchRecords);
   }
 
@@ -143,6 +145,12 @@ export class Exchange {
       this.refused.emit(problem);
     }
   }
+
+  /** The copy has changed in memory even so, and a later page may not name the same records. */
+  private readonly handleStorageFailure = async (error: unknown): Promise<never> => {
+    await this.replica.refresh([...this.replica.view.all(), ...this.copy.records.all()]);
+    throw error;
+  };
 
   private async show(changed: Ref[]): Promise<void> {
     await this.retireConfirmed().finally(() => this.replica.refresh(changed));
