@@ -4,7 +4,7 @@ import { isLabel } from '../generators/inputSource';
 import { indexById } from './compare';
 
 /** The phones' writes that the server applied, with `recordId` and `version`, oldest first. */
-export function listAppliedWrites({ journal, snapshot }) {
+function listAppliedWrites({ journal, snapshot }) {
   const results = indexById(snapshot.appliedWrites);
   const applied = [...journal.writes.values()].filter(({ id }) => results.has(id));
   return sortBy(
@@ -57,7 +57,15 @@ export function* checkRecordsKept(endState) {
 export function* checkEditsKept(endState) {
   const { snapshot } = endState;
   const conflictNotes = snapshot.history.filter(entry => entry.kind === 'conflict');
-  const edits = listAppliedWrites(endState).filter(({ route }) => route.startsWith('PATCH'));
+  const writes = listAppliedWrites(endState);
+  // Converting a lead or an account again recreates its deleted client under the same id.
+  const deletedIds = new Set([
+    ...snapshot.deletions.map(({ id }) => id),
+    ...writes.filter(({ route }) => route.startsWith('DELETE')).map(({ recordId }) => recordId),
+  ]);
+  const edits = writes.filter(
+    ({ route, recordId }) => route.startsWith('PATCH') && !deletedIds.has(recordId),
+  );
   const lastEdits = new Map();
   for (const { route, recordId, input } of edits) {
     for (const [field, text] of Object.entries(input).filter(([, value]) => isLabel(value))) {
