@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { range } from 'es-toolkit';
 import { connect } from '../../server/db/connect';
+import { loadJsonColumns } from '../../server/db/jsonColumns';
 import { createLogger } from '../../server/logger';
 import { startDatabaseProxy } from '../support/databaseProxy';
 import { createServerResources } from '../support/realServer';
@@ -27,6 +28,7 @@ export async function startCluster() {
     return Object.assign(server, { url: await server.waitForUrl() });
   }
   const servers = await Promise.all(range(SERVER_COUNT).map(startServer));
+  await loadJsonColumns(db);
 
   return {
     ...resources,

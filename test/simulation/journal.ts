@@ -9,9 +9,12 @@ export class Journal {
   dismissedWriteIds = new Set();
   /** The versions at which the servers reported each write as applied, by write id. */
   appliedVersions = new Map();
+  appliedRoutes = new Set();
   /** The content of every file that a phone stored, by id. */
   fileContents = new Map();
   deletedFileIds = new Set();
+  /** The email whose link a client used, by the name or reason that they typed. */
+  answeredMails = new Map();
   /** The ids of the records whose background job was interrupted by a fault. */
   interruptedJobIds = new Set();
   /** The requests and writes that a server answered with status 500. */
@@ -43,10 +46,9 @@ export class Journal {
     }
   }
 
-  /** Removes from `coverage` the routes whose writes were all refused, and those that they need. */
-  updateCoverage({ appliedWrites }) {
-    const routes = appliedWrites.filter(({ id }) => this.writes.has(id)).map(({ route }) => route);
-    this.coverage = new Set([...routes, ...this.faults]);
+  /** Call with empty queues. A route stays uncovered while a route that needs it is. */
+  updateCoverage() {
+    this.coverage = new Set([...this.appliedRoutes, ...this.faults]);
     if (!FAILED_ORDER_ROUTES.every(route => this.coverage.has(route))) {
       ORDER_ROUTES.forEach(route => this.coverage.delete(route));
     }
@@ -55,10 +57,15 @@ export class Journal {
   recordOutcomes(outcomes) {
     for (const { id, status, version, problem } of outcomes) {
       this.addTrace('outcome', { id, status, version, code: problem?.code });
+      const { route } = this.writes.get(id) ?? {};
       if (status === 'applied') {
+        this.appliedRoutes.add(route);
+        this.coverage.add(route);
         this.appliedVersions.set(id, (this.appliedVersions.get(id) ?? new Set()).add(version));
       } else if (status === 'crashed') {
         this.serverErrors.push(JSON.stringify(this.writes.get(id)));
+      } else if (!this.appliedRoutes.has(route)) {
+        this.coverage.delete(route);
       }
     }
   }

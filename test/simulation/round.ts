@@ -7,6 +7,7 @@ import { Gateway } from './gateway';
 import { REJECTED_ADDRESS } from './generators/inputSource';
 import { findViolations } from './invariants';
 import { Journal } from './journal';
+import { FOLLOW_UP_DAYS } from './onlineActions';
 import { recover } from './recovery';
 import { runStep } from './steps';
 
@@ -41,6 +42,10 @@ export async function startRound(cluster, seed) {
   const admin = await signUp(server);
   const people = [admin, await hire(server, admin, 'office'), await hire(server, admin, 'field')];
   await uploadLogo(admin);
+  await admin.patch('/business', {
+    quoteFollowUpDays: [FOLLOW_UP_DAYS],
+    invoiceFollowUpDays: [FOLLOW_UP_DAYS],
+  });
   const journal = new Journal();
   return {
     cluster,
@@ -49,6 +54,7 @@ export async function startRound(cluster, seed) {
     random: new Random(seed),
     businessId: admin.business.id,
     phones: await Promise.all(people.map(person => openSimulatedPhone(cluster, journal, person))),
+    stepSeeds: new Set(),
     delayedRequests: [],
   };
 }
@@ -70,23 +76,24 @@ async function writeTrace({ seed, journal, cluster }) {
 
 /**
  * Runs `stepCount` steps with faults, recovers, and checks every invariant. Returns the
- * database snapshot, or throws an error that names the seed and the trace file.
+ * database snapshot, or throws an error that names the seed and the trace file. `offlineFactor`
+ * multiplies the number of operations between syncs.
  */
-export async function runPhase(round, stepCount) {
+export async function runPhase(round, stepCount, offlineFactor = 1) {
   try {
     let focusId;
     for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
       if (stepIndex % STEPS_PER_FOCUS === 0) {
         focusId = round.random.nextId();
       }
-      await runStep({ ...round, focusId });
+      await runStep({ ...round, focusId, offlineFactor });
     }
     const endState = await recover(round);
     const violations = findViolations(endState);
     if (violations.length > 0) {
       throw new Error(violations.slice(0, MAX_REPORTED_VIOLATIONS).join('\n'));
     }
-    round.journal.updateCoverage(endState.snapshot);
+    round.journal.updateCoverage();
     return endState.snapshot;
   } catch (cause) {
     const tracePath = await writeTrace(round);

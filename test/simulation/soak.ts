@@ -1,59 +1,41 @@
-import { countBy, difference } from 'es-toolkit';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { difference, mergeWith, range } from 'es-toolkit';
 import { operations } from '@jobwren/domain/operations/catalogue';
-import { startCluster } from './cluster';
-import { runPhase, startRound, stopRound } from './round';
 
-// Round n uses the seed SEED + n, so `SEED=2031 OPERATIONS=1 npm run soak` replays one round.
+// Round n uses the seed SEED + n, so `SEED=2031 OPERATIONS=1 WORKERS=1 npm run soak` replays one.
 const FIRST_SEED = Number(process.env.SEED ?? 2027);
 const MIN_OPERATION_COUNT = Number(process.env.OPERATIONS ?? 100_000);
-const PHASES_PER_ROUND = 2;
-const STEPS_PER_PHASE = 2000;
+/** Each worker has its own two servers and database, and can hold 35 connections to PostgreSQL. */
+const WORKER_COUNT = Number(process.env.WORKERS ?? Math.min(2, availableParallelism()));
+const MAX_FAILED_ROUNDS = 5;
 
-async function runRound(cluster, seed) {
-  const round = await startRound(cluster, seed);
-  try {
-    let snapshot;
-    for (let phaseIndex = 0; phaseIndex < PHASES_PER_ROUND; phaseIndex++) {
-      snapshot = await runPhase(round, STEPS_PER_PHASE);
-    }
-    return { journal: round.journal, snapshot };
-  } finally {
-    stopRound(round);
-  }
-}
-
-const cluster = await startCluster();
-const totals = {
-  rounds: 0,
-  operations: 0,
-  applied: 0,
-  files: 0,
-  numberedInvoices: 0,
-  sentMails: 0,
-};
-const faultNames = [];
+const totals = { operations: 0 };
+const failedSeeds = [];
 let unappliedRoutes = operations.map(({ route }) => route);
+let nextSeed = FIRST_SEED;
 
-try {
-  while (totals.operations < MIN_OPERATION_COUNT) {
-    const seed = FIRST_SEED + totals.rounds;
-    const { journal, snapshot } = await runRound(cluster, seed);
-    totals.rounds += 1;
-    totals.operations += journal.writes.size;
-    totals.applied += snapshot.appliedWrites.filter(({ id }) => journal.writes.has(id)).length;
-    totals.files += journal.fileContents.size;
-    totals.numberedInvoices += snapshot.invoices.filter(invoice => invoice.number).length;
-    totals.sentMails += cluster.mailbox.received.length;
-    faultNames.push(...journal.faults);
-    unappliedRoutes = difference(
-      unappliedRoutes,
-      snapshot.appliedWrites.map(({ route }) => route),
-    );
-    console.log(
-      `Seed ${seed} passed: ${totals.operations} operations in ${Math.round(process.uptime())} s`,
-    );
+async function runWorker() {
+  const worker = fork(new URL('soakWorker.ts', import.meta.url));
+  await once(worker, 'message');
+  while (totals.operations < MIN_OPERATION_COUNT && failedSeeds.length < MAX_FAILED_ROUNDS) {
+    const seed = nextSeed++;
+    worker.send({ seed });
+    const [{ summary }] = await once(worker, 'message');
+    if (summary) {
+      mergeWith(totals, summary.counts, (total, count) => (total ?? 0) + count);
+      unappliedRoutes = difference(unappliedRoutes, summary.coverage);
+      console.log(
+        `Seed ${seed} passed: ${totals.operations} operations in ${Math.round(process.uptime())} s`,
+      );
+    } else {
+      failedSeeds.push(seed);
+    }
   }
-} finally {
-  await cluster.stop();
+  worker.send({});
 }
-console.log({ ...totals, faults: countBy(faultNames, name => name), unappliedRoutes });
+
+await Promise.all(range(WORKER_COUNT).map(runWorker));
+console.log({ rounds: nextSeed - FIRST_SEED, ...totals, unappliedRoutes, failedSeeds });
+process.exitCode = failedSeeds.length > 0 ? 1 : 0;

@@ -4,10 +4,11 @@ import { actions, ignoreExpectedError } from './actions';
 import { SERVER_COUNT } from './cluster';
 import { faults } from './faults';
 import { lastingFaults } from './lastingFaults';
+import { onlineActions } from './onlineActions';
 import { favourUncovered, pickWeighted } from './weights';
 
 const ACTION_WEIGHTS = {
-  performOperation: 1400,
+  performOperation: 1200,
   push: 7,
   pull: 8,
   pushAndPull: 16,
@@ -22,6 +23,8 @@ const ACTION_WEIGHTS = {
   discardRefusedWrite: 30,
   deliverDelayedRequest: 3,
   restartApp: 1,
+  answerQuoteOnline: 3,
+  sweepFollowUps: 1,
   wrongClock: 3,
   expiredToken: 2,
   mailServerDown: 2,
@@ -54,11 +57,25 @@ const FAULT_WEIGHTS = {
   pushAndPull: TRANSFER_FAULT_WEIGHTS,
   syncAllPhones: TRANSFER_FAULT_WEIGHTS,
   upload: TRANSFER_FAULT_WEIGHTS,
+  answerQuoteOnline: { none: 1, lostReply: 1, concurrentDuplicate: 2 },
 };
 
 export const FAULT_NAMES = [...Object.keys(faults), ...Object.keys(lastingFaults)];
 
-const allActions = { ...actions, ...lastingFaults };
+const allActions = { ...actions, ...onlineActions, ...lastingFaults };
+
+/** No two steps of a round share a seed, since they would then generate the same ids. */
+function createStepRandom(round) {
+  const seed = round.random.nextInteger(0, 2 ** 31 - 1);
+  if (round.stepSeeds.has(seed)) {
+    return createStepRandom(round);
+  }
+  round.stepSeeds.add(seed);
+  const random = new Random(seed);
+  // Discards the first outputs, which are correlated.
+  random.nextId();
+  return random;
+}
 
 /**
  * Runs one random action on one random phone, possibly under a fault. Each step has its own
@@ -67,8 +84,12 @@ const allActions = { ...actions, ...lastingFaults };
 export async function runStep(round) {
   const { phones, journal } = round;
   const uncovered = FAULT_NAMES.filter(name => !journal.coverage.has(name));
-  const random = new Random(round.random.nextInteger(0, 2 ** 31 - 1));
-  const actionName = pickWeighted(round.random, favourUncovered(ACTION_WEIGHTS, uncovered));
+  const random = createStepRandom(round);
+  const actionWeights = {
+    ...ACTION_WEIGHTS,
+    performOperation: ACTION_WEIGHTS.performOperation * round.offlineFactor,
+  };
+  const actionName = pickWeighted(round.random, favourUncovered(actionWeights, uncovered));
   const faultWeights = FAULT_WEIGHTS[actionName] ?? { none: 1 };
   const faultName = pickWeighted(round.random, favourUncovered(faultWeights, uncovered));
   const phone = round.random.pickOne(phones);

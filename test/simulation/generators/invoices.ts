@@ -46,6 +46,7 @@ export const invoiceGenerators = {
   'POST /invoices/:id/send': source => ({
     ...generateIdAndTotal('invoices', isActive)(source),
     to: source.nextEmail(),
+    attachProof: source.random.nextBoolean(0.2),
   }),
   'POST /invoices/:id/hand-over': generateIdAndTotal('invoices', isActive),
   'POST /invoices/:id/void': generateId('invoices', invoice =>

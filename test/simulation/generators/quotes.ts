@@ -39,6 +39,7 @@ export const quoteGenerators = {
       id,
       expectedTotal: total,
       to: nextEmail(),
+      serverUrl: 'http://127.0.0.1',
       pendingFileIds: pendingFiles.map(file => file.id),
     };
   },

@@ -50,6 +50,12 @@ export function* checkConvertedOnce({ snapshot }) {
   for (const id of findDuplicates(compact(jobLines.map(line => line.sourceLineId)))) {
     yield `quote line ${id} was copied to a job more than once`;
   }
+  for (const variation of snapshot.quotes.filter(quote => quote.variationOfJobId)) {
+    const isAccepted = ['accepted', 'converted'].includes(variation.status);
+    yield* compareFields('variation', variation, {
+      jobId: isAccepted ? variation.variationOfJobId : null,
+    });
+  }
 }
 
 /** Invoices and credit notes are numbered without gaps, and no document shares a number. */

@@ -7,6 +7,7 @@ import {
 import { checkAdminCopyMatchesTables, checkPhonesMatchServer } from './convergence';
 import { checkFilesStored, checkMailsSentOnce } from './delivery';
 import { checkChecklistTicks, checkRepeatJobsCreatedOnce } from './jobs';
+import { checkFollowedUpOnce, checkOnlineAnswers } from './online';
 import { checkDocumentTotals, checkInvoiceBalances, checkLeadValues } from './totals';
 import { checkUsage } from './usage';
 import {
@@ -36,6 +37,8 @@ const invariants = [
   checkRepeatJobsCreatedOnce,
   checkFilesStored,
   checkMailsSentOnce,
+  checkOnlineAnswers,
+  checkFollowedUpOnce,
 ];
 
 export const findViolations = endState =>
