@@ -6,6 +6,7 @@ import { hire, openJob, recordWork, refusalOf, signUp } from '../support/firm';
 import { createVariationFixture } from '../support/kits';
 import { openPhone } from '../support/phone';
 import { createQuotedJob } from '../support/quotedJob';
+import { acceptOnline, emailQuote } from '../support/quoteLinks';
 import { fetchQuotePdf, getPageTexts } from '../support/quotes';
 import { setUpServerFixture } from '../support/serverFixture';
 
@@ -64,6 +65,16 @@ describe('on a quoted job', () => {
       expect(view.get('jobs', jobId)).toMatchObject({ budgetHours: '10', budgetCost: '280.00' });
       expect(view.list('tasks', { jobId })).toHaveLength(3);
     }
+  });
+
+  test('a client who accepts online twice at once adds it once', async () => {
+    const { email: clientEmail } = await office.get(`/clients/${variation.clientId}`);
+    const link = await emailQuote(server, office, { ...variation, clientEmail });
+    for (const response of await Promise.all([acceptOnline(link), acceptOnline(link)])) {
+      expect(response.status).toBe(200);
+      expect(await response.text()).toContain('Quote accepted');
+    }
+    expect(await getJob()).toMatchObject({ budgetHours: '10', budgetCost: '280.00' });
   });
 
   test('accepting again succeeds and changes nothing', async () => {
