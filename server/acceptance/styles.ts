@@ -5,7 +5,7 @@ export const pageStyles = new Markup(`<style>
   :root { --brand: #14284b; --tint: #eef2f7; --border: #e5e7eb; --muted: #4b5563; --danger: #b91c1c; }
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-text-size-adjust: 100%; }
-  body { font: 1rem/1.5 Inter, system-ui, sans-serif; color: #111827; background: #f9fafb; overflow-wrap: anywhere; }
+  body { font: 1rem/1.5 -apple-system, 'Segoe UI', Roboto, Arial, sans-serif; color: #111827; background: #f9fafb; overflow-wrap: anywhere; }
   h1 { font-size: 1.5rem; line-height: 1.25; letter-spacing: -0.01em; }
   h2 { font-size: 1.0625rem; }
   a { color: var(--brand); }

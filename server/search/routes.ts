@@ -41,8 +41,13 @@ function buildMatchSql(kind: SearchedKind, term: SearchTerm): string {
   return `(${conditions.join(' or ')})`;
 }
 
+/** A client also matches by its sites. */
+const buildClientMatchSql = (term: SearchTerm) =>
+  `(${buildMatchSql('clients', term)} or id in (select client_id from sites
+      where business_id = :businessId and ${buildMatchSql('sites', term)}))`;
+
 const buildMatch = (db: Knex, businessId: string, kind: SearchKind, term: SearchTerm) =>
-  db.raw(buildMatchSql(kind, term), {
+  db.raw(kind === 'clients' ? buildClientMatchSql(term) : buildMatchSql(kind, term), {
     ...term,
     businessId,
     ignoredCharacters: IGNORED_CHARACTERS.source,

@@ -1,6 +1,6 @@
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { addDays } from '@jobwren/domain/time/zone';
-import { hire, newEmail, signUp } from '../support/firm';
+import { hire, newEmail, openJob, signUp } from '../support/firm';
 import { pdfText } from '../support/pdf';
 import { acceptOnline, emailQuote, submitAnswer } from '../support/quoteLinks';
 import { addLine, attachFile, createPdfFile, createQuote, listLines } from '../support/quotes';
@@ -34,6 +34,16 @@ describe('answering', () => {
       status: 'accepted',
       onlineAnswer: { name: 'Ngā Kōwhai', total: '137.50', at: expect.any(String) },
     });
+  });
+
+  test('accepting a variation adds its lines to the job', async () => {
+    const admin = await signUp(server);
+    const { client, job } = await openJob(admin);
+    const variation = await admin.post('/variations', { jobId: job.id, title: 'Extra socket' });
+    await addLine(admin, variation, { description: 'Socket', cost: '20' });
+    const link = await emailQuote(server, admin, { ...variation, clientEmail: client.email });
+    expect(await (await acceptOnline(link)).text()).toContain('Accepted online by Casey Client');
+    expect(await listLines(admin, job)).toMatchObject([{ description: 'Socket' }]);
   });
 
   test('declining emails the reason to the office', async () => {
@@ -167,6 +177,14 @@ describe('the page', () => {
     const page = await (await acceptOnline(link, '<b>y</b>')).text();
     expect(page).toContain('&lt;b&gt;y');
     expect(page).not.toContain('<b>');
+  });
+
+  test('refuses the eleventh of simultaneous PDF downloads', async () => {
+    const { link } = await createEmailedQuote();
+    const print = vi.spyOn(server.services.printer, 'print').mockResolvedValue(Buffer.alloc(1));
+    onTestFinished(() => print.mockRestore());
+    const responses = await Promise.all(Array.from({ length: 11 }, () => fetch(`${link}/pdf`)));
+    expect(responses.filter(response => response.status === 429)).toHaveLength(1);
   });
 
   test('is a 404 once the link has expired', async () => {

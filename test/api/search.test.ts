@@ -49,6 +49,7 @@ describe.each([
     ['clients', "o'brien SIOBHAN", ['Siobhán O’Brien']],
     ['clients', 'siobhán obrien', ['Siobhán O’Brien']],
     ['clients', '27 Bellbird Avenue, Earlwood', ['Siobhán O’Brien']],
+    ['clients', 'wharf lane', ['Siobhán O’Brien']],
     ['clients', '0255500168', ['Siobhán O’Brien']],
     ['clients', '+61255500168', ['Siobhán O’Brien']],
     ['clients', '+61 2 555', ['Siobhán O’Brien']],

@@ -48,11 +48,17 @@ function collectValues(records: Records, kind: SearchedKind, row: Row): Searchab
   return [ownValues, ...referencedValues];
 }
 
-/** Indexes the local records of `kind`, newest first. */
+const collectSiteValues = (records: Records, clientId: string) =>
+  records.list('sites', { clientId }).flatMap(site => collectValues(records, 'sites', site));
+
+/** Indexes the local records of `kind`, newest first. A client also matches by its sites. */
 export function buildSearchIndex<K extends SearchKind>(records: Records, kind: K): IndexEntry<K>[] {
   return sortByKey(records.list(kind), row => row.createdAt)
     .reverse()
-    .map(row => ({ row, values: collectValues(records, kind, row) }));
+    .map(row => {
+      const siteValues = kind === 'clients' ? collectSiteValues(records, row.id) : [];
+      return { row, values: [...collectValues(records, kind, row), ...siteValues] };
+    });
 }
 
 /** The rows that match every term of `searchText`. Text with no terms matches nothing. */
