@@ -5,7 +5,7 @@ import type { Row } from '@jobwren/domain/records/collections';
 /** One person's calls to the HTTP API, for the demo business and for tests. A refusal throws. */
 export function caller(serverUrl: string, accessToken = '') {
   function send(method: string, path: string, body?: object, headers?: Record<string, string>) {
-    const isJson = body && !(body instanceof FormData);
+    const isJson = body && !(body instanceof FormData || body instanceof URLSearchParams);
     return fetch(serverUrl + path, {
       method,
       body: isJson ? JSON.stringify(body) : (body as FormData | undefined),

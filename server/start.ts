@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { memoize } from 'es-toolkit';
 import { limitRequestRate } from './auth/requestLimit';
 import { createSessions } from './auth/sessions';
 import { startBackgroundJobs } from './background/runner';
@@ -38,6 +39,8 @@ export async function startServer(settings: Settings, { afterRestore = false } =
     await failQueuedMail(services);
   }
   const background = await startBackgroundJobs(services);
+  // graphile-worker rejects a second call of `stop`.
+  const stopBackgroundJobs = memoize(() => background.stop());
   const authenticate = limitRequestRate(
     services.sessions.authenticate,
     settings.REQUESTS_PER_MINUTE,
@@ -54,7 +57,7 @@ export async function startServer(settings: Settings, { afterRestore = false } =
     // Phones that wait for news are answered now, and their connections then fall idle.
     await news.close();
     const sweep = setInterval(() => http.closeIdleConnections(), 20);
-    await Promise.all([closed, background.stop()]);
+    await Promise.all([closed, stopBackgroundJobs()]);
     clearInterval(sweep);
     await Promise.all([services.printer.close(), db.destroy()]);
   }
@@ -63,6 +66,7 @@ export async function startServer(settings: Settings, { afterRestore = false } =
     url: `http://${settings.HOST}:${(http.address() as AddressInfo).port}`,
     app,
     services,
+    stopBackgroundJobs,
     stop,
   };
 }

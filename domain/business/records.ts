@@ -32,7 +32,7 @@ export const business = collection({
       .trim()
       .regex(/^[a-z]{2}(-[A-Z]{2})?$/, say('auth.locale'))
       .default('en-AU'),
-    timeZone: z.string().refine(isTimeZone, say('auth.timeZone')).default('UTC'),
+    timeZone: z.string().max(100).refine(isTimeZone, say('auth.timeZone')).default('UTC'),
     defaultMargin: field.marginPercent.default('0'),
     timeInterval: field.whole(1, 60).default(15),
     ...workingHoursFields,

@@ -4,6 +4,7 @@ import { nameOf } from '../operations/context';
 import { byId, operation } from '../operations/operation';
 import { say } from '../text/say';
 import { addJobHistory } from './history';
+import { isJobUnderWay } from './status';
 
 /** Assigns an unassigned job task to the actor. Of two concurrent claims, the first to sync wins. */
 export const takeTask = operation({
@@ -24,6 +25,16 @@ export const takeTask = operation({
     }
     if (task.status === 'done') {
       refuse(409, 'jobs.taskAlreadyDone');
+    }
+    // A field worker sees unassigned tasks only on a job under way, and taking one reveals the job.
+    const job = await ctx.records.get('jobs', jobId);
+    if (
+      ctx.actor.role === 'field' &&
+      job &&
+      !job.crewIds.includes(ctx.actor.id) &&
+      !isJobUnderWay(job)
+    ) {
+      refuse(409, 'jobs.jobNotUnderWay');
     }
     addJobHistory(ctx, jobId, say('jobs.history.taskTaken', { name: task.name }));
     return ctx.update('tasks', task, { assigneeIds: [ctx.actor.id] }).id;

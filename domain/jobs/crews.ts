@@ -42,6 +42,10 @@ export async function checkMayWorkOnTask(
   field = 'taskId',
 ): Promise<'reassigned' | null> {
   if (!task.jobId) {
+    if (isReassignmentUnseen(ctx, task)) {
+      return 'reassigned';
+    }
+    await ctx.find('tasks', task.id, field);
     return null;
   }
   const jobFlag = await checkMayWorkOn(ctx, task.jobId, field);

@@ -89,7 +89,7 @@ async function checkMaySetStatus(ctx: Context, task: Task): Promise<void> {
   if (ctx.actor.role !== 'field' || (!task.quoteId && task.assigneeIds.includes(ctx.actor.id))) {
     return;
   }
-  if ((await checkMayWorkOnTask(ctx, task, 'id')) === 'reassigned') {
+  if (task.jobId && (await checkMayWorkOnTask(ctx, task, 'id')) === 'reassigned') {
     return;
   }
   // Answers 404 instead of 403 for a task that the actor cannot see.

@@ -21,6 +21,7 @@ export const workingHoursFields = {
     .array(field.whole(1, 7))
     .min(1, say('schedule.noWorkingDays'))
     .overwrite(weekdays => uniq(weekdays).sort())
+    .max(7)
     .default([1, 2, 3, 4, 5]),
   workdayStart: wallTime.default('08:00'),
   workdayEnd: wallTime.default('16:00'),

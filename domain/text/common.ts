@@ -8,6 +8,8 @@ export const common = {
   invalid: 'Some fields need another look.',
   unknownRoute: 'The server does not know this request.',
   unreadable: 'The request could not be read: {{cause}}',
+  bodyTooLarge: 'A request can be up to {{limit}} MB.',
+  bodyTooComplex: 'This request holds too many values. Send it in smaller parts.',
   held: 'This is waiting for an earlier change that was not accepted.',
   crashed: 'The server could not process this. Nothing was changed.',
   unavailable: 'The server is not available just now. Try again shortly.',

@@ -22,6 +22,7 @@ export const jobs = {
   orderedFieldLocked: 'This cannot change, because the material has been ordered.',
   notAJobPhoto: 'Choose only photos of this job.',
   taskAlreadyTaken: 'Someone else already has this task.',
+  jobNotUnderWay: 'This task’s job is on hold or finished, so the task cannot be taken.',
   taskAlreadyDone: 'This task has already been done.',
   alreadyClockedIn: 'You are already clocked in. Clock out first.',
   alreadyClockedOut: 'This time entry has already been closed.',

@@ -23,6 +23,7 @@ export const quotes = {
   lineOrdered: 'This line has been ordered, so it cannot be deleted.',
   logoUnreadable: 'That picture could not be read. Choose a PNG or JPEG.',
   logoTooLarge: 'Choose a picture under {{limit}} MB.',
+  pdfsTooLarge: 'The PDFs attached to this quote come to over {{limit}} MB. Remove one.',
   attachmentsTooLarge:
     'The quote and its files come to over {{limit}} MB, which is too much to email. Remove a file.',
   mail: {

@@ -18,19 +18,25 @@ export const resizePhoto = (path: string, maxDimension: number): Promise<Buffer>
     .jpeg({ quality: 80 })
     .toBuffer();
 
-/** Validates an uploaded photo. Returns its thumbnail, and the MIME type of its actual content. */
-export async function processPhoto(path: string): Promise<{ mime: string; thumbnail: Buffer }> {
+/** Checks a photo's format and pixel count. Returns the MIME type of its actual content. */
+export async function checkPhoto(path: string, refuseUnreadable: () => never): Promise<string> {
   // `metadata` reads the header only, so the pixel limit is checked before anything is decoded.
   const { format, width, height } = await sharp(path, { limitInputPixels: false })
     .metadata()
-    .catch(refuseUnreadablePhoto);
+    .catch(refuseUnreadable);
   const mime = `image/${format}`;
   if (!isPhoto({ mime })) {
-    refuseUnreadablePhoto();
+    refuseUnreadable();
   }
   if (width * height > MAX_PIXELS) {
     refuseField('file', 'files.tooManyPixels', { limit: MAX_PHOTO_MEGAPIXELS }, 413);
   }
+  return mime;
+}
+
+/** Validates an uploaded photo. Returns its thumbnail, and the MIME type of its actual content. */
+export async function processPhoto(path: string): Promise<{ mime: string; thumbnail: Buffer }> {
+  const mime = await checkPhoto(path, refuseUnreadablePhoto);
   const thumbnail = await resizePhoto(path, THUMBNAIL_DIMENSION).catch(refuseUnreadablePhoto);
   return { mime, thumbnail };
 }

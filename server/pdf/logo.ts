@@ -6,6 +6,7 @@ import { adminOnly } from '@jobwren/domain/access/roles';
 import { refuseField } from '@jobwren/domain/core/refusal';
 import { replaceLogo } from '@jobwren/domain/documents/logo';
 import { logos } from '@jobwren/domain/documents/records';
+import { checkPhoto } from '../files/images';
 import { createStagingDirectory, removeDirectory } from '../files/storage';
 import { receiveMultipartFile } from '../http/multipartFile';
 import { route } from '../http/route';
@@ -17,6 +18,8 @@ const LOGO_SIZE = { width: 756, height: 236 };
 
 const refuseOversizedFile = () =>
   refuseField('file', 'quotes.logoTooLarge', { limit: MAX_LOGO_MEGABYTES }, 413);
+
+const refuseUnreadableLogo = () => refuseField('file', 'quotes.logoUnreadable');
 
 /** Returns an upright PNG on white, without blank borders, that is small enough to sync. */
 async function normalizeLogo(image: Buffer): Promise<Buffer> {
@@ -49,9 +52,8 @@ export const createLogoRoute = ({ ledger, settings }: Services) =>
           maxBytes: MAX_LOGO_MEGABYTES * 1024 * 1024,
           refuseOversizedFile,
         });
-        const png = await normalizeLogo(await readFile(path)).catch(() =>
-          refuseField('file', 'quotes.logoUnreadable'),
-        );
+        await checkPhoto(path, refuseUnreadableLogo);
+        const png = await normalizeLogo(await readFile(path)).catch(refuseUnreadableLogo);
         const dataUri = `data:image/png;base64,${png.toString('base64')}`;
         return omit(await ledger.write(actor, ctx => replaceLogo(ctx, dataUri)), ['stamps']);
       } finally {

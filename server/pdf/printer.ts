@@ -51,6 +51,8 @@ export class PdfPrinter {
       const { chromium } = await import('playwright-core');
       const browser = await chromium.launch({
         executablePath: this.executablePath,
+        // Chromium connects to a frame's host before `page.route` can abort the request.
+        args: ['--host-resolver-rules=MAP * ~NOTFOUND'],
         handleSIGINT: false,
         handleSIGTERM: false,
       });

@@ -1,7 +1,9 @@
-import { partition } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
+import { refuse } from '@jobwren/domain/core/refusal';
 import { printable, type CaptionedImage } from '@jobwren/domain/documents/paper';
 import { appendPdf, isPdf, loadPdf } from '@jobwren/domain/documents/pdf';
 import { isPhoto, splitFileName } from '@jobwren/domain/files/fileTypes';
+import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@jobwren/domain/files/limits';
 import type { QuoteDocument } from '@jobwren/domain/quotes/document';
 import { readPhoto, readStoredFile } from '../files/storage';
 import type { Services } from '../services';
@@ -16,6 +18,10 @@ export async function renderQuotePdf(
 ) {
   const [photos, documents] = partition(files, isPhoto);
   const [pdfFiles, separateFiles] = partition(documents, isPdf);
+  // PDFs are merged in memory, so together they may be only as large as one upload.
+  if (sumBy(pdfFiles, file => file.size) > MAX_FILE_BYTES) {
+    refuse(413, 'quotes.pdfsTooLarge', { limit: MAX_FILE_MEGABYTES });
+  }
   const images: CaptionedImage[] = [];
   for (const photo of photos) {
     const jpeg = await readPhoto(settings, photo);
