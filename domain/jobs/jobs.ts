@@ -3,7 +3,9 @@ import { takeNumber } from '../business/numbers';
 import { refuse } from '../core/refusal';
 import type { Context } from '../operations/context';
 import { recordOperations } from '../operations/recordOperations';
+import { removeQuoteChildren } from '../quotes/quotes';
 import type { Row } from '../records/collections';
+import { hasOccurrenceQuote } from '../repeats/pricing';
 import { say } from '../text/say';
 import { addJobHistory } from './history';
 import { applySite } from './location';
@@ -18,7 +20,7 @@ const DELETE_BLOCKING_KINDS = [
 ] as const;
 
 async function removeJobChildren(ctx: Context, job: Row<'jobs'>): Promise<void> {
-  if (job.quoteId) {
+  if (job.quoteId && !hasOccurrenceQuote(job)) {
     refuse(409, 'jobs.jobHasQuote');
   }
   if ((await ctx.records.list('quotes', { variationOfJobId: job.id })).length > 0) {
@@ -38,6 +40,10 @@ async function removeJobChildren(ctx: Context, job: Row<'jobs'>): Promise<void> 
   await ctx.records.removeAll('writeOffs', { jobId: job.id });
   await ctx.records.removeAll('history', { parentId: job.id });
   await ctx.records.removeAll('mails', { parentId: job.id });
+  if (job.quoteId) {
+    await removeQuoteChildren(ctx, job.quoteId);
+    ctx.records.remove('quotes', job.quoteId);
+  }
 }
 
 export const jobWrites = recordOperations('jobs', {

@@ -7,6 +7,8 @@ import { recordOperations } from '../operations/recordOperations';
 import { checkUnconverted } from '../quotes/quotes';
 import type { Row } from '../records/collections';
 import { nextPosition } from '../records/order';
+import { getBookedSpan } from '../schedule/bookings';
+import { checkPredecessors, pushDependents } from '../schedule/plan';
 import { say } from '../text/say';
 import { checkMayWorkOnTask } from './crews';
 import { addJobHistory } from './history';
@@ -45,7 +47,7 @@ export function checkDependencies(
   follow(task, [task]);
 }
 
-export const taskWrites = recordOperations('tasks', {
+const recordWrites = recordOperations('tasks', {
   roles: officeStaff,
   defaults: { position: async (ctx, task) => nextPosition(await siblingsOf(ctx, task)) },
   async prepare(ctx, { row, given }) {
@@ -77,6 +79,36 @@ export const taskWrites = recordOperations('tasks', {
     }
   },
 });
+
+/** Edits one task, without checking its predecessors or moving its dependents. */
+export const updateTaskFields = recordWrites.update.run;
+
+async function applyDependencies(ctx: Context, before: Task, task: Task): Promise<void> {
+  const business = await ctx.business();
+  const span = getBookedSpan(task, business);
+  if (!span || (task.start === before.start && task.end === before.end)) {
+    return;
+  }
+  const siblings = await siblingsOf(ctx, task);
+  checkPredecessors({ ...task, start: before.start }, span.start, siblings, business);
+  for (const pushed of pushDependents(siblings, { task, ...span }, business)) {
+    await updateTaskFields(ctx, { id: pushed.task.id, start: pushed.start, end: pushed.end });
+  }
+}
+
+/** An edit of `start` or `end` pushes the task's dependents in the same write. */
+const updateTask = operation({
+  ...recordWrites.update,
+  async run(ctx, edits) {
+    const before = await ctx.find('tasks', edits.id);
+    await updateTaskFields(ctx, edits);
+    // Read the task again: a later edit from another phone may have won over this one.
+    await applyDependencies(ctx, before, await ctx.related('tasks', edits.id));
+    return edits.id;
+  },
+});
+
+export const taskWrites = { ...recordWrites, update: updateTask };
 
 async function checkQuoteIsOpen(ctx: Context, task: Task): Promise<void> {
   if (task.quoteId) {

@@ -21,6 +21,14 @@ export function checkUnconverted(quote: Row<'quotes'>): void {
 export const isAddedVariation = (quote: Row<'quotes'>) =>
   quote.variationOfJobId !== null && quote.status === 'converted';
 
+export async function removeQuoteChildren(ctx: Context, quoteId: string): Promise<void> {
+  await ctx.records.removeAll('lineItems', { parentId: quoteId });
+  await ctx.records.removeAll('tasks', { quoteId });
+  await ctx.records.removeAll('history', { parentId: quoteId });
+  await ctx.records.removeAll('mails', { parentId: quoteId });
+  await ctx.records.removeAll('notices', { parentId: quoteId });
+}
+
 export const quoteWrites = recordOperations('quotes', {
   roles: officeStaff,
   defaults: {
@@ -57,11 +65,7 @@ export const quoteWrites = recordOperations('quotes', {
   },
   async removing(ctx, quote) {
     checkUnconverted(quote);
-    await ctx.records.removeAll('lineItems', { parentId: quote.id });
-    await ctx.records.removeAll('tasks', { quoteId: quote.id });
-    await ctx.records.removeAll('history', { parentId: quote.id });
-    await ctx.records.removeAll('mails', { parentId: quote.id });
-    await ctx.records.removeAll('notices', { parentId: quote.id });
+    await removeQuoteChildren(ctx, quote.id);
     noteOnRecipient(ctx, quote, say('quotes.deleted', { number: quote.number ?? '' }));
   },
 });

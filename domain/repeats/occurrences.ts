@@ -3,7 +3,6 @@ import { takeNumber } from '../business/numbers';
 import { addJobHistory } from '../jobs/history';
 import { findCoordinates } from '../location/coordinates';
 import { addNotice } from '../messages/notices';
-import { lineAmount, priceFromSell } from '../money/pricing';
 import { derivedId, type Context } from '../operations/context';
 import type { Row } from '../records/collections';
 import type { WorkingHours } from '../schedule/workingHours';
@@ -11,6 +10,7 @@ import { getLater } from '../schedule/workingTime';
 import { formatsFor } from '../text/format';
 import { say } from '../text/say';
 import { addDays, dayOf, getInstantAtMinute } from '../time/zone';
+import { priceOccurrence } from './pricing';
 import type { TimeSlot } from './records';
 import { getNextOccurrence, getVisitDay, hasRepeatEnded, skipOccurrences } from './recurrence';
 
@@ -47,23 +47,6 @@ async function insertTasks(ctx: Context, repeat: Repeat, jobId: string, firstDay
   }
 }
 
-async function insertLines(ctx: Context, repeat: Repeat, jobId: string) {
-  for (const [index, line] of repeat.template.lines.entries()) {
-    const supplier = await ctx.records.get('suppliers', line.supplierId);
-    ctx.insert('lineItems', {
-      ...line,
-      ...priceFromSell(line.cost, line.sell),
-      id: derivedId(jobId, 'line', String(index)),
-      parentType: 'job',
-      parentId: jobId,
-      jobId,
-      position: index + 1,
-      supplierId: supplier?.id ?? null,
-      amount: lineAmount(line.qty, line.sell),
-    });
-  }
-}
-
 async function createOccurrence(ctx: Context, repeat: Repeat, date: string): Promise<void> {
   // The id derives from the date, so setting `nextDate` back cannot create a job twice.
   const jobId = derivedId(repeat.id, date);
@@ -75,7 +58,7 @@ async function createOccurrence(ctx: Context, repeat: Repeat, date: string): Pro
   const client = await ctx.related('clients', clientId);
   const site = await ctx.records.get('sites', siteId);
   const firstDay = getVisitDay(repeat, date, business);
-  ctx.insert('jobs', {
+  const job = ctx.insert('jobs', {
     ...template.job,
     ...findCoordinates(template.job, site ?? client),
     id: jobId,
@@ -87,7 +70,7 @@ async function createOccurrence(ctx: Context, repeat: Repeat, date: string): Pro
     siteId,
   });
   await insertTasks(ctx, repeat, jobId, firstDay);
-  await insertLines(ctx, repeat, jobId);
+  await priceOccurrence(ctx, repeat, job);
 
   const formats = formatsFor(business);
   addJobHistory(ctx, jobId, say('repeats.created', { date: formats.date(firstDay) }));

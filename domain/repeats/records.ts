@@ -3,15 +3,27 @@ import { z } from 'zod';
 import * as field from '../core/fields';
 import { jobs, tasks } from '../jobs/records';
 import { lineItems } from '../lines/records';
+import { quotes } from '../quotes/records';
 import { collection } from '../records/collection';
 
 export const repeatUnits = ['weeks', 'months'] as const;
 
-/** The fields that a template copies unchanged from a job, its tasks and its lines. */
+/** The fields that a template copies unchanged from a job, its tasks, its lines and its quote. */
 export const COPIED_FIELDS = {
   job: ['lat', 'lng', 'alertRadius', 'budgetHours', 'budgetCost'],
   task: ['name', 'notes', 'checklist', 'assigneeIds', 'dependsOn', 'estHours', 'lat', 'lng'],
-  line: ['kind', 'supplierId', 'code', 'description', 'unit', 'cost', 'sell', 'taxRate'],
+  line: [
+    'kind',
+    'supplierId',
+    'code',
+    'description',
+    'unit',
+    'cost',
+    'marginPct',
+    'sell',
+    'taxRate',
+  ],
+  quote: ['specification', 'terms', 'taxRate', 'layout'],
 } as const;
 
 /** A task's time on the wall clock, so that it stays the same across a daylight saving change. */
@@ -24,6 +36,13 @@ const timeSlot = z.object({
 });
 export type TimeSlot = z.output<typeof timeSlot>;
 
+const templateLine = z.object({
+  ...pick(lineItems.editable, COPIED_FIELDS.line),
+  qty: field.quantity,
+  needsPrice: z.boolean(),
+});
+export type TemplateLine = z.output<typeof templateLine>;
+
 const jobTemplate = z.object({
   job: z.object(pick(jobs.editable, COPIED_FIELDS.job)),
   tasks: z.array(
@@ -34,13 +53,12 @@ const jobTemplate = z.object({
       slot: timeSlot.nullable(),
     }),
   ),
-  lines: z.array(
-    z.object({
-      ...pick(lineItems.editable, COPIED_FIELDS.line),
-      qty: field.quantity,
-      needsPrice: z.boolean(),
-    }),
-  ),
+  /** The planned lines that `quote` does not hold. */
+  lines: z.array(templateLine),
+  /** The fixed price of each occurrence. Null bills it from its work records and materials. */
+  quote: z
+    .object({ ...pick(quotes.editable, COPIED_FIELDS.quote), lines: z.array(templateLine) })
+    .nullable(),
 });
 export type JobTemplate = z.output<typeof jobTemplate>;
 

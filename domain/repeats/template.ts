@@ -1,10 +1,13 @@
 import { compact, pick } from 'es-toolkit';
+import { loadJobBilling } from '../invoices/jobBilling';
 import { getPlannedQty } from '../jobs/materials';
+import { cents, sum } from '../money/decimal';
+import { lineAmount } from '../money/pricing';
 import type { Context } from '../operations/context';
 import { withDefaults, type Row } from '../records/collections';
 import { inOrder } from '../records/order';
 import { countDaysBetween, dayOf, getMinuteOfDay, parseWallTime } from '../time/zone';
-import { COPIED_FIELDS, type JobTemplate, type TimeSlot } from './records';
+import { COPIED_FIELDS, type JobTemplate, type TemplateLine, type TimeSlot } from './records';
 
 type Task = Row<'tasks'>;
 
@@ -50,15 +53,40 @@ async function copyTasks(ctx: Context, job: Row<'jobs'>): Promise<JobTemplate['t
   }));
 }
 
-/** Labour lines are left out: a job without a quote bills its labour from work records. */
-async function copyLines(ctx: Context, jobId: string): Promise<JobTemplate['lines']> {
-  return inOrder(await ctx.records.list('lineItems', { parentId: jobId }))
-    .filter(line => line.kind !== 'labour')
-    .map(line => ({
-      ...pick(line, COPIED_FIELDS.line),
-      qty: getPlannedQty(line) ?? line.qty,
-      needsPrice: line.needsPrice,
-    }));
+export const getSubtotal = (lines: TemplateLine[]) =>
+  cents(sum(lines.map(line => lineAmount(line.qty, line.sell))));
+
+const copyLine = (line: Row<'lineItems'>): TemplateLine => ({
+  ...pick(line, COPIED_FIELDS.line),
+  qty: getPlannedQty(line) ?? line.qty,
+  needsPrice: line.needsPrice,
+});
+
+/** The job's quote, unless the job was billed from its work records instead. */
+async function findFixedPriceQuote(ctx: Context, job: Row<'jobs'>) {
+  const { billsQuote } = await loadJobBilling(ctx.records, job);
+  const workRecords = await ctx.records.list('workRecords', { jobId: job.id });
+  const isBilledByTime = !billsQuote && workRecords.some(record => record.invoiceId);
+  return isBilledByTime ? undefined : ctx.records.get('quotes', job.quoteId);
+}
+
+async function copyPricing(
+  ctx: Context,
+  job: Row<'jobs'>,
+): Promise<Pick<JobTemplate, 'lines' | 'quote'>> {
+  const listLines = async (parentId: string) =>
+    inOrder(await ctx.records.list('lineItems', { parentId }));
+  const quote = await findFixedPriceQuote(ctx, job);
+  const quoteLines = quote ? await listLines(quote.id) : [];
+  const isQuoted = (line: Row<'lineItems'>) =>
+    quoteLines.some(({ id }) => id === line.sourceLineId);
+  return {
+    // Labour outside a quote is billed from work records.
+    lines: (await listLines(job.id))
+      .filter(line => line.kind !== 'labour' && !isQuoted(line))
+      .map(copyLine),
+    quote: quote ? { ...pick(quote, COPIED_FIELDS.quote), lines: quoteLines.map(copyLine) } : null,
+  };
 }
 
 /** A snapshot of the plan of `job`. Later changes to the job do not affect it. */
@@ -70,6 +98,6 @@ export async function buildTemplate(ctx: Context, job: Row<'jobs'>): Promise<Job
     // Without a pin, each occurrence takes the one that its site has when it is created.
     job: { ...pick(job, COPIED_FIELDS.job), ...(!hasOwnPin && { lat: null, lng: null }) },
     tasks: await copyTasks(ctx, job),
-    lines: await copyLines(ctx, job.id),
+    ...(await copyPricing(ctx, job)),
   };
 }

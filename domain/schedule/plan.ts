@@ -1,6 +1,8 @@
 import { compact, keyBy, maxBy } from 'es-toolkit';
+import { refuseField } from '../core/refusal';
 import type { Row } from '../records/collections';
 import { inOrder } from '../records/order';
+import { formatsFor } from '../text/format';
 import { getBookedSpan, getTaskMinutes } from './bookings';
 import type { WorkingHours } from './workingHours';
 import { fitIntoWorkingHours, getLater, type TimeSpan } from './workingTime';
@@ -85,4 +87,21 @@ export function findLastPredecessor(
       return span ? { task: other, ...span } : [];
     });
   return maxBy(predecessors, ({ end }) => Date.parse(end));
+}
+
+/** Refuses a `start` before a predecessor's end, unless it is no earlier than the present one. */
+export function checkPredecessors(
+  task: Task,
+  start: string,
+  tasks: Task[],
+  business: Row<'business'>,
+) {
+  const predecessor = findLastPredecessor(task, tasks, business);
+  if (predecessor && start < predecessor.end && (!task.start || start < task.start)) {
+    refuseField('start', 'schedule.startsTooEarly', {
+      name: task.name,
+      predecessor: predecessor.task.name,
+      end: formatsFor(business).dayAndTime(predecessor.end),
+    });
+  }
 }

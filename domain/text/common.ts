@@ -17,6 +17,8 @@ export const common = {
   lost: 'The server was restored from a backup that does not hold this change.',
   mailHeldAfterRestore:
     'The server was restored from a backup. This may have been sent already, so check before you retry.',
+  mailServerUnreachable: 'The mail server could not be reached.',
+  mailAddressRefused: 'An address was refused: {{response}}',
   keyReused: 'This idempotency key was used for another request.',
   totalChanged: 'The total is now {{total}}. Check it, then try again.',
   needsEmail: 'Enter an email address to send it to.',

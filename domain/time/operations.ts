@@ -1,5 +1,6 @@
 import { clockIn, clockOut, switchTask } from './clock';
 import { entryWrites } from './entries';
+import { recordClockedTime } from './unrecordedTime';
 import { workRecordWrites } from './workRecords';
 
 export const timeOperations = [
@@ -8,4 +9,5 @@ export const timeOperations = [
   switchTask,
   ...Object.values(entryWrites),
   ...Object.values(workRecordWrites),
+  recordClockedTime,
 ];

@@ -2,6 +2,7 @@ import { retry } from 'es-toolkit';
 import { Refusal } from '@jobwren/domain/core/refusal';
 import type { BackgroundTask } from '../background/task';
 import { isOutage } from '../db/connect';
+import { describeFailure } from './describeFailure';
 import { needed } from './letter';
 import { letters } from './letters';
 import { recordMailResult } from './recordResult';
@@ -37,7 +38,8 @@ export const deliverMail: BackgroundTask = async (services, subject, attempt) =>
     services.log.warn({ err: error, kind: mail.kind }, 'A mail could not be sent');
   }
 
-  const recordResult = () => recordMailResult(services, sender, mail.id, failure?.message);
+  const recordResult = () =>
+    recordMailResult(services, sender, mail.id, failure && describeFailure(failure));
   // Retried here: if this job failed after the SMTP server accepted the mail, it would be sent again.
   await retry(recordResult, { retries: 120, delay: 1000, shouldRetry: isOutage });
 };

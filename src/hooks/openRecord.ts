@@ -15,6 +15,8 @@ const screenOf: Partial<Record<Kind, keyof Routes>> = {
   invoices: 'Invoice',
 };
 
+export const openableKinds = Object.keys(screenOf) as Kind[];
+
 /** Opens the screen of a record whose kind is known only at run time. */
 export function useOpenRecord() {
   const go = useGo();

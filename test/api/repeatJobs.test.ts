@@ -1,17 +1,18 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { instantAt } from '@jobwren/domain/time/zone';
 import { sweepRepeatJobs } from '../../server/repeats/createRepeatJobs';
 import { readSettings } from '../../server/settings';
 import { startServer } from '../../server/start';
-import { onMonday, refusalOf } from '../support/firm';
+import { onMonday, recordWork, refusalOf, signUp } from '../support/firm';
 import { createChecklistJob, getDateFromToday } from '../support/proof';
+import { addSupplier, importPriceRows } from '../support/purchasing';
 import { setUpServerFixture } from '../support/serverFixture';
 
 const server = setUpServerFixture();
 
 /** A weekly repeat that is not yet due. `prepareJob` changes the job before it is copied. */
-async function setUpRepeat(prepareJob = () => {}) {
-  const context = await createChecklistJob(server);
+async function setUpRepeat(prepareJob = () => {}, createJob = createChecklistJob) {
+  const context = await createJob(server);
   const { admin, job } = context;
   await prepareJob(context);
   const repeat = await admin.post('/repeat-jobs', {
@@ -169,4 +170,72 @@ test('deleting a client deletes its repeats', async () => {
   await admin.delete(`/jobs/${job.id}`);
   await admin.delete(`/clients/${client.id}`);
   expect(await admin.list('/repeat-jobs')).toEqual([]);
+});
+
+test('a material repeats at the current list cost, with its margin', async () => {
+  const { admin, createNextJob } = await setUpRepeat(async context => {
+    const supplier = await addSupplier(context.admin);
+    const { id } = await addMaterial(context);
+    await context.admin.patch(`/line-items/${id}`, { supplierId: supplier.id, code: 'F1' });
+    await importPriceRows(context.admin, supplier, ['F1,Filter,each,12']);
+  });
+  expect(await admin.list(`/line-items?parentId=${(await createNextJob()).id}`)).toMatchObject([
+    { cost: '12.00', sell: '15.00', amount: '30.00' },
+  ]);
+});
+
+describe('a repeat of a quoted job', () => {
+  /** Quoted at 115.00 before tax: a kit (cost 20, sell 25) and an hour (cost 40, sell 90). */
+  async function createFixedPriceJob() {
+    const admin = await signUp(server);
+    const supplier = await addSupplier(admin);
+    const client = await admin.post('/clients', { name: 'Casey Client' });
+    const quote = await admin.post('/quotes', { clientId: client.id, title: 'Boiler service' });
+    for (const line of [
+      { description: 'Service kit', supplierId: supplier.id, code: 'K1', cost: '20' },
+      { description: 'Plumber', kind: 'labour', cost: '40', sell: '90' },
+    ]) {
+      await admin.post('/line-items', { parentType: 'quote', parentId: quote.id, ...line });
+    }
+    await admin.post(`/quotes/${quote.id}/accept`);
+    const { jobId } = await admin.post(`/quotes/${quote.id}/convert`);
+    return { admin, supplier, job: { id: jobId } };
+  }
+  const setUpQuotedRepeat = prepareJob => setUpRepeat(prepareJob, createFixedPriceJob);
+
+  test('is invoiced at the quoted price, labour included', async () => {
+    const { admin, createNextJob } = await setUpQuotedRepeat();
+    const job = await createNextJob();
+    const invoice = await admin.post('/invoices', { jobId: job.id, quoteIds: [job.quoteId] });
+    expect(invoice).toMatchObject({ subtotal: '115.00', total: '126.50' });
+  });
+
+  test('plans each quoted line once', async () => {
+    const { admin, createNextJob } = await setUpQuotedRepeat();
+    const lines = await admin.list(`/line-items?parentId=${(await createNextJob()).id}`);
+    expect(lines.map(line => line.description).sort()).toEqual(['Plumber', 'Service kit']);
+  });
+
+  test('keeps its price and raises its cost budget when a list cost rises', async () => {
+    const { admin, supplier, createNextJob } = await setUpQuotedRepeat();
+    await importPriceRows(admin, supplier, ['K1,Service kit,each,23']);
+    const job = await createNextJob();
+    expect(job.budgetCost).toBe('63.00');
+    expect(await admin.get(`/quotes/${job.quoteId}`)).toMatchObject({ subtotal: '115.00' });
+  });
+
+  test('has no quote if the original was billed from its work records', async () => {
+    const { createNextJob } = await setUpQuotedRepeat(async ({ admin, job }) => {
+      const task = await admin.post('/tasks', { jobId: job.id, name: 'Service' });
+      const record = await recordWork(admin, task, '08:00', '09:00');
+      await admin.post('/invoices', { jobId: job.id, workRecordIds: [record.id] });
+    });
+    expect(await createNextJob()).toMatchObject({ quoteId: null });
+  });
+
+  test('deletes an occurrence together with its quote', async () => {
+    const { admin, createNextJob } = await setUpQuotedRepeat();
+    await admin.delete(`/jobs/${(await createNextJob()).id}`);
+    expect(await admin.list('/quotes')).toMatchObject([{ number: 'Q-0001' }]);
+  });
 });

@@ -34,6 +34,18 @@ test('a move made offline pushes the dependent on the phone and on the server al
   expect(await admin.get(`/tasks/${second.id}`)).toMatchObject(expected);
 });
 
+test('editing a task’s end pushes its dependent', async () => {
+  const { admin, first, second } = await createDependentTasks();
+  await admin.patch(`/tasks/${first.id}`, { end: onMonday('11:00') });
+  expect(await admin.get(`/tasks/${second.id}`)).toMatchObject(buildSpan('11:00', '13:00'));
+});
+
+test('editing a start to before a predecessor ends is refused at that field', async () => {
+  const { admin, second } = await createDependentTasks();
+  const request = admin.patch(`/tasks/${second.id}`, { start: onMonday('09:00') });
+  expect(await refusalOf(request)).toMatchObject({ errors: [{ field: 'start' }] });
+});
+
 test('a finished dependent is not pushed', async () => {
   const { admin, first, second, moveTask } = await createDependentTasks();
   await admin.post(`/tasks/${second.id}/status`, { status: 'done' });

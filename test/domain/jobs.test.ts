@@ -24,7 +24,7 @@ test.each([
 
 describe('suggestWorkSpan', () => {
   const now = onMonday('12:00');
-  const runningEntry = { clockIn: onMonday('08:00'), clockOut: null };
+  const runningEntry = { clockIn: onMonday('08:00'), clockOut: null, timeInterval: 15 };
 
   test('covers the running entry', () => {
     expect(suggestWorkSpan([runningEntry], [], now)).toEqual({
@@ -41,6 +41,21 @@ describe('suggestWorkSpan', () => {
   test('ends at the clock-out of a closed entry', () => {
     const closedEntry = { ...runningEntry, clockOut: onMonday('09:30') };
     expect(suggestWorkSpan([closedEntry], [], now).end).toBe(onMonday('09:30'));
+  });
+
+  test('is one interval long on a clock that has just started', () => {
+    expect(suggestWorkSpan([runningEntry], [], onMonday('08:01')).end).toBe(onMonday('08:15'));
+  });
+
+  test('is the time before a break once the time after it is recorded', () => {
+    const entries = [
+      { ...runningEntry, clockOut: onMonday('10:00') },
+      { ...runningEntry, clockIn: onMonday('10:30') },
+    ];
+    expect(suggestWorkSpan(entries, [{ start: onMonday('10:30'), end: now }], now)).toEqual({
+      start: onMonday('08:00'),
+      end: onMonday('10:00'),
+    });
   });
 
   test('is the last hour without an entry', () => {

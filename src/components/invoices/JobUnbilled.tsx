@@ -3,7 +3,7 @@ import { v4 as uuid } from 'uuid';
 import { createWriteOff, removeWriteOff } from '@jobwren/domain/invoices/invoices';
 import { getUnbilledIds, type JobBilling } from '@jobwren/domain/invoices/jobBilling';
 import { useFormats } from '../../hooks/business';
-import { summarizeUnbilled } from '../../hooks/invoices';
+import { summarizeUnbilled, useUnrecordedMinutes } from '../../hooks/invoices';
 import { usePerform, useRecords } from '../../hooks/local';
 import { ActionButton, Inline, ItemRow, Section, Surface, useConfirm } from '../common';
 import { DraftSuggestionButton, UnbilledRow } from './unbilled';
@@ -14,7 +14,11 @@ export function JobUnbilled({ billing }: { billing: JobBilling }) {
   const perform = usePerform();
   const confirm = useConfirm();
   const itemIds = getUnbilledIds(billing);
-  const summary = summarizeUnbilled(billing);
+  const summary = summarizeUnbilled(billing, useUnrecordedMinutes(billing.job.id));
+  const { status } = billing.job;
+  const hasUnbilledTime = summary.unrecordedMinutes > 0 && status !== 'invoiced';
+  // A complete job with nothing to bill becomes `invoiced` only through a write-off.
+  const awaitsInvoice = status === 'complete' && !billing.hasDraftLines;
 
   async function writeOffItems() {
     const isConfirmed = await confirm({
@@ -27,7 +31,7 @@ export function JobUnbilled({ billing }: { billing: JobBilling }) {
     }
   }
 
-  if (itemIds.length === 0) {
+  if (itemIds.length === 0 && !hasUnbilledTime && !awaitsInvoice) {
     return null;
   }
   return (

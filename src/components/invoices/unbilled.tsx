@@ -5,25 +5,31 @@ import { useFormats } from '../../hooks/business';
 import type { UnbilledSummary } from '../../hooks/invoices';
 import { useGo } from '../../hooks/navigation';
 import { ActionButton, ItemRow } from '../common';
+import { UnrecordedTimeBanner } from './UnrecordedTimeBanner';
 import { useDraftInvoice } from './useDraftInvoice';
 
 /** What a job has not billed, and the value before tax of the draft that would bill it. */
 export function UnbilledRow({ summary }: { summary: UnbilledSummary }) {
   const { t } = useTranslation();
   const { money } = useFormats();
-  const { workRecordCount, lineCount, needsPrice, suggestion } = summary;
+  const { job, workRecordCount, lineCount, extraLineCount, needsPrice, suggestion } = summary;
   const billsQuote = suggestion.quoteIds.length > 0;
-  return (
-    <ItemRow
-      title={t(billsQuote ? 'invoices.unbilled.byQuote' : 'invoices.unbilled.byActuals')}
-      meta={[
+  const contents = billsQuote
+    ? [extraLineCount > 0 && t('invoices.unbilled.extraLines', { count: extraLineCount })]
+    : [
         workRecordCount > 0 && t('invoices.unbilled.workRecords', { count: workRecordCount }),
         lineCount > 0 && t('invoices.unbilled.lines', { count: lineCount }),
-        t('invoices.unbilled.beforeTax'),
-      ]}
-      pill={needsPrice && !billsQuote && { label: t('documents.needsPrice'), tone: 'warning' }}
-      value={money(suggestion.subtotal)}
-    />
+      ];
+  return (
+    <>
+      <ItemRow
+        title={t(billsQuote ? 'invoices.unbilled.byQuote' : 'invoices.unbilled.byActuals')}
+        meta={[...contents, t('invoices.unbilled.beforeTax')]}
+        pill={needsPrice && !billsQuote && { label: t('documents.needsPrice'), tone: 'warning' }}
+        value={money(suggestion.subtotal)}
+      />
+      <UnrecordedTimeBanner jobId={job.id} minutes={summary.unrecordedMinutes} />
+    </>
   );
 }
 

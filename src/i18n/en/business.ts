@@ -25,7 +25,7 @@ export const business = {
   inviteTitle: 'Invite someone',
   inviteHint: 'They get a code by email. Inviting needs a connection.',
   sendInvitation: 'Send invitation',
-  invitationQueued: 'A new invitation is on its way',
+  invitationQueued: 'The invitation is on its way',
   invited: 'Invited',
   inviteFailed: 'Email failed',
   deactivated: 'Deactivated',

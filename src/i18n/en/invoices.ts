@@ -67,8 +67,9 @@ export const invoices = {
   amountWithTax: 'Amount, with tax',
   billBothTitle: 'Bill the quote and the work?',
   billBoth: 'Bill both',
-  unrecordedTime:
-    '{{hours}} h on the clock has no work record, so it is not listed here. Record it as work to bill it.',
+  unrecordedTime: '{{hours}} h on the clock has no work record, so it would not be billed.',
+  addUnrecordedTime: 'Add as work',
+  noChargeRate: 'No charge rate',
   layout: 'Layout',
   layouts: { detailed: 'Detailed', summary: 'Summary' },
   layoutHints: {
@@ -150,6 +151,8 @@ export const invoices = {
     workRecords_other: '{{count}} work records',
     lines_one: '1 material',
     lines_other: '{{count}} materials',
+    extraLines_one: 'Without 1 extra material',
+    extraLines_other: 'Without {{count}} extra materials',
     since: 'since {{date}}',
     beforeTax: 'before tax',
     byQuote: 'Left on the quote',
@@ -160,6 +163,7 @@ export const invoices = {
     writeOffTitle: 'Charge nothing for this?',
     writeOffText:
       'Everything not yet billed on this job counts as settled, with no invoice. You can undo this.',
+    writtenOff_zero: 'Closed with no charge',
     writtenOff_one: '1 item not charged for',
     writtenOff_other: '{{count}} items not charged for',
     undo: 'Undo',

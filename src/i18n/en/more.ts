@@ -19,6 +19,8 @@ export const more = {
   held_other: '{{count}} later changes wait for this: {{titles}}',
   refusedCount: '{{count}} changes need attention.',
   retryAll: 'Retry all',
+  open: 'Open',
+  typed: 'You entered: {{text}}',
   fix: 'Fix',
   fixTitle: 'Fix and retry',
   fields: {

@@ -35,6 +35,8 @@ export const repeats = {
   workingDaysOnlyHint: 'A visit that falls on a day off moves to the next working day.',
   client: 'Client',
   site: 'Site',
+  price: 'Each visit bills',
+  fixedPrice: '{{amount}} before tax',
   pausedHint: 'No jobs are made while this is paused. Visits that pass meanwhile are skipped.',
   upcoming: 'Still to book',
   bookedOn: 'Its job is made on {{date}}',
@@ -43,7 +45,7 @@ export const repeats = {
   noJobs: 'No recent jobs.',
   template: 'Each job gets',
   changeTemplate: 'Change',
-  chooseJob: 'Copy tasks and materials from',
+  chooseJob: 'Copy which job?',
   templateChanged: 'Future jobs will be copies of this one.',
   stopWarning: 'No more jobs will be made. Those already made stay as they are.',
 };

@@ -6,6 +6,7 @@ import { postInvitation } from '../../api/staff';
 import { Surface } from '../../components/common';
 import { FormPage, TextField } from '../../components/form';
 import { useWorkspace } from '../../hooks/contexts';
+import { flash } from '../../hooks/feedback';
 import { useEntryForm } from '../../hooks/forms';
 import type { ScreenProps } from '../../hooks/navigation';
 import { RoleAndRates } from './RoleAndRates';
@@ -17,8 +18,11 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>) {
     initial: { name: '', email: '', role: 'field' as Role, costRate: '0.00', chargeRate: '0.00' },
     draftKey: 'invite',
     // Not queued: only the server knows whether the address is free.
-    submit: async values =>
-      postInvitation(api, parse(inviteStaff.input, values)).then(navigation.goBack),
+    async submit(values) {
+      await postInvitation(api, parse(inviteStaff.input, values));
+      flash(t('business.invitationQueued'));
+      navigation.goBack();
+    },
   });
   return (
     <FormPage

@@ -9,7 +9,7 @@ import type { Row } from '@jobwren/domain/records/collections';
 import { Glyph, ItemRow, RoundButton, Section } from '../../components/common';
 import { usePagedRows } from '../../components/common/usePagedRows';
 import { numberOf } from '../../components/records/statuses';
-import { useLocal, usePerform, useRecords } from '../../hooks/local';
+import { useLocal, usePerform, useRecord, useRecords } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { useOpenRecord } from '../../hooks/openRecord';
 
@@ -19,12 +19,20 @@ function FailedMailRow({ mail }: { mail: Row<'mails'> }) {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
   const perform = usePerform();
+  // An arrival alert is never resent, so its row opens the client, whose address may be wrong.
+  const alertedJob = useRecord('jobs', mail.kind === 'clientAlert' ? mail.parentId : null);
   return (
     <ItemRow
       leading={<Glyph icon={MailX} tone="danger" />}
-      title={t('dashboard.toDo.mailFailed', { to: mail.to })}
-      meta={[mail.error]}
-      onPress={() => openRecord(mail.parentKind, mail.parentId)}
+      title={t('dashboard.toDo.mailFailed', {
+        kind: t(`dashboard.toDo.mailKinds.${mail.kind}`),
+      })}
+      meta={[mail.to, mail.error]}
+      onPress={() =>
+        alertedJob
+          ? openRecord('clients', alertedJob.clientId)
+          : openRecord(mail.parentKind, mail.parentId)
+      }
       trailing={
         <RoundButton
           icon={X}

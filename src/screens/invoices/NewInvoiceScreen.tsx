@@ -1,12 +1,11 @@
-import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { JobBilling } from '@jobwren/domain/invoices/jobBilling';
-import { Banner, Section, Surface, WithRecord } from '../../components/common';
+import { Section, Surface, WithRecord } from '../../components/common';
 import { FigureStrip } from '../../components/documents/FigureStrip';
 import { ChipsField, FormPage, TextField, TickField } from '../../components/form';
-import { useBusiness, useFormats } from '../../hooks/business';
-import { useJobBilling } from '../../hooks/invoices';
-import { useRecords } from '../../hooks/local';
+import { UnrecordedTimeBanner } from '../../components/invoices/UnrecordedTimeBanner';
+import { useBusiness } from '../../hooks/business';
+import { useJobBilling, useUnrecordedMinutes } from '../../hooks/invoices';
 import type { ScreenProps } from '../../hooks/navigation';
 import { LayoutField } from './LayoutField';
 import {
@@ -63,17 +62,6 @@ function InstalmentFields({ form }: { form: NewInvoiceForm }) {
   );
 }
 
-/** Only work records are billable, so clocked time without one would otherwise go unnoticed. */
-function UnrecordedTimeBanner({ job }: Pick<JobBilling, 'job'>) {
-  const { t } = useTranslation();
-  const { hours } = useFormats();
-  const workRecords = useRecords('workRecords', { jobId: job.id });
-  const minutes = job.minutesUsed - sumBy(workRecords, record => record.roundedMinutes);
-  return minutes > 0 ? (
-    <Banner text={t('invoices.unrecordedTime', { hours: hours(minutes / 60) })} />
-  ) : null;
-}
-
 function QuoteWithExtras({ form, billing }: SourceSectionProps) {
   const { t } = useTranslation();
   const extras = billing.claimable.lines.filter(line => !line.sourceLineId);
@@ -92,10 +80,15 @@ function QuoteWithExtras({ form, billing }: SourceSectionProps) {
 
 function Actuals({ form, billing }: SourceSectionProps) {
   const { t } = useTranslation();
+  const unrecordedMinutes = useUnrecordedMinutes(billing.job.id);
   const materials = billing.claimable.lines.filter(line => line.kind !== 'labour');
   return (
     <>
-      <UnrecordedTimeBanner job={billing.job} />
+      <UnrecordedTimeBanner
+        jobId={billing.job.id}
+        minutes={unrecordedMinutes}
+        onRecorded={ids => form.set({ workRecordIds: [...form.values().workRecordIds, ...ids] })}
+      />
       <WorkRecordsSection form={form} billing={billing} />
       <MaterialsSection form={form} title={t('invoices.materials')} lines={materials} />
       {billing.instalments.length > 0 && (

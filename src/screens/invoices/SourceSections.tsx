@@ -111,6 +111,10 @@ export function WorkRecordsSection({ form, billing }: SourceSectionProps) {
           day(record.start),
           t('common.hours', { hours: hours(record.roundedMinutes / 60) }),
         ],
+        pill: Number(record.chargeRate) === 0 && {
+          label: t('invoices.noChargeRate'),
+          tone: 'warning',
+        },
         value: money(chargeFor(record).amount),
       })}
     />

@@ -33,7 +33,7 @@ function UnbilledCard({ summary, clientName }: { summary: UnbilledSummary; clien
         pill={jobPill(job)}
         onPress={() => go.push('Job', { id: job.id, tab: 'invoices' })}
       />
-      <Stack gap="none" style={styles.body}>
+      <Stack gap="sm" style={styles.body}>
         <UnbilledRow summary={summary} />
         <Inline wrap>
           <ActionButton

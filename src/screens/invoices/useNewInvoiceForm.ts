@@ -101,8 +101,11 @@ export function useNewInvoiceForm(billing: JobBilling) {
   });
 
   const watchedValues = (Object.keys(initial) as (keyof Values)[]).map(name => form.watch(name));
+  // Another write can create or claim a ticked item without changing the form's values.
+  const { workRecords, lines } = billing.claimable;
+  const claimableIds = [...workRecords, ...lines].map(item => item.id);
   const preview = useQuery({
-    queryKey: ['draftTotals', billing.job.id, watchedValues],
+    queryKey: ['draftTotals', billing.job.id, watchedValues, claimableIds],
     queryFn: () => previewDraftTotals(replica.view, me, buildDraftInput(billing, form.values())),
     placeholderData: keepPreviousData,
     gcTime: 0,

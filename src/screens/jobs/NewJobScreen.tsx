@@ -17,6 +17,7 @@ const getNextQuarterHour = () =>
 
 function useNewJobForm(initialClientId: string | null, onBooked: (jobId: string) => void) {
   const perform = usePerform();
+  const staffIds = useAssigneeOptions().map(option => option.value);
   return useEntryForm({
     draftKey: `newJob/${initialClientId ?? 'anyClient'}`,
     initial: {
@@ -29,7 +30,7 @@ function useNewJobForm(initialClientId: string | null, onBooked: (jobId: string)
       phone: '',
       email: '',
       address: '',
-      assigneeIds: [],
+      assigneeIds: staffIds.length === 1 ? staffIds : [],
       start: getNextQuarterHour(),
       estHours: '1',
     },

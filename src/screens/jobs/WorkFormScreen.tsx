@@ -3,11 +3,12 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
 import { inOrder } from '@jobwren/domain/records/order';
+import { minutesBetween, roundMinutes } from '@jobwren/domain/time/rounding';
 import { workRecordWrites } from '@jobwren/domain/time/workRecords';
-import { DeleteButton, Inline, Surface, Txt, WithRecord } from '../../components/common';
+import { Banner, DeleteButton, Inline, Surface, Txt, WithRecord } from '../../components/common';
 import { FileGallery } from '../../components/files/FileGallery';
 import { ChoiceField, DateField, FormPage, TextField } from '../../components/form';
-import { useIsOffice, useMe } from '../../hooks/business';
+import { useBusiness, useFormats, useIsOffice, useMe } from '../../hooks/business';
 import { useRecordForm, type Binding } from '../../hooks/forms';
 import { useAssigneeOptions } from '../../hooks/jobs';
 import { useRecord, useRecords } from '../../hooks/local';
@@ -16,12 +17,31 @@ import { useGo, type ScreenProps } from '../../hooks/navigation';
 import { colors, size } from '../../theme';
 import { useNewWorkForm } from './useNewWorkForm';
 
-function WorkFields({ field }: { field(name: 'start' | 'end' | 'notes'): Binding }) {
+function CountedTime({ start, end, interval }: { start: string; end: string; interval: number }) {
+  const { t } = useTranslation();
+  const { hours } = useFormats();
+  const minutes = roundMinutes(minutesBetween(start, end), interval);
+  return minutes > 0 ? (
+    <Txt variant="meta">{t('jobs.countsAs', { hours: hours(minutes / 60) })}</Txt>
+  ) : (
+    <Banner tone="warning" text={t('jobs.countsAsNoTime')} />
+  );
+}
+
+interface WorkFieldsProps {
+  field(name: 'start' | 'end' | 'notes'): Binding;
+  watch(name: 'start' | 'end'): string;
+  /** The rounding interval, in minutes. */
+  interval: number;
+}
+
+function WorkFields({ field, watch, interval }: WorkFieldsProps) {
   const { t } = useTranslation();
   return (
     <>
       <DateField {...field('start')} label={t('jobs.start')} withTime="08:00" />
       <DateField {...field('end')} label={t('jobs.end')} withTime="16:00" />
+      <CountedTime start={watch('start')} end={watch('end')} interval={interval} />
       <TextField {...field('notes')} label={t('jobs.whatWasDone')} kind="long" />
     </>
   );
@@ -45,6 +65,7 @@ function NewWorkForm({ jobId, taskId }: { jobId: string; taskId?: string }) {
   const { t } = useTranslation();
   const userId = useMe().id;
   const isOffice = useIsOffice();
+  const { timeInterval } = useBusiness();
   const job = useRecord('jobs', jobId);
   const tasks = inOrder(useRecords('tasks', { jobId }));
   const workerOptions = useAssigneeOptions();
@@ -61,7 +82,7 @@ function NewWorkForm({ jobId, taskId }: { jobId: string; taskId?: string }) {
         {isOffice && (
           <ChoiceField {...form.field('userId')} label={t('jobs.worker')} options={workerOptions} />
         )}
-        <WorkFields field={form.field} />
+        <WorkFields field={form.field} watch={form.watch} interval={timeInterval} />
         {form.watch('userId') === userId && <GpsStatus {...gps} />}
       </Surface>
       <FileGallery parent={{ jobId, workRecordId: recordId }} photosOnly />
@@ -83,7 +104,7 @@ function EditWorkForm({ record }: { record: Row<'workRecords'> }) {
   return (
     <FormPage form={form} title={t('jobs.editWork')} subtitle={task?.name}>
       <Surface>
-        <WorkFields field={form.field} />
+        <WorkFields field={form.field} watch={form.watch} interval={record.timeInterval} />
       </Surface>
       <DeleteButton
         operation={workRecordWrites.remove}

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { parse } from '@jobwren/domain/core/parse';
 import { operationAt } from '@jobwren/domain/operations/catalogue';
 import { Banner, Surface } from '../../components/common';
-import { FormPage, TextField } from '../../components/form';
+import { DateField, FormPage, TextField } from '../../components/form';
 import { useWorkspace } from '../../hooks/contexts';
 import { useEntryForm } from '../../hooks/forms';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
 import type { Entry } from '../../services/outbox';
 import { titleOf, typedFields } from './writes';
+
+const isDateField = (name: string) => name === 'date' || name.endsWith('Date');
 
 function FixWrite({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
@@ -33,14 +35,20 @@ function FixWrite({ entry }: { entry: Entry }) {
     <FormPage form={form} title={titleOf(entry)} submitLabel={t('more.fixTitle')}>
       <Banner tone="danger" text={entry.problem?.detail ?? ''} />
       <Surface>
-        {fields.map(([name, value]) => (
-          <TextField
-            key={name}
-            {...form.field(name)}
-            label={t(`more.fields.${name}`, { defaultValue: upperFirst(lowerCase(name)) })}
-            kind={value.length > 40 || value.includes('\n') ? 'long' : 'text'}
-          />
-        ))}
+        {fields.map(([name, value]) => {
+          const label = t(`more.fields.${name}`, { defaultValue: upperFirst(lowerCase(name)) });
+          const isLong = value.length > 40 || value.includes('\n');
+          return isDateField(name) ? (
+            <DateField key={name} {...form.field(name)} label={label} />
+          ) : (
+            <TextField
+              key={name}
+              {...form.field(name)}
+              label={label}
+              kind={isLong ? 'long' : 'text'}
+            />
+          );
+        })}
       </Surface>
     </FormPage>
   );

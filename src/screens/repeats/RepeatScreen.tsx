@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
 import { getVisitDay, isRepeatOpen, listOccurrences } from '@jobwren/domain/repeats/recurrence';
 import { pauseRepeat, resumeRepeat, stopRepeat } from '@jobwren/domain/repeats/repeats';
+import { getSubtotal } from '@jobwren/domain/repeats/template';
 import { addDays } from '@jobwren/domain/time/zone';
 import {
   ActionButton,
@@ -30,7 +31,7 @@ import { useBusiness, useFormats } from '../../hooks/business';
 import { usePerform, useRecord } from '../../hooks/local';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
 import { useToday } from '../../hooks/time';
-import { useRepeatJobs } from './repeatJobs';
+import { useJobsWithDay } from './repeatJobs';
 import { RepeatTemplate } from './RepeatTemplate';
 
 interface RepeatProps {
@@ -42,9 +43,13 @@ const JOBS_PAGE_SIZE = 5;
 
 function RepeatSummary({ repeat }: RepeatProps) {
   const { t } = useTranslation();
-  const { date } = useFormats();
+  const { date, money } = useFormats();
+  const { quote } = repeat.template;
   const client = useRecord('clients', repeat.clientId);
   const site = useRecord('sites', repeat.siteId);
+  const price = quote
+    ? t('repeats.fixedPrice', { amount: money(getSubtotal(quote.lines)) })
+    : t('invoices.sources.actuals');
   return (
     <Surface>
       <Inline top>
@@ -57,6 +62,7 @@ function RepeatSummary({ repeat }: RepeatProps) {
         facts={[
           { label: t('repeats.client'), value: client?.name },
           { label: t('repeats.site'), value: site?.address },
+          { label: t('repeats.price'), value: price },
           { label: t('repeats.leadDays'), value: t('repeats.days', { count: repeat.leadDays }) },
           { label: t('repeats.endDate'), value: repeat.endDate && date(repeat.endDate) },
         ]}
@@ -96,7 +102,10 @@ function CreatedJobs({ repeat }: RepeatProps) {
   const { t } = useTranslation();
   const go = useGo();
   const { date, weekday } = useFormats();
-  const { visibleRows, showMoreButton } = usePagedRows(useRepeatJobs(repeat.id), JOBS_PAGE_SIZE);
+  const { visibleRows, showMoreButton } = usePagedRows(
+    useJobsWithDay({ repeatJobId: repeat.id }),
+    JOBS_PAGE_SIZE,
+  );
   return (
     <Section title={t('repeats.jobs')} empty={t('repeats.noJobs')}>
       {visibleRows.map(({ job, day }) => (

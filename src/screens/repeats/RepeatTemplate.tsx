@@ -10,7 +10,7 @@ import { numberOf } from '../../components/records/statuses';
 import { useBusiness, useFormats, useNames } from '../../hooks/business';
 import { flash } from '../../hooks/feedback';
 import { usePerform } from '../../hooks/local';
-import { useRepeatJobs } from './repeatJobs';
+import { useJobsWithDay } from './repeatJobs';
 
 const PAGE_SIZE = 20;
 
@@ -27,7 +27,8 @@ function useTemplateRows({ template, nextDate }: Row<'repeatJobs'>) {
       formatChecklistSize(checklist),
     ],
   }));
-  const lineRows = template.lines.map(({ description, qty, unit }) => ({
+  const lines = [...(template.quote?.lines ?? []), ...template.lines];
+  const lineRows = lines.map(({ description, qty, unit }) => ({
     title: description,
     value: `${formats.number(qty)} ${unit}`.trim(),
   }));
@@ -41,9 +42,10 @@ export function RepeatTemplate({ repeat }: { repeat: Row<'repeatJobs'> }) {
   const { date } = useFormats();
   const [isChoosing, setIsChoosing] = useState(false);
   const { visibleRows, showMoreButton } = usePagedRows(useTemplateRows(repeat), PAGE_SIZE);
-  const jobOptions = useRepeatJobs(repeat.id).map(({ job, day }) => ({
+  const jobOptions = useJobsWithDay({ clientId: repeat.clientId }).map(({ job, day }) => ({
     value: job.id,
-    label: dotted(numberOf(job), day && date(day)),
+    label: job.title,
+    detail: dotted(numberOf(job), day && date(day)),
   }));
   const canChange = repeat.status !== 'stopped' && jobOptions.length > 0;
 

@@ -1,6 +1,7 @@
 import { orderBy } from 'es-toolkit';
 import { isJobFinished } from '@jobwren/domain/jobs/status';
 import type { Row } from '@jobwren/domain/records/collections';
+import type { Where } from '@jobwren/domain/records/source';
 import { getVisitDay, isRepeatOpen } from '@jobwren/domain/repeats/recurrence';
 import { getFirstBookedDay } from '@jobwren/domain/repeats/template';
 import { useBusiness } from '../../hooks/business';
@@ -8,19 +9,19 @@ import { useLocal } from '../../hooks/local';
 import { useToday } from '../../hooks/time';
 import type { Records } from '../../services/recordStore';
 
-/** The repeat's jobs in the local copy, latest first. `day` is undefined for an unbooked job. */
-function listRepeatJobs(records: Records, repeatJobId: string, timeZone: string) {
-  const jobs = records.list('jobs', { repeatJobId }).map(job => {
+/** The jobs matching `where` in the local copy, latest first. `day` is undefined for an unbooked job. */
+function listJobsWithDay(records: Records, where: Where<'jobs'>, timeZone: string) {
+  const jobs = records.list('jobs', where).map(job => {
     const tasks = records.list('tasks', { jobId: job.id });
     return { job, day: getFirstBookedDay(tasks, timeZone) };
   });
   return orderBy(jobs, [({ job, day }) => day ?? job.createdAt], ['desc']);
 }
 
-export function useRepeatJobs(repeatId: string) {
+export function useJobsWithDay(where: Where<'jobs'>) {
   const { timeZone } = useBusiness();
-  return useLocal(['repeatJobs', repeatId, timeZone], records =>
-    listRepeatJobs(records, repeatId, timeZone),
+  return useLocal(['jobsWithDay', where, timeZone], records =>
+    listJobsWithDay(records, where, timeZone),
   );
 }
 
@@ -31,7 +32,7 @@ export function useRepeatList() {
   const { timeZone, workingDays } = business;
 
   function getNextVisit(records: Records, repeat: Row<'repeatJobs'>): string | null {
-    const bookedVisit = listRepeatJobs(records, repeat.id, timeZone)
+    const bookedVisit = listJobsWithDay(records, { repeatJobId: repeat.id }, timeZone)
       .filter(({ job, day }) => day && day >= today && !isJobFinished(job))
       .at(-1);
     const isRunning = repeat.status === 'active' && isRepeatOpen(repeat);
