@@ -6,11 +6,11 @@ export type SearchKind = (typeof searchKinds)[number];
 export const MAX_SEARCH_LENGTH = 200;
 const MAX_TERM_COUNT = 12;
 
-// The server passes the source of both patterns to PostgreSQL, so they use only common syntax.
-/** Punctuation and combining accents. Removing them makes "O’Brien" equal "obrien". */
+/**
+ * Punctuation and combining accents, without which "O’Brien" matches "obrien". The server passes
+ * this character class to PostgreSQL, so it uses only syntax that both support.
+ */
 export const IGNORED_CHARACTERS = /[\u0300-\u036f\u2010-\u2015'’.,#()+-]/g;
-/** The zero padding of a document number. Removing it lets "INV42" find "INV-0042". */
-export const ZERO_PADDING = /(^|\D)0+/g;
 
 const PHONE_WORD = /^[\d\u2010-\u2015.()+-]+$/;
 const COUNTRY_CODE = /^\+\d{1,3}(?=\D)/;

@@ -1,3 +1,4 @@
+import { escapeRegExp } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { z } from 'zod';
 import { roles } from '@jobwren/domain/access/roles';
@@ -9,7 +10,6 @@ import {
   IGNORED_CHARACTERS,
   parseSearchTerms,
   searchKinds,
-  ZERO_PADDING,
   type SearchKind,
   type SearchTerm,
 } from '@jobwren/domain/search/terms';
@@ -19,24 +19,38 @@ import { listInput, listRecords, type PageSource } from '../records/listing';
 import { selectPage } from '../records/pageQuery';
 import type { Services } from '../services';
 
-const buildNormalizedSql = (expression: string) =>
-  `lower(regexp_replace(normalize(${expression}, nfd), :ignoredCharacters, '', 'g'))`;
+const isDigit = (character = '') => /\d/.test(character);
 
-const buildColumnSql = (field: string) =>
-  field === 'number' ? `number, regexp_replace(number, :zeroPadding, '\\1', 'g')` : sqlName(field);
+/**
+ * A regular expression for `word` that skips ignored characters and a number's zero padding.
+ * Matching it is much faster than removing those from every row.
+ */
+function buildWordPattern(word: string): string {
+  const characters = [...word.normalize('NFD').replace(IGNORED_CHARACTERS, '')];
+  return characters
+    .map((character, index) => {
+      const startsNumber = isDigit(character) && !isDigit(characters[index - 1]);
+      return (startsNumber ? '0*' : '') + escapeRegExp(character);
+    })
+    .join(`${IGNORED_CHARACTERS.source}*`);
+}
+
+/** Separates accents from their letters. ASCII text skips `normalize`, which is slow. */
+const buildDecomposedSql = (column: string) =>
+  `case when octet_length(${column}) = length(${column}) then ${column}
+     else normalize(${column}, nfd) end`;
 
 /** The condition that a row of `kind`, or a record that it references, matches `term`. */
 function buildMatchSql(kind: SearchedKind, term: SearchTerm): string {
   const { textFields, hasPhone, references } = searchedFields[kind];
-  const text = `concat_ws(' ', ${textFields.map(buildColumnSql).join(', ')})`;
   const conditions = Object.entries(references).map(
     ([foreignKey, referencedKind]) =>
       `${sqlName(foreignKey)} in (select id from ${sqlName(referencedKind)}
          where business_id = :businessId and ${buildMatchSql(referencedKind, term)})`,
   );
-  conditions.push(`strpos(${buildNormalizedSql(text)}, ${buildNormalizedSql(':word')}) > 0`);
+  conditions.push(...textFields.map(field => `${buildDecomposedSql(sqlName(field))} ~* :pattern`));
   if (hasPhone && term.phoneDigits) {
-    conditions.push(`strpos(regexp_replace(phone, '\\D', '', 'g'), :phoneDigits) > 0`);
+    conditions.push('phone ~ :phonePattern');
   }
   return `(${conditions.join(' or ')})`;
 }
@@ -48,10 +62,9 @@ const buildClientMatchSql = (term: SearchTerm) =>
 
 const buildMatch = (db: Knex, businessId: string, kind: SearchKind, term: SearchTerm) =>
   db.raw(kind === 'clients' ? buildClientMatchSql(term) : buildMatchSql(kind, term), {
-    ...term,
     businessId,
-    ignoredCharacters: IGNORED_CHARACTERS.source,
-    zeroPadding: ZERO_PADDING.source,
+    pattern: buildWordPattern(term.word),
+    phonePattern: [...(term.phoneDigits ?? '')].join('\\D*'),
   });
 
 const createSearchRoute = ({ db, ledger }: Services, kind: SearchKind) =>

@@ -4,12 +4,14 @@ import {
   getDigits,
   IGNORED_CHARACTERS,
   parseSearchTerms,
-  ZERO_PADDING,
   type SearchKind,
 } from '@jobwren/domain/search/terms';
 import type { Records } from '../../services/recordStore';
 import { normalizeText } from '../../utils/search';
 import { sortByKey } from '../../utils/sort';
+
+/** The zero padding of a document number. Removing it lets "INV42" find "INV-0042". */
+const ZERO_PADDING = /(^|\D)0+/g;
 
 interface SearchableValues {
   text: string;
