@@ -72,9 +72,13 @@ export class Draft implements Source {
   }
 
   /** Each changed record of a kind, as it was and as it is. */
-  changesOf<K extends Kind>(kind: K): Promise<{ before?: Row<K>; after?: Row<K> }[]> {
+  async changesOf<K extends Kind>(kind: K): Promise<{ before?: Row<K>; after?: Row<K> }[]> {
+    const written = this.getWrittenRows(kind);
+    if (!written) {
+      return [];
+    }
     return Promise.all(
-      [...(this.getWrittenRows(kind) ?? [])].map(async ([id, row]) => ({
+      [...written].map(async ([id, row]) => ({
         before: await this.base.get(kind, id),
         after: row ?? undefined,
       })),
@@ -83,6 +87,9 @@ export class Draft implements Source {
 
   /** The ids that changed records of a kind point to, before or after the change. */
   async touched<K extends Kind>(kind: K, idOf: (row: Row<K>) => string | null): Promise<string[]> {
+    if (!this.written.has(kind)) {
+      return [];
+    }
     const rows = (await this.changesOf(kind)).flatMap(({ before, after }) => [before, after]);
     return [...new Set(rows.flatMap(row => (row && idOf(row)) ?? []))];
   }

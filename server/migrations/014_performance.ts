@@ -29,6 +29,10 @@ export const up = (db: Knex) =>
     create index on families (business_id) where is_open;
     create index on families (business_id, changed_at);
 
+    create index on time_entries (business_id, user_id) where clock_out is null;
+    create index on tasks (business_id, position, id);
+    create index on line_items (business_id, position, id);
+
     create extension if not exists pg_trgm;
     create index on price_items using gin (search_text gin_trgm_ops);
   `);

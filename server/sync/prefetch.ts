@@ -1,22 +1,39 @@
+import { isString, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { Actor } from '@jobwren/domain/access/roles';
+import { date } from '@jobwren/domain/core/fields';
 import { operationAt } from '@jobwren/domain/operations/catalogue';
 import { referencedKind } from '@jobwren/domain/operations/references';
 import type { Kind, Ref } from '@jobwren/domain/records/collections';
 import type { Source } from '@jobwren/domain/records/source';
 import type { Write } from '@jobwren/domain/sync/protocol';
+import { addDays } from '@jobwren/domain/time/zone';
 
-/** The records that the input of `write` names. The input has not been validated yet. */
+// Inputs have not been validated yet.
+const isId = (value: unknown): value is string =>
+  typeof value === 'string' && z.regexes.guid.test(value);
+
 function listNamedRecords({ route, input }: Write): Ref[] {
   return Object.entries(input).flatMap(([field, id]) => {
     const kind = field === 'id' ? operationAt(route)?.kind : getReferencedKind(field, input);
-    return kind && typeof id === 'string' && z.regexes.guid.test(id) ? { kind, id } : [];
+    return kind && isId(id) ? { kind, id } : [];
   });
 }
 
 function getReferencedKind(field: string, { parentType }: Write['input']): Kind | undefined {
   const isParent = field === 'parentId' && typeof parentType === 'string';
   return referencedKind(isParent ? `${parentType}Id` : field);
+}
+
+/** The days that the overlap checks of `writes` read, whatever the business's time zone. */
+function listNearbyDays(writes: Write[]): string[] {
+  const utcDays = writes
+    .map(({ input }) => input.clockIn ?? input.at)
+    .filter(isString)
+    .map(instant => instant.slice(0, 10));
+  return uniq(utcDays)
+    .filter(day => date.safeParse(day).success)
+    .flatMap(day => [-2, -1, 0, 1].map(offset => addDays(day, offset)));
 }
 
 /**
@@ -33,5 +50,10 @@ export async function prefetchRecords(
     { kind: 'users', id: actor.id },
     ...writes.flatMap(listNamedRecords),
   ];
-  await Promise.all(refs.map(({ kind, id }) => source.get(kind, id)));
+  // One write reads its own days more cheaply than this guess would.
+  const days = writes.length > 1 ? listNearbyDays(writes) : [];
+  await Promise.all([
+    ...refs.map(({ kind, id }) => source.get(kind, id)),
+    ...days.map(day => source.list('timeEntries', { day, userId: actor.id })),
+  ]);
 }

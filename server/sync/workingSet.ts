@@ -1,7 +1,9 @@
 import { NIL } from 'uuid';
-import { kinds, type Change, type Ref } from '@jobwren/domain/records/collections';
+import { kinds, type Change, type Kind, type Ref } from '@jobwren/domain/records/collections';
 import { RECENT_DAYS } from '@jobwren/domain/records/families';
 import type { ChangePage } from '@jobwren/domain/sync/protocol';
+import type { SqlFragment } from '../db/selectBatcher';
+import { sqlName } from '../db/tables';
 import { writeCursor, type Cursor } from './cursor';
 import type { Reader } from './reader';
 
@@ -13,10 +15,28 @@ const IS_ACTIVE_ROW = `(is_open or (root_id is null and updated_at > ${RECENT_CU
 const ACTIVE_FAMILY_IDS = `select id from families
   where business_id = ? and (is_open or changed_at > ${RECENT_CUTOFF})`;
 
-// Each condition binds the business id. The first collects the active families and finds their
-// rows by index. Its negation looks up the family of each row, which suits a short page.
-const IN_WORKING_SET = `(${IS_ACTIVE_ROW} or root_id = any(array(${ACTIVE_FAMILY_IDS})))`;
+/** The row is outside the working set. Binds the business id. */
 export const IS_ARCHIVED = `not ${IS_ACTIVE_ROW} and (${ACTIVE_FAMILY_IDS} and id = root_id) is null`;
+
+/** The first `limit` rows of the working set after `afterId`, found without scanning the history. */
+function buildPageCondition(
+  businessId: string,
+  kind: Kind,
+  afterId: string,
+  limit: number,
+): SqlFragment {
+  const selectIds = `select id from ${sqlName(kind)} where business_id = ?`;
+  // With `or` in place of `union`, PostgreSQL would search the whole array again for each row.
+  return {
+    sql: `id = any(array(
+        with members as materialized (
+          ${selectIds} and ${IS_ACTIVE_ROW}
+          union all ${selectIds} and not is_open and root_id = any(array(${ACTIVE_FAMILY_IDS})))
+        select id from members where id > ? order by id limit ?))
+      order by id`,
+    bindings: [businessId, businessId, businessId, afterId, limit],
+  };
+}
 
 /**
  * The next page of a fresh copy. Its cursor stays at the version at which the copy began, so
@@ -30,10 +50,12 @@ export async function readCopyPage(reader: Reader, cursor: Cursor, from: Ref): P
   for (const kind of remainingKinds) {
     if (changes.length < PAGE_ROWS) {
       const afterId = kind === from.kind ? from.id : NIL;
-      const condition = {
-        sql: `${IN_WORKING_SET} and id > ? order by id limit ?`,
-        bindings: [reader.actor.businessId, afterId, PAGE_ROWS - changes.length],
-      };
+      const condition = buildPageCondition(
+        reader.actor.businessId,
+        kind,
+        afterId,
+        PAGE_ROWS - changes.length,
+      );
       changes.push(...(await reader.selectChanges(kind, condition)));
     }
   }
