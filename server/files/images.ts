@@ -6,6 +6,9 @@ import { MAX_PHOTO_MEGAPIXELS } from '@jobwren/domain/files/limits';
 const MAX_PIXELS = MAX_PHOTO_MEGAPIXELS * 1_000_000;
 const THUMBNAIL_DIMENSION = 480;
 
+// Each photo is processed once, so libvips's operation cache would only hold memory.
+sharp.cache(false);
+
 const refuseUnreadablePhoto = () => refuseField('file', 'files.unreadablePhoto');
 
 /** Returns an upright JPEG within `maxDimension` pixels, without the source's EXIF metadata. */
