@@ -8,5 +8,7 @@ export const size = {
   icon: 20,
   formWidth: 600,
   pageWidth: 1080,
+  /** Compared with the window width divided by the font scale. */
+  narrowScreen: 300,
   wideScreen: 768,
 } as const;

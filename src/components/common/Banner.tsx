@@ -4,6 +4,7 @@ import type { Action } from './ActionButton';
 import { Inline } from './Layout';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
+import { useAnnouncement } from './useAnnouncement';
 
 export function Banner({
   text,
@@ -15,6 +16,7 @@ export function Banner({
   action?: Action;
 }) {
   const { strong, tint } = tones[tone];
+  useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <Inline
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -38,5 +40,10 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { borderRadius: radius.control },
   text: { padding: space.md },
-  action: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.md },
+  action: {
+    maxWidth: '45%',
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+  },
 });

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
   chip: {
     alignItems: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.round,
     borderWidth: 1,

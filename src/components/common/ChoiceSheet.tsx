@@ -51,7 +51,7 @@ export function ChoiceSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} scrollable={false} onClose={onClose}>
       {(onAdd || options.length >= SEARCH_FROM) && (
         <SearchBox
           label={t(onAdd ? 'common.searchOrAdd' : 'common.search')}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { colors } from '../../theme';
-import { Inline, Stack } from './Layout';
+import { colors, space } from '../../theme';
+import { Inline, Stack, useIsNarrow } from './Layout';
 import { Txt } from './Txt';
 
 export interface Fact {
@@ -10,7 +10,11 @@ export interface Fact {
   strong?: boolean;
 }
 
+/** Tabular figures also widen hyphens, which looks wrong in words. */
+const HAS_LETTERS = /[a-z]{2}/i;
+
 export function Facts({ facts }: { facts: Fact[] }) {
+  const isNarrow = useIsNarrow();
   return (
     <Stack gap="sm">
       {facts
@@ -18,20 +22,21 @@ export function Facts({ facts }: { facts: Fact[] }) {
         .map(({ label, value, strong }) => (
           <Inline
             key={label}
-            gap="lg"
+            wrap={isNarrow}
+            style={styles.row}
             top
             accessible
             role="group"
             aria-label={`${label}: ${value}`}
           >
-            <Txt variant={strong ? 'section' : 'body'} style={styles.label}>
+            <Txt variant={strong ? 'section' : 'body'} style={!isNarrow && styles.label}>
               {label}
             </Txt>
             <Txt
               variant={strong ? 'section' : 'body'}
               color={colors.text}
-              figures
-              grow
+              figures={!HAS_LETTERS.test(String(value))}
+              grow={!isNarrow}
               style={styles.value}
             >
               {value}
@@ -42,4 +47,8 @@ export function Facts({ facts }: { facts: Fact[] }) {
   );
 }
 
-const styles = StyleSheet.create({ label: { maxWidth: '60%' }, value: { textAlign: 'right' } });
+const styles = StyleSheet.create({
+  row: { columnGap: space.lg, rowGap: 0 },
+  label: { maxWidth: '60%' },
+  value: { flexGrow: 1, textAlign: 'right' },
+});

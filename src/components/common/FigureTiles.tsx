@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { space, type Tone } from '../../theme';
 import { Glyph } from './Glyph';
-import { Inline, Stack } from './Layout';
+import { Inline, Stack, useIsNarrow } from './Layout';
 import { cardStyle } from './Surface';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
@@ -17,6 +17,8 @@ export interface Figure {
   onPress?(): void;
 }
 
+const MAX_SHORT_VALUE_LENGTH = 11;
+
 function FigureTile({ label, value, detail, icon, tone, onPress }: Figure) {
   const summary = `${label}: ${value}`;
   const content = (
@@ -28,7 +30,12 @@ function FigureTile({ label, value, detail, icon, tone, onPress }: Figure) {
         </Txt>
       </Inline>
       <Stack gap="none">
-        <Txt variant="heading" figures numberOfLines={1} adjustsFontSizeToFit>
+        <Txt
+          variant={value.length > MAX_SHORT_VALUE_LENGTH ? 'strong' : 'heading'}
+          figures
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {value}
         </Txt>
         {!!detail && <Txt variant="meta">{detail}</Txt>}
@@ -51,7 +58,8 @@ function FigureTile({ label, value, detail, icon, tone, onPress }: Figure) {
 }
 
 export function FigureTiles({ figures }: { figures: Figure[] }) {
-  return chunk(figures, 2).map((rowFigures, rowIndex) => (
+  const columnCount = useIsNarrow() ? 1 : 2;
+  return chunk(figures, columnCount).map((rowFigures, rowIndex) => (
     <Inline key={rowIndex} gap="md" style={styles.row}>
       {rowFigures.map(figure => (
         <FigureTile key={figure.label} {...figure} />

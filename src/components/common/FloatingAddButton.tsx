@@ -1,14 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useGo } from '../../hooks/navigation';
 import { radius, shadows, space } from '../../theme';
 import { ActionButton, type Action } from './ActionButton';
+import { useBottomInset } from './useBottomInset';
 
 export function FloatingAddButton(action: Action) {
-  const insets = useSafeAreaInsets();
-  // On a tab screen, the tab bar already covers the bottom inset.
-  const bottomInset = useGo().getState().type === 'stack' ? insets.bottom : 0;
+  const bottomInset = useBottomInset();
   return (
     <ActionButton
       icon={Plus}

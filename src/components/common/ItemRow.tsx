@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, size, space } from '../../theme';
-import { Inline, Stack } from './Layout';
+import { Inline, Stack, useIsNarrow } from './Layout';
 import { Pill, type PillProps } from './Pill';
 import { cardStyle } from './Surface';
 import { Tappable } from './Tappable';
@@ -15,6 +15,8 @@ export interface ItemRowProps {
   fullTitle?: boolean;
   /** Shown as one dotted line. Empty parts are left out. */
   meta?: (string | false | null | undefined)[];
+  /** A full-width line below the row, such as a due date. */
+  note?: string | false | null;
   pill?: PillProps | false;
   value?: string | false;
   leading?: ReactNode;
@@ -26,12 +28,16 @@ export interface ItemRowProps {
   children?: ReactNode;
 }
 
-export const dotted = (...parts: NonNullable<ItemRowProps['meta']>) => compact(parts).join(' · ');
+export const dotted = (...parts: NonNullable<ItemRowProps['meta']>) =>
+  compact(parts)
+    .join(' · ')
+    .replace(/,?\s*\n\s*/g, ', ');
 
 export function ItemRow({
   title,
   fullTitle,
   meta = [],
+  note,
   pill,
   value,
   leading,
@@ -41,9 +47,20 @@ export function ItemRow({
   children,
 }: ItemRowProps) {
   const details = dotted(...meta);
+  const isNarrow = useIsNarrow();
+  const status = !!(pill || value) && (
+    <>
+      {pill && <Pill {...pill} />}
+      {!!value && (
+        <Txt variant="strong" figures>
+          {value}
+        </Txt>
+      )}
+    </>
+  );
   const content = (
     <>
-      <Inline gap="md" top={card && !leading && !!(pill || value)}>
+      <Inline gap="md" top={card && !leading && !!status}>
         {leading}
         <Stack gap={card ? 'xs' : 'none'} grow>
           <Txt variant="strong" numberOfLines={fullTitle ? undefined : 3}>
@@ -54,25 +71,30 @@ export function ItemRow({
               {details}
             </Txt>
           )}
+          {status && isNarrow && (
+            <Inline wrap style={styles.below}>
+              {status}
+            </Inline>
+          )}
         </Stack>
-        {pill || value ? (
+        {status && !isNarrow ? (
           <Stack gap="xs" style={styles.end}>
-            {pill && <Pill {...pill} />}
-            {!!value && (
-              <Txt variant="strong" figures>
-                {value}
-              </Txt>
-            )}
+            {status}
           </Stack>
         ) : (
           onPress && !trailing && <ChevronRight size={size.icon} color={colors.quiet} />
         )}
       </Inline>
+      {!!note && (
+        <Txt variant="label" numberOfLines={4}>
+          {note}
+        </Txt>
+      )}
       {children}
     </>
   );
   return (
-    <Inline style={card && cardStyle}>
+    <Inline style={card && [cardStyle, styles.card]}>
       {onPress ? (
         <Tappable onPress={onPress} style={styles.row}>
           {content}
@@ -86,12 +108,16 @@ export function ItemRow({
 }
 
 const styles = StyleSheet.create({
+  // Cards side by side in a two-column list take the same height.
+  card: { flexGrow: 1 },
   row: {
     flex: 1,
+    alignSelf: 'flex-start',
     minHeight: size.touch,
     paddingVertical: space.md,
     justifyContent: 'center',
     gap: space.sm,
   },
+  below: { marginTop: space.xs },
   end: { alignItems: 'flex-end', maxWidth: '55%' },
 });

@@ -9,6 +9,12 @@ interface LayoutProps extends ViewProps {
 
 export const useIsWide = () => useWindowDimensions().width >= size.wideScreen;
 
+/** Whether the system text size leaves too little width for two texts side by side. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < size.narrowScreen;
+}
+
 export function Stack({ gap = 'md', grow, style, ...props }: LayoutProps) {
   return <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...props} />;
 }

@@ -71,7 +71,7 @@ export function LongList<Item>({
           renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
           ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
           ListEmptyComponent={<NoRows empty={empty} searching={!!search?.value.trim()} />}
-          ListFooterComponent={footer}
+          ListFooterComponent={footer && <View style={styles.cell}>{footer}</View>}
           contentContainerStyle={styles.rows}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
   frame: { flex: 1, width: '100%', maxWidth: size.pageWidth, alignSelf: 'center' },
   narrow: { maxWidth: size.formWidth },
   rows: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: 120 },
-  cell: { padding: space.xs },
+  cell: { flexGrow: 1, padding: space.xs },
 });

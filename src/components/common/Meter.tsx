@@ -20,34 +20,35 @@ export function Meter({ label, figures, used, budget, color }: MeterProps) {
   const percent = Math.round(Math.min(share, 1) * 100);
   return (
     <Stack gap="xs">
-      <Inline>
-        <Txt variant="meta" grow>
-          {label}
-        </Txt>
+      <Inline wrap style={styles.labels}>
+        <Txt variant="meta">{label}</Txt>
         <Txt variant="label" figures color={level === 'over' ? colors.danger : undefined}>
           {figures}
         </Txt>
       </Inline>
-      <View
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
+      {budget > 0 && (
         <View
-          style={[
-            styles.fill,
-            { width: `${percent}%`, backgroundColor: color ?? meterColors[level] },
-          ]}
-        />
-      </View>
+          role="progressbar"
+          aria-label={label}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={styles.track}
+        >
+          <View
+            style={[
+              styles.fill,
+              { width: `${percent}%`, backgroundColor: color ?? meterColors[level] },
+            ]}
+          />
+        </View>
+      )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  labels: { justifyContent: 'space-between', rowGap: 0 },
   track: { height: 6, borderRadius: radius.round, backgroundColor: colors.border },
   fill: { height: 6, borderRadius: radius.round },
 });

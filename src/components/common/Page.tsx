@@ -1,21 +1,32 @@
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useWorkspace } from '../../hooks/contexts';
 import { colors, size, space } from '../../theme';
 import { Stack } from './Layout';
 import { TitleBar, type TitleBarProps } from './TitleBar';
+import { useBottomInset } from './useBottomInset';
 
-export interface PageProps extends TitleBarProps {
+interface BodyProps {
   /** Stays in view at the foot, above the keyboard: totals and the main action. */
   footer?: ReactNode;
-  /** `form` keeps a readable width. `fill` does not scroll, for a long list or a map. */
-  layout?: 'wide' | 'form' | 'fill';
   /** Refetches the screen's server data after a pull to refresh has synced. */
   onRefresh?(): unknown;
   children: ReactNode;
 }
+
+export interface PageProps extends TitleBarProps, BodyProps {
+  /** `form` has a readable width, and is the layout for text fields. `fill` does not scroll. */
+  layout?: 'wide' | 'form' | 'fill';
+}
+
+/** Room below the caret for the field's hint or error. */
+const CARET_MARGIN = 56;
 
 export function usePullToRefresh(refetch?: () => unknown) {
   const { syncer } = useWorkspace();
@@ -29,37 +40,88 @@ export function usePullToRefresh(refetch?: () => unknown) {
   return { refreshing, onRefresh };
 }
 
+function Footer({ children }: { children: ReactNode }) {
+  const paddingBottom = useBottomInset() + space.md;
+  return (
+    !!children && (
+      <View style={[styles.footer, { paddingBottom }]}>
+        <Stack gap="sm" style={[styles.column, styles.narrow]}>
+          {children}
+        </Stack>
+      </View>
+    )
+  );
+}
+
+function useContentPadding(hasFooter: boolean) {
+  const bottomInset = useBottomInset();
+  return { paddingTop: space.lg, paddingBottom: space.lg + (hasFooter ? 0 : bottomInset) };
+}
+
+function WideBody({ footer, onRefresh, children }: BodyProps) {
+  const refresh = usePullToRefresh(onRefresh);
+  const padding = useContentPadding(!!footer);
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<RefreshControl {...refresh} />}
+      >
+        <Stack style={[styles.column, padding]}>{children}</Stack>
+      </ScrollView>
+      <Footer>{footer}</Footer>
+    </>
+  );
+}
+
+/** Scrolls the focused field clear of both the keyboard and the footer above it. */
+function FormBody({ footer, children }: BodyProps) {
+  const bottomInset = useBottomInset();
+  const padding = useContentPadding(!!footer);
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={Math.max(footerHeight - bottomInset, 0) + CARET_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+      >
+        <Stack style={[styles.column, styles.narrow, padding]}>{children}</Stack>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: bottomInset }}
+        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        <Footer>{footer}</Footer>
+      </KeyboardStickyView>
+    </>
+  );
+}
+
+function FillBody({ footer, children }: BodyProps) {
+  return (
+    <>
+      <Stack gap="none" grow>
+        {children}
+      </Stack>
+      <Footer>{footer}</Footer>
+    </>
+  );
+}
+
+const bodyByLayout = { wide: WideBody, form: FormBody, fill: FillBody };
+
 /** The frame of every screen behind sign-in. */
 export function Page({ footer, layout = 'wide', onRefresh, children, ...titleBar }: PageProps) {
-  const { bottom } = useSafeAreaInsets();
-  const refresh = usePullToRefresh(onRefresh);
-  const column = [styles.column, layout === 'form' && styles.narrow];
+  const Body = bodyByLayout[layout];
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView enabled={layout === 'fill'} behavior="padding" style={styles.page}>
       <TitleBar {...titleBar} />
       <SafeAreaView edges={['left', 'right']} style={styles.page}>
-        {layout === 'fill' ? (
-          children
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={layout === 'wide' ? <RefreshControl {...refresh} /> : undefined}
-          >
-            <Stack
-              style={[column, styles.content, !footer && { paddingBottom: bottom + space.lg }]}
-            >
-              {children}
-            </Stack>
-          </ScrollView>
-        )}
+        <Body footer={footer} onRefresh={onRefresh}>
+          {children}
+        </Body>
       </SafeAreaView>
-      {!!footer && (
-        <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
-          <Stack gap="sm" style={[styles.column, styles.narrow]}>
-            {footer}
-          </Stack>
-        </View>
-      )}
     </KeyboardAvoidingView>
   );
 }
@@ -73,7 +135,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   narrow: { maxWidth: size.formWidth },
-  content: { paddingVertical: space.lg },
   footer: {
     paddingTop: space.md,
     borderTopWidth: 1,

@@ -10,7 +10,7 @@ export interface PillProps {
 export function Pill({ label, tone = 'neutral' }: PillProps) {
   return (
     <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
-      <Txt variant="caption" color={tones[tone].strong}>
+      <Txt variant="caption" color={tones[tone].strong} numberOfLines={2}>
         {label}
       </Txt>
     </View>
@@ -18,5 +18,10 @@ export function Pill({ label, tone = 'neutral' }: PillProps) {
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: radius.round, paddingHorizontal: 10, paddingVertical: space.xs },
+  pill: {
+    maxWidth: '100%',
+    borderRadius: radius.round,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+  },
 });

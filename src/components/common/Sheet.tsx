@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '../../theme';
@@ -11,14 +11,19 @@ import { Txt } from './Txt';
 
 interface SheetProps {
   title: string;
+  /** Set to false when the content has a list or a map that fills the height itself. */
+  scrollable?: boolean;
   onClose(): void;
   children: ReactNode;
 }
 
+/** Leaves the title bar uncovered, as a target that closes the sheet. */
+const TOP_MARGIN = 72;
+
 /** A bottom sheet, open for as long as it is drawn. Close it before opening another: iOS shows one at a time. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, scrollable = true, onClose, children }: SheetProps) {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -30,14 +35,24 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <Stack gap="sm" style={[styles.sheet, { paddingBottom: bottom + space.lg }]}>
+        <Stack
+          gap="sm"
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { marginTop: top + TOP_MARGIN, paddingBottom: bottom + space.lg }]}
+        >
           <Inline>
-            <Txt variant="heading" role="heading" grow>
+            <Txt variant="heading" role="heading" grow numberOfLines={2}>
               {title}
             </Txt>
             <RoundButton label={t('common.close')} icon={X} onPress={onClose} />
           </Inline>
-          {children}
+          {scrollable ? (
+            <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+              <Stack>{children}</Stack>
+            </ScrollView>
+          ) : (
+            children
+          )}
         </Stack>
       </KeyboardAvoidingView>
     </Modal>
@@ -54,7 +69,7 @@ const styles = StyleSheet.create({
   sheet: {
     width: '100%',
     maxWidth: size.formWidth,
-    maxHeight: '85%',
+    flexShrink: 1,
     paddingTop: space.md,
     paddingHorizontal: space.lg,
     borderTopLeftRadius: radius.sheet,

@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, size, space } from '../../theme';
 import { ActionButton, type Action } from './ActionButton';
-import { Inline, Stack } from './Layout';
+import { Inline, Stack, useIsNarrow } from './Layout';
 import { Txt } from './Txt';
 
 export const cardStyle = {
@@ -22,8 +22,8 @@ interface SurfaceProps {
 
 function Heading({ title, action }: SurfaceProps) {
   return (
-    <Inline style={styles.heading}>
-      <Txt variant="section" role="heading" grow>
+    <Inline wrap={useIsNarrow()} gap="none" style={styles.heading}>
+      <Txt variant="section" role="heading" style={styles.title}>
         {title}
       </Txt>
       {action && <ActionButton look="plain" style={styles.action} {...action} />}
@@ -65,7 +65,8 @@ const styles = StyleSheet.create({
   padded: { paddingTop: space.lg, paddingBottom: space.lg },
   titled: { paddingTop: space.xs },
   heading: { minHeight: size.touch },
-  action: { marginRight: -space.lg },
+  title: { flexGrow: 1, paddingVertical: space.sm, paddingRight: space.sm },
+  action: { paddingHorizontal: 0, minWidth: size.touch, justifyContent: 'flex-end' },
   divided: { borderTopWidth: 1, borderTopColor: colors.sunken },
   empty: { paddingBottom: space.lg },
 });

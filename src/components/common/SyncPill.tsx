@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useGo } from '../../hooks/navigation';
 import { useSyncState } from '../../hooks/sync';
-import { size } from '../../theme';
+import { size, space } from '../../theme';
 import { dotted } from './ItemRow';
 import { Pill } from './Pill';
 import { Tappable } from './Tappable';
@@ -24,5 +24,11 @@ export function SyncPill() {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: size.touch, maxWidth: '40%', justifyContent: 'center' },
+  // The negative margin keeps the touch target from making the bar taller.
+  target: {
+    minHeight: size.touch,
+    marginVertical: -space.md,
+    maxWidth: '40%',
+    justifyContent: 'center',
+  },
 });

@@ -7,6 +7,7 @@ import { useAccent } from '../../hooks/contexts';
 import { useGo } from '../../hooks/navigation';
 import { colors, size, space } from '../../theme';
 import { Inline, Stack } from './Layout';
+import { Pill } from './Pill';
 import { RoundButton } from './RoundButton';
 import { SyncPill } from './SyncPill';
 import { Txt } from './Txt';
@@ -18,17 +19,24 @@ export interface TitleBarProps {
   leading?: ReactNode;
   /** Round buttons, each with `onBand`. */
   actions?: ReactNode;
+  /** A pill below the title. The sync state moves beside it, which leaves the title more room. */
+  badge?: string;
   /** More on the band, below the title. */
   band?: ReactNode;
 }
 
-export function TitleBar({ title, subtitle, leading, actions, band }: TitleBarProps) {
+/** The bar never scrolls away, so large text must leave room for the content. */
+const MAX_FONT_SCALE = 1.3;
+const MAX_SHORT_TITLE_LENGTH = 25;
+
+export function TitleBar({ title, subtitle, leading, actions, badge, band }: TitleBarProps) {
   const { t } = useTranslation();
   const go = useGo();
   const isPushed = go.getState().type === 'stack';
+  const isLongTitle = title.length > MAX_SHORT_TITLE_LENGTH;
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={{ backgroundColor: useAccent().strong }}>
-      <Stack gap="xs" style={[styles.bar, isPushed && styles.pushed]}>
+      <Stack gap="sm" style={[styles.bar, isPushed && styles.pushed]}>
         <Inline style={styles.row}>
           {isPushed ? (
             <RoundButton onBand label={t('common.back')} icon={ArrowLeft} onPress={go.goBack} />
@@ -36,18 +44,39 @@ export function TitleBar({ title, subtitle, leading, actions, band }: TitleBarPr
             leading
           )}
           <Stack gap="none" grow>
-            <Txt variant="heading" role="heading" color={colors.inverse} numberOfLines={1}>
+            <Txt
+              variant={isLongTitle ? 'section' : 'heading'}
+              role="heading"
+              color={colors.inverse}
+              numberOfLines={isLongTitle ? 2 : 1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.8}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {title}
             </Txt>
             {!!subtitle && (
-              <Txt variant="meta" color={colors.inverseQuiet} numberOfLines={1}>
+              <Txt
+                variant="meta"
+                color={colors.inverseQuiet}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {subtitle}
               </Txt>
             )}
           </Stack>
-          <SyncPill />
+          {!badge && <SyncPill />}
           {!!actions && <Inline gap="none">{actions}</Inline>}
         </Inline>
+        {!!badge && (
+          <Inline>
+            <Inline grow>
+              <Pill label={badge} />
+            </Inline>
+            <SyncPill />
+          </Inline>
+        )}
         {band}
       </Stack>
     </SafeAreaView>

@@ -6,29 +6,20 @@ import { useTranslation } from 'react-i18next';
 import { nameOf } from '@jobwren/domain/operations/context';
 import type { Kind, Ref, Row } from '@jobwren/domain/records/collections';
 import { useWorkspace } from '../../hooks/contexts';
-import { explain } from '../../hooks/feedback';
 import { useRecord } from '../../hooks/local';
-import { Blank, Waiting } from './Blank';
+import { Blank } from './Blank';
 import { Page } from './Page';
+import { QueryFallback } from './QueryFallback';
 
 function Older({ kind, id }: Ref) {
   const { t } = useTranslation();
   const { exchange } = useWorkspace();
-  const { error, isFetching, refetch } = useQuery({
+  const query = useQuery({
     queryKey: ['older', kind, id],
     queryFn: () => exchange.fetchOlder({ kind, id }).then(() => id),
     gcTime: 0,
   });
-  return error && !isFetching ? (
-    <Blank
-      icon={SearchX}
-      title={t('common.notOnPhone')}
-      hint={explain(error)}
-      action={{ label: t('common.tryAgain'), onPress: refetch }}
-    />
-  ) : (
-    <Waiting />
-  );
+  return <QueryFallback query={query} errorTitle={t('common.notOnPhone')} />;
 }
 
 /** Draws a record's screen. One from outside the working set is fetched first, with its family. */

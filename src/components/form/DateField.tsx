@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { dayOf, instantAt, wallTimeOf } from '@jobwren/domain/time/zone';
 import { useBusiness, useFormats } from '../../hooks/business';
 import { useDevice } from '../../hooks/contexts';
@@ -28,6 +29,9 @@ export function DateField({ withTime, clearable, onPicked, ...field }: DateField
   const { value, change, error } = useField<string | null>(field);
   const [mode, setMode] = useState<'date' | 'time'>();
   const { label } = field;
+  const canClear = !!clearable && !!value;
+  // A 360-point row has no room for the icons beside a date, a time and the clear button.
+  const isCompact = canClear && !!withTime;
 
   const wall =
     withTime && value
@@ -44,26 +48,28 @@ export function DateField({ withTime, clearable, onPicked, ...field }: DateField
 
   return (
     <Labelled {...field} error={error}>
-      <Inline>
+      <Inline wrap>
         <PickerBox
           label={label}
           text={value && formats.date(value)}
           placeholder={t('common.date')}
-          icon={Calendar}
+          icon={isCompact ? undefined : Calendar}
           invalid={!!error}
           onPress={() => setMode('date')}
         />
         {!!withTime && (
-          <PickerBox
-            label={t('common.timeOf', { label })}
-            text={value && formats.time(value)}
-            placeholder={t('common.time')}
-            icon={Clock}
-            invalid={!!error}
-            onPress={() => setMode('time')}
-          />
+          <View style={isCompact ? styles.compactTime : styles.time}>
+            <PickerBox
+              label={t('common.timeOf', { label })}
+              text={value && formats.time(value)}
+              placeholder={t('common.time')}
+              icon={isCompact ? undefined : Clock}
+              invalid={!!error}
+              onPress={() => setMode('time')}
+            />
+          </View>
         )}
-        {clearable && !!value && (
+        {canClear && (
           <RoundButton label={t('common.clear', { label })} icon={X} onPress={() => change(null)} />
         )}
       </Inline>
@@ -78,3 +84,5 @@ export function DateField({ withTime, clearable, onPicked, ...field }: DateField
     </Labelled>
   );
 }
+
+const styles = StyleSheet.create({ time: { minWidth: 128 }, compactTime: { minWidth: 96 } });

@@ -54,7 +54,7 @@ export function DateRangeFilter({
         value={selectedPreset ?? 'custom'}
         onChange={preset => preset !== 'custom' && onChange(getPresetRange(preset, today))}
       />
-      <Inline>
+      <Inline wrap>
         {BOUNDS.map(bound => (
           <PickerBox
             key={bound}

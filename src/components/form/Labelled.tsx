@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import type { Binding } from '../../hooks/forms';
 import { colors } from '../../theme';
 import { Stack, Txt } from '../common';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 export interface FieldProps extends Binding {
   label: string;
@@ -31,6 +32,7 @@ export function Labelled({
   error,
   children,
 }: Omit<FieldProps, keyof Binding> & { error?: string; children: ReactNode }) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Stack gap="xs" grow={grow}>
       <Txt variant="label">{label}</Txt>

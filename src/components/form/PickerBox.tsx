@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { colors, size, space } from '../../theme';
 import { Tappable, Txt } from '../common';
 import { boxStyle } from '../common/TextBox';
@@ -8,7 +8,7 @@ interface PickerBoxProps {
   label: string;
   text?: string | null;
   placeholder: string;
-  icon: LucideIcon;
+  icon?: LucideIcon;
   invalid?: boolean;
   onPress(): void;
 }
@@ -22,16 +22,26 @@ export function PickerBox({
   invalid,
   onPress,
 }: PickerBoxProps) {
+  function openPicker() {
+    // Otherwise iOS refocuses the previous field, and scrolls to it, when the picker closes.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Tappable
       aria-label={`${label}: ${text || placeholder}`}
-      onPress={onPress}
+      onPress={openPicker}
       style={[boxStyle, styles.box, invalid && styles.invalid]}
     >
       <Txt color={text ? colors.text : colors.quiet} numberOfLines={2}>
         {text || placeholder}
       </Txt>
-      <Icon size={size.icon} color={colors.quiet} />
+      {Icon && (
+        <View>
+          <Icon size={size.icon} color={colors.quiet} />
+        </View>
+      )}
     </Tappable>
   );
 }
@@ -43,7 +53,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: space.sm,
+    gap: space.xs,
+    paddingVertical: space.xs,
   },
   invalid: { borderColor: colors.danger },
 });

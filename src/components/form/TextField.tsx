@@ -30,8 +30,10 @@ const keyboards = {
   newPassword: { ...verbatim, autoComplete: 'new-password' },
 } satisfies Record<string, TextBoxProps>;
 
-interface TextFieldProps extends FieldProps, Pick<TextInputProps, 'placeholder' | 'autoFocus'> {
+export interface TextFieldProps
+  extends FieldProps, Pick<TextInputProps, 'placeholder' | 'autoFocus'> {
   kind?: keyof typeof keyboards;
+  prefix?: string;
   unit?: string;
   /** For fields that follow this one. */
   onTyped?(text: string): void;
@@ -40,6 +42,7 @@ interface TextFieldProps extends FieldProps, Pick<TextInputProps, 'placeholder' 
 
 export function TextField({
   kind = 'text',
+  prefix,
   unit,
   placeholder,
   autoFocus,
@@ -69,6 +72,7 @@ export function TextField({
         {...keyboards[kind]}
         ref={ref}
         aria-label={field.label}
+        accessibilityHint={error ?? field.hint}
         value={String(value ?? '')}
         onChangeText={text => {
           change(text);
@@ -79,6 +83,7 @@ export function TextField({
         autoFocus={autoFocus}
         secureTextEntry={secret && !revealed}
         invalid={!!error}
+        before={!!prefix && <Txt color={colors.quiet}>{prefix}</Txt>}
         after={after}
       />
     </Labelled>
