@@ -40,7 +40,9 @@ export async function claimWorkRecords(
   const records = await Promise.all(ids.map(id => ctx.find('workRecords', id, 'workRecordIds')));
   return Promise.all(
     sortBy(records, ['start']).map(async record => {
-      const name = `${(await ctx.related('tasks', record.taskId)).name}, ${date(record.start)}`;
+      // The description is exported to accounting packages, so it has no no-break spaces.
+      const workDate = date(record.start).replace(/\s/g, ' ');
+      const name = `${(await ctx.related('tasks', record.taskId)).name}, ${workDate}`;
       if (record.jobId !== job.id) {
         refuseField('workRecordIds', 'invoices.otherJob', { name });
       }

@@ -7,6 +7,9 @@ interface Region {
   timeZone: string;
 }
 
+/** Keeps a date or a time on one line. */
+const NO_BREAK_SPACE = '\u00a0';
+
 const COMPACT_UNITS = [
   { divisor: 1e9, suffix: 'B' },
   { divisor: 1e6, suffix: 'M' },
@@ -25,7 +28,7 @@ function buildFormats({ locale, currency, timeZone }: Region) {
       const wall = dayOrInstant.includes('T')
         ? `${dayOf(dayOrInstant, timeZone)}T${wallTimeOf(dayOrInstant, timeZone)}`
         : `${dayOrInstant}T00:00`;
-      return format.format(new Date(`${wall}:00Z`));
+      return format.format(new Date(`${wall}:00Z`)).replace(/\s/g, NO_BREAK_SPACE);
     };
   };
   const inCurrency = { style: 'currency', currency, minimumFractionDigits: 2 } as const;
@@ -42,6 +45,7 @@ function buildFormats({ locale, currency, timeZone }: Region) {
       const unit = COMPACT_UNITS.find(({ divisor }) => Math.abs(amount) >= divisor);
       return unit ? shortMoney(amount / unit.divisor) + unit.suffix : shortMoney(amount);
     },
+    currencySymbol: shortMoney(0).replace('0', '').trim(),
     unitPrice: numbers({ ...inCurrency, maximumFractionDigits: 6 }),
     number: numbers({ maximumFractionDigits: 4 }),
     hours: numbers({ maximumFractionDigits: 2 }),

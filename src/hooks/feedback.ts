@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 import { Refusal } from '@jobwren/domain/core/refusal';
 import { SessionEnded, Unreachable } from '../api/api';
@@ -6,6 +7,7 @@ import { NotStored } from '../services/replica';
 import { tones, type Tone } from '../theme';
 
 export function flash(message: string, tone: Tone = 'good', onPress?: () => void): void {
+  AccessibilityInfo.announceForAccessibility(message);
   showMessage({
     message,
     backgroundColor: tones[tone].strong,

@@ -50,6 +50,8 @@ export function Tabs() {
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
+        // Five scaled labels would not fit the bar.
+        tabBarAllowFontScaling: false,
         tabBarActiveTintColor: useAccent().strong,
         tabBarInactiveTintColor: colors.quiet,
         tabBarLabelStyle: { fontFamily: type.caption.fontFamily, fontSize: 11, lineHeight: 16 },

@@ -136,7 +136,7 @@ describe('sending', () => {
     await admin.post('/payments', { invoiceId: invoice.id, amount: '40' });
     await admin.post(`${path}/send`);
     const mail = await server.mailbox.waitFor(client.email);
-    expect(mail.text).toContain('The balance of $70.00 was due on 2 Mar 2020.');
+    expect(mail.text).toMatch(/The balance of \$70\.00 was due on 2\sMar\s2020\./);
   });
 
   test('a change of money after sending needs re-sending, under the same number', async () => {

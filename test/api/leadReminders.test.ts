@@ -63,7 +63,7 @@ test.concurrent('the email states the time in the business’s zone', async () =
   const admin = await signUp(server, { timeZone: 'Pacific/Auckland' });
   await createLead(admin, { reminderAt: '2026-06-30T21:30:00Z' });
   const mail = await server.mailbox.waitFor(admin.user.email);
-  expect(mail.text).toMatch(/Wed,? 1 July?, 9:30\sam/);
+  expect(mail.text).toMatch(/Wed,?\s1\sJuly?, 9:30\sam/);
 });
 
 test.concurrent('a moved reminder fires at its new time only', async () => {

@@ -76,7 +76,7 @@ test('a worker’s job shows hours by person and no money', async ({ openApp, se
   await recordWork(worker, task, '08:00', '10:00');
   await recordWork(admin, task, '08:00', '09:00');
   const app = await openJobScreen(await openApp(worker));
-  await app.tap('Time and budget');
+  await app.tapRow('Hours');
   await app.see('2 of 5 h');
   await app.see('Rest of the team');
   await app.seeNo('$');

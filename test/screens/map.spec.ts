@@ -35,7 +35,7 @@ test('the office assigns from a list of staff, nearest first', async ({ server, 
   await clockInAt(nearest, getPointNorthOfSite(-2500));
   const app = await openApp(admin);
   await app.tab('Map');
-  await expect(app.button('Zoe Nearby')).toBeVisible();
+  await expect(app.button(/^Zoe Nearby ·/)).toBeVisible();
   await app.tap('Rewire kitchen');
   await app.tap('Assign');
   await expect(app.page.getByRole('dialog').getByRole('checkbox')).toHaveText([
@@ -64,9 +64,9 @@ test('a cluster zooms in, and lists the pins that share a spot', async ({ server
   await admin.post('/leads', { title: 'Distant lead', ...getPointNorthOfSite(20_000) });
   const app = await openApp(admin);
   await app.tab('Map');
-  await app.tap('3 pins');
+  await app.tap(/3 pins$/);
   await expect(app.button('Rough-in')).toBeInViewport();
-  await app.tap('2 pins');
+  await app.tap(/2 pins$/);
   await app.tapRow('Rewire kitchen');
   await app.tap('Open job');
   await expect(app.button('Back')).toBeVisible();

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../hooks/business';
 import { space, tones } from '../../theme';
-import { Stack, Txt } from '../common';
+import { LabelledFigure } from '../common';
 
 export interface Figure {
   label: string;
@@ -25,19 +25,14 @@ export function FigureStrip({ figures }: { figures: Figure[] }) {
   return (
     <View style={styles.strip}>
       {figures.map(figure => (
-        <Stack
+        <LabelledFigure
           key={figure.label}
-          gap="none"
-          accessible
-          role="group"
-          aria-label={`${figure.label}: ${money(figure.amount)}`}
+          label={figure.label}
+          value={money(figure.amount)}
+          variant={figure.strong ? 'section' : 'label'}
+          color={getColor(figure)}
           style={figure.strong && styles.main}
-        >
-          <Txt variant="meta">{figure.label}</Txt>
-          <Txt variant={figure.strong ? 'section' : 'label'} color={getColor(figure)} figures>
-            {money(figure.amount)}
-          </Txt>
-        </Stack>
+        />
       ))}
     </View>
   );

@@ -11,6 +11,7 @@ interface LineRowProps extends Pick<ItemRowProps, 'card' | 'pill' | 'onPress'> {
 export function LineRow({ line, pill, ...row }: LineRowProps) {
   const { t } = useTranslation();
   const { money, unitPrice, number } = useFormats();
+  const [title = '', ...noteLines] = line.description.split('\n');
   const showsPrice = !line.needsPrice;
   const quantity = `${number(line.qty)} ${line.unit}`.trim();
   // A deposit, a deduction or a credit.
@@ -18,7 +19,8 @@ export function LineRow({ line, pill, ...row }: LineRowProps) {
   return (
     <ItemRow
       {...row}
-      title={line.description}
+      title={title}
+      note={noteLines.join('\n')}
       meta={[
         !isLumpSum && t(`documents.kinds.${line.kind}`),
         !isLumpSum && (showsPrice ? `${quantity} × ${unitPrice(line.sell)}` : quantity),

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
 import { useLines } from '../../hooks/documents';
 import { useGo } from '../../hooks/navigation';
-import { ActionButton, Section } from '../common';
+import { Section } from '../common';
+import { usePagedRows } from '../common/usePagedRows';
 import { LineRow } from './LineRow';
 
 type Line = Row<'lineItems'>;
@@ -20,8 +20,7 @@ interface LinesSectionProps {
 export function LinesSection({ parent, editable }: LinesSectionProps) {
   const { t } = useTranslation();
   const go = useGo();
-  const lines = useLines(parent.parentId);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { visibleRows, showMoreButton } = usePagedRows(useLines(parent.parentId), PAGE_SIZE);
   const canEdit = (line: Line) => editable && line.quotePart !== 'deduction';
   return (
     <Section
@@ -35,7 +34,7 @@ export function LinesSection({ parent, editable }: LinesSectionProps) {
         }
       }
     >
-      {lines.slice(0, visibleCount).map(line => (
+      {visibleRows.map(line => (
         <LineRow
           key={line.id}
           line={line}
@@ -44,13 +43,7 @@ export function LinesSection({ parent, editable }: LinesSectionProps) {
           }
         />
       ))}
-      {lines.length > visibleCount && (
-        <ActionButton
-          look="plain"
-          label={t('documents.showMoreLines', { count: lines.length - visibleCount })}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      {showMoreButton}
     </Section>
   );
 }

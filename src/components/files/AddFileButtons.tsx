@@ -44,7 +44,7 @@ export function AddFileButtons({ parent, photosOnly }: AddFileButtonsProps) {
   const { takePhoto, pickPhotos, pickDocuments, cameraError, errors } = useAddFiles(parent);
   return (
     <Stack gap="sm">
-      <Inline style={styles.row}>
+      <Inline wrap style={styles.row}>
         <SourceButton label={t('files.takePhoto')} icon={Camera} onPress={takePhoto} />
         <SourceButton label={t('files.fromGallery')} icon={Images} onPress={pickPhotos} />
         {!photosOnly && (
@@ -72,7 +72,8 @@ export function AddFileButtons({ parent, photosOnly }: AddFileButtonsProps) {
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '30%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,

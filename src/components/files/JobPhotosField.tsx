@@ -1,10 +1,10 @@
 import { xor } from 'es-toolkit';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPhoto } from '@jobwren/domain/files/fileTypes';
 import type { Row } from '@jobwren/domain/records/collections';
 import { useFiles } from '../../hooks/files';
-import { ActionButton, Stack, Txt } from '../common';
+import { Stack, Txt } from '../common';
+import { usePagedRows } from '../common/usePagedRows';
 import { Labelled, useField, type FieldProps } from '../form/Labelled';
 import { AddFileButtons } from './AddFileButtons';
 import { PhotoGrid, PREVIEW_PHOTO_COUNT } from './PhotoGrid';
@@ -25,8 +25,8 @@ const isUploaded = (photo: Row<'files'>) => photo.uploadState === 'done';
 export function JobPhotosField({ jobId, max, ...field }: JobPhotosFieldProps) {
   const { t } = useTranslation();
   const { value, change, error } = useField<string[]>(field);
-  const [visibleCount, setVisibleCount] = useState(PREVIEW_PHOTO_COUNT);
   const photos = useFiles({ jobId }).filter(isPhoto);
+  const { visibleRows, showMoreButton } = usePagedRows(photos, PREVIEW_PHOTO_COUNT);
   const selectedIds = value.filter(id => photos.some(photo => photo.id === id));
   const summary =
     photos.length === 0
@@ -49,16 +49,8 @@ export function JobPhotosField({ jobId, max, ...field }: JobPhotosFieldProps) {
     <Labelled hint={summary} {...field} error={error}>
       <Stack gap="sm">
         <AddFileButtons parent={{ jobId }} photosOnly />
-        {photos.length > 0 && (
-          <PhotoGrid photos={photos.slice(0, visibleCount)} renderPhoto={renderPhoto} />
-        )}
-        {photos.length > visibleCount && (
-          <ActionButton
-            look="plain"
-            label={t('files.showMore')}
-            onPress={() => setVisibleCount(visibleCount + 2 * PREVIEW_PHOTO_COUNT)}
-          />
-        )}
+        {photos.length > 0 && <PhotoGrid photos={visibleRows} renderPhoto={renderPhoto} />}
+        {showMoreButton}
         {!photos.every(isUploaded) && <Txt variant="meta">{t('files.pendingNotSelectable')}</Txt>}
       </Stack>
     </Labelled>

@@ -15,7 +15,7 @@ import type { Row } from '@jobwren/domain/records/collections';
 import { useFormats, useMe } from '../../hooks/business';
 import { useLocal, usePerform, useRecord } from '../../hooks/local';
 import { colors, size, space, type Tone } from '../../theme';
-import { dotted, Glyph, Inline, Stack, Tappable, Txt, useConfirm } from '../common';
+import { dotted, Glyph, Inline, Stack, Tappable, Txt, useConfirmDeletion } from '../common';
 
 const glyphs: Record<Row<'history'>['kind'], { icon: LucideIcon; tone: Tone }> = {
   note: { icon: StickyNote, tone: 'neutral' },
@@ -29,24 +29,17 @@ const glyphs: Record<Row<'history'>['kind'], { icon: LucideIcon; tone: Tone }> =
 };
 
 function DeleteNoteButton({ id }: { id: string }) {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const perform = usePerform();
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirm({
-      title: t('common.question', { action: deleteNote.title }),
-      text: t('common.cannotUndo'),
-      yes: t('common.delete'),
-      destructive: true,
-    });
-    if (isConfirmed) {
+  async function deleteIfConfirmed() {
+    if (await confirmDeletion(deleteNote.title)) {
       await perform(deleteNote, { id });
     }
   }
 
   return (
-    <Tappable aria-label={deleteNote.title} onPress={confirmDeletion} style={styles.deleteButton}>
+    <Tappable aria-label={deleteNote.title} onPress={deleteIfConfirmed} style={styles.deleteButton}>
       <Trash size={16} color={colors.quiet} />
     </Tappable>
   );

@@ -7,7 +7,15 @@ import type { TimelineParent } from '@jobwren/domain/messages/timeline';
 import { useIsOffice } from '../../hooks/business';
 import { useTimeline } from '../../hooks/history';
 import { colors } from '../../theme';
-import { ActionButton, ArchiveFooter, Inline, Stack, Surface, Txt } from '../common';
+import {
+  ActionButton,
+  ArchiveFooter,
+  Inline,
+  ShowMoreButton,
+  Stack,
+  Surface,
+  Txt,
+} from '../common';
 import { HistoryEntry } from './HistoryEntry';
 import { NoteSheet } from './NoteSheet';
 
@@ -46,11 +54,7 @@ export function HistoryTimeline(parent: TimelineParent) {
             showParent={entry.parentId !== parent.parentId}
           />
         ))}
-        {showMore ? (
-          <ActionButton look="plain" label={t('history.showMore')} onPress={showMore} />
-        ) : (
-          <ArchiveFooter archive={archive} />
-        )}
+        {showMore ? <ShowMoreButton onPress={showMore} /> : <ArchiveFooter archive={archive} />}
       </Stack>
       {noteKind && <NoteSheet {...parent} kind={noteKind} onClose={() => setNoteKind(undefined)} />}
     </Surface>

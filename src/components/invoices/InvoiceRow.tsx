@@ -6,7 +6,7 @@ import { useFormats } from '../../hooks/business';
 import { useRecord } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { useToday } from '../../hooks/time';
-import { dotted, ItemRow, Txt } from '../common';
+import { dotted, ItemRow } from '../common';
 import { getInvoicePill } from './invoicePill';
 
 interface InvoiceRowProps {
@@ -43,11 +43,10 @@ export function InvoiceRow({ invoice, clientName, showJob = true, card }: Invoic
       card={card}
       title={title}
       meta={[subject || details]}
+      note={!!subject && details}
       pill={getInvoicePill(invoice, today)}
       value={money(invoice.total)}
       onPress={() => go.push('Invoice', { id })}
-    >
-      {!!subject && <Txt variant="label">{details}</Txt>}
-    </ItemRow>
+    />
   );
 }

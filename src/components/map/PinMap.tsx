@@ -95,7 +95,11 @@ function ClusteredMap<Pin extends MapPin>({
         onPress={onMapPress}
       />
       {listedPins && (
-        <Sheet title={t('map.atThisSpot')} onClose={() => setListedPins(undefined)}>
+        <Sheet
+          title={t('map.atThisSpot')}
+          scrollable={false}
+          onClose={() => setListedPins(undefined)}
+        >
           <PinList
             pins={listedPins}
             onPinPress={pin => {

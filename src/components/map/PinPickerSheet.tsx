@@ -58,7 +58,7 @@ export function PinPickerSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} scrollable={false} onClose={onClose}>
       <Txt variant="meta">
         {t(picked ? 'map.tapToMove' : 'map.tapToPlace')}{' '}
         {referenceCircle && t('map.circleMarksSite')}

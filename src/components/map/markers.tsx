@@ -6,6 +6,7 @@ import type { MapMarker } from '../../device/mapView';
 import { i18n } from '../../i18n';
 import type { Tone } from '../../theme';
 import { getScreenOffset, type Camera } from '../../utils/mapCamera';
+import { dotted } from '../common';
 import { findFittingCaptions } from './captions';
 import { getOnlyPin, type Cluster } from './clusters';
 import { ClusterView, OwnPositionView, PinView } from './MarkerViews';
@@ -36,7 +37,7 @@ function buildPinMarker(pin: MapPin, caption?: string, selectedId?: string): Map
     key: [pin.id, tone, caption, isSelected].join('/'),
     lat: pin.lat,
     lng: pin.lng,
-    accessibilityLabel: pin.title,
+    accessibilityLabel: dotted(pin.title, caption !== pin.title && caption),
     anchor: 'bottom',
     zIndex: isSelected ? Z_INDEX.selected : Z_INDEX.unselected,
     view: <PinView icon={getPinIcon(pin)} tone={tone} caption={caption} isSelected={isSelected} />,
@@ -49,7 +50,7 @@ function buildCountMarker({ lat, lng, pins }: Cluster<MapPin>, caption?: string)
     key: [pins[0]?.id, pins.length, caption, ...pinTones].join('/'),
     lat,
     lng,
-    accessibilityLabel: i18n.t('map.pinCount', { count: pins.length }),
+    accessibilityLabel: dotted(caption, i18n.t('map.pinCount', { count: pins.length })),
     anchor: 'bottom',
     zIndex: Z_INDEX.unselected,
     view: <ClusterView pinCount={pins.length} pinTones={pinTones} caption={caption} />,

@@ -11,7 +11,7 @@ import { useFormats, useMe } from '../../hooks/business';
 import { usePerform, useRecords } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { colors, radius } from '../../theme';
-import { ActionButton, ItemRow, RoundButton, Surface, Txt, useConfirm } from '../common';
+import { ActionButton, ItemRow, RoundButton, Surface, Txt, useConfirmDeletion } from '../common';
 import { SignatureDrawing } from './SignatureDrawing';
 import { useOpenProof } from './useOpenProof';
 
@@ -19,7 +19,7 @@ const PREVIEW_WIDTH = 96;
 
 function SignatureRow({ signature }: { signature: Row<'signatures'> }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const perform = usePerform();
   const { dayAndTime } = useFormats();
   const user = useMe();
@@ -27,14 +27,8 @@ function SignatureRow({ signature }: { signature: Row<'signatures'> }) {
   const canDelete = user.role !== 'field' || userId === user.id;
   const deleteLabel = t('proof.deleteSignature', { name });
 
-  async function confirmDelete() {
-    const isConfirmed = await confirm({
-      title: t('common.question', { action: deleteLabel }),
-      text: t('common.cannotUndo'),
-      yes: t('common.delete'),
-      destructive: true,
-    });
-    if (isConfirmed) {
+  async function deleteIfConfirmed() {
+    if (await confirmDeletion(deleteLabel)) {
       await perform(deleteSignature, { id });
     }
   }
@@ -54,7 +48,7 @@ function SignatureRow({ signature }: { signature: Row<'signatures'> }) {
         </View>
       }
       trailing={
-        canDelete && <RoundButton icon={Trash} label={deleteLabel} onPress={confirmDelete} />
+        canDelete && <RoundButton icon={Trash} label={deleteLabel} onPress={deleteIfConfirmed} />
       }
     />
   );

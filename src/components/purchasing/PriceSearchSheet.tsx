@@ -24,7 +24,7 @@ export function PriceSearchSheet({ initialQuery = '', onSelect, onClose }: Price
   }
 
   return (
-    <Sheet title={t('purchasing.priceLists')} onClose={onClose}>
+    <Sheet title={t('purchasing.priceLists')} scrollable={false} onClose={onClose}>
       <SearchBox
         autoFocus
         label={t('purchasing.search.label')}

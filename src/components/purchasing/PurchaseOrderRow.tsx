@@ -29,11 +29,13 @@ interface PurchaseOrderRowProps {
 export function PurchaseOrderRow({ order, jobTitle, card }: PurchaseOrderRowProps) {
   const navigation = useGo();
   const { money, date } = useFormats();
+  const dateText = date(order.issueDate ?? order.createdAt);
   return (
     <ItemRow
       card={card}
       title={order.parties?.to.name ?? ''}
-      meta={[numberOf(order), date(order.issueDate ?? order.createdAt), jobTitle]}
+      meta={[numberOf(order), card ? jobTitle : dateText]}
+      note={card && dateText}
       pill={useOrderPill(order)}
       value={money(order.total)}
       onPress={() => navigation.navigate('PurchaseOrder', { id: order.id })}

@@ -42,8 +42,9 @@ export function QuoteRow({ quote, card }: QuoteRowProps) {
       meta={[
         quote.variationOfJobId && t('variations.variation'),
         quote.number,
-        card ? `${recipient.name}\n${dateText}` : dateText,
+        card ? recipient.name : dateText,
       ]}
+      note={card && dateText}
       pill={pill}
       value={money(quote.total)}
       onPress={() => go.navigate('Quote', { id: quote.id })}

@@ -14,14 +14,14 @@ export function useRepeatMenuItem(job: Row<'jobs'>) {
   if (repeat && isRepeatOpen(repeat)) {
     return {
       label: t('repeats.open'),
-      detail: formatFrequency(repeat),
+      hint: formatFrequency(repeat),
       icon: Repeat,
       onPress: () => go.navigate('Repeat', { id: repeat.id }),
     };
   }
   return {
     label: t('repeats.repeatJob'),
-    detail: t('repeats.repeatJobHint'),
+    hint: t('repeats.repeatJobHint'),
     icon: Repeat,
     onPress: () => go.navigate('RepeatForm', { jobId: job.id }),
   };

@@ -1,11 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Kind, Row } from '@jobwren/domain/records/collections';
 import type { Where } from '@jobwren/domain/records/source';
 import { useArchivedRecords } from '../../hooks/archivedRecords';
 import { useRecords } from '../../hooks/local';
 import { useNewestRows } from '../../hooks/newestRows';
-import { ActionButton, ArchiveFooter, Section, type Action } from '../common';
+import { ArchiveFooter, Section, ShowMoreButton, type Action } from '../common';
 
 const INITIAL_ROW_COUNT = 4;
 
@@ -25,7 +24,6 @@ export function RelatedRecords<K extends Kind>({
   renderRow,
   ...section
 }: RelatedRecordsProps<K>) {
-  const { t } = useTranslation();
   const archive = useArchivedRecords(kind, { where });
   const { rows, showMore } = useNewestRows(useRecords(kind, where), archive, INITIAL_ROW_COUNT);
   return (
@@ -33,7 +31,7 @@ export function RelatedRecords<K extends Kind>({
       {rows.map(row => (
         <Fragment key={row.id}>{renderRow(row)}</Fragment>
       ))}
-      {showMore && <ActionButton look="plain" label={t('sales.showMore')} onPress={showMore} />}
+      {showMore && <ShowMoreButton onPress={showMore} />}
       {archive.status === 'failed' && <ArchiveFooter archive={archive} />}
     </Section>
   );

@@ -24,7 +24,6 @@ export const documents = {
   taxedAt: '{{rate}}% tax',
   saveAndAdd: 'Save and add another',
   addedCount: '{{count}} added',
-  showMoreLines: 'Show more ({{count}} left)',
   needsPrice: 'Needs a price',
   to: 'Send to',
   message: 'Message',

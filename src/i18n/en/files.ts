@@ -17,7 +17,6 @@ export const files = {
   unreadable: 'That file could not be read. If it is stored online, download it and try again.',
   showAll: 'Show all {{count}} photos',
   noPhotos: 'No photos',
-  showMore: 'Show more photos',
   photoCount_one: '1 photo',
   photoCount_other: '{{count}} photos',
   states: { pending: 'Pending', failed: 'Failed' },

@@ -3,7 +3,6 @@ export const history = {
   empty: 'Nothing has been noted yet.',
   add: { note: 'Add note', call: 'Log call' },
   prompts: { note: 'Note', call: 'What was said?' },
-  showMore: 'Show more history',
   kinds: {
     note: 'Note',
     call: 'Call',

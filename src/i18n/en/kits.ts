@@ -21,8 +21,8 @@ export const kits = {
     title: 'Save as kit',
     submit: 'Save kit',
     saved: 'Kit saved',
-    selectAll: 'Select all',
-    selectNone: 'Select none',
+    selectAll: 'Tick all',
+    selectNone: 'Untick all',
   },
   add: {
     title: 'Add kit',

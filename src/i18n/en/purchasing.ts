@@ -36,7 +36,7 @@ export const purchasing = {
   orderTitle: 'Order {{number}}',
   draftOrder: 'Draft order',
   orderMaterials: 'Order materials',
-  searchOrders: 'Search by number, supplier or job',
+  searchOrders: 'Search orders',
   noOrders: 'No purchase orders here',
   noOrdersHint: 'To order materials, open a job and go to Orders.',
   unorderedCount_one: '1 material is not ordered yet',

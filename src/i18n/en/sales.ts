@@ -49,7 +49,6 @@ export const sales = {
   quotes: 'Quotes',
   noQuotes: 'No quotes yet.',
   addQuote: 'Add quote',
-  showMore: 'Show more',
   deleteLeadWarning:
     'Its quotes, files, history and reminder are deleted too. This cannot be undone.',
   deleteConvertedLeadWarning:

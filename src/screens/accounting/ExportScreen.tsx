@@ -8,13 +8,20 @@ import {
   type ExportKind,
 } from '@jobwren/domain/accounting/settings';
 import { dateRangePresets } from '@jobwren/domain/time/dateRange';
-import { Banner, Chips, Page, Section, Surface, TickRow } from '../../components/common';
+import {
+  Banner,
+  Chips,
+  Page,
+  QueryFallback,
+  Section,
+  Surface,
+  TickRow,
+} from '../../components/common';
 import { DateRangeFilter, useDateRange } from '../../components/form';
 import { useFormats } from '../../hooks/business';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
 import { useRemembered } from '../../hooks/remembered';
 import { ExportFiles, ExportFooter, ManualEntries } from './ExportResults';
-import { QueryFallback } from './QueryFallback';
 import { useExport } from './useExport';
 
 const PRESETS = dateRangePresets.filter(preset => !preset.endsWith('Week'));
@@ -105,7 +112,7 @@ export function ExportScreen({ route: { params: document } }: ScreenProps<'Accou
           <ManualEntries kind={kind} run={run} />
         </>
       ) : (
-        <QueryFallback query={run.planQuery} />
+        <QueryFallback query={run.planQuery} errorTitle={t('accounting.failed')} />
       )}
     </Page>
   );

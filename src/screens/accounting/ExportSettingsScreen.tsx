@@ -7,13 +7,12 @@ import {
   type ExportSettings,
 } from '@jobwren/domain/accounting/settings';
 import { fetchExportSettings, saveExportSettings } from '../../api/accounting';
-import { Page, Surface, Txt } from '../../components/common';
+import { Page, QueryFallback, Surface, Txt } from '../../components/common';
 import { ChipsField, FormPage, TextField } from '../../components/form';
 import { useWorkspace } from '../../hooks/contexts';
 import { useEntryForm } from '../../hooks/forms';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
 import { useToday } from '../../hooks/time';
-import { QueryFallback } from './QueryFallback';
 
 interface SettingsFormProps {
   title: string;
@@ -81,7 +80,7 @@ export function ExportSettingsScreen({ route }: ScreenProps<'ExportSettings'>) {
     <SettingsForm title={title} format={format} settings={query.data} />
   ) : (
     <Page layout="form" title={title}>
-      <QueryFallback query={query} />
+      <QueryFallback query={query} errorTitle={t('accounting.failed')} />
     </Page>
   );
 }

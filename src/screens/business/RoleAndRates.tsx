@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { roles, type Role } from '@jobwren/domain/access/roles';
 import { Inline, Surface } from '../../components/common';
-import { ChipsField, TextField } from '../../components/form';
+import { ChipsField, MoneyField } from '../../components/form';
 import type { Binding } from '../../hooks/forms';
 
 export function RoleAndRates({
@@ -24,19 +24,17 @@ export function RoleAndRates({
       </Surface>
       <Surface title={t('business.rates')}>
         <Inline gap="md" top>
-          <TextField
+          <MoneyField
             grow
             {...field('costRate')}
             label={t('business.costRate')}
             hint={t('business.costRateHint')}
-            kind="decimal"
           />
-          <TextField
+          <MoneyField
             grow
             {...field('chargeRate')}
             label={t('business.chargeRate')}
             hint={t('business.chargeRateHint')}
-            kind="decimal"
           />
         </Inline>
       </Surface>

@@ -3,11 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { findCoordinates } from '@jobwren/domain/location/coordinates';
 import type { Row } from '@jobwren/domain/records/collections';
 import { getBalanceOwing } from '@jobwren/domain/sales/clients';
-import { Page, RoundButton, Surface, TwoColumns, WithRecord } from '../../components/common';
+import {
+  LabelledFigure,
+  Page,
+  RoundButton,
+  Surface,
+  TwoColumns,
+  WithRecord,
+} from '../../components/common';
 import { HistoryTimeline } from '../../components/history/HistoryTimeline';
 import { MapPreview } from '../../components/map/MapPreview';
 import { ContactCard } from '../../components/sales/ContactCard';
-import { KeyFigure } from '../../components/sales/KeyFigure';
 import { useFormats } from '../../hooks/business';
 import { useRecords } from '../../hooks/local';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
@@ -33,7 +39,7 @@ function ClientDetail({ client }: { client: Row<'clients'> }) {
         first={
           <>
             <Surface>
-              <KeyFigure label={t('clients.balanceOwing')} value={money(balance)} />
+              <LabelledFigure label={t('clients.balanceOwing')} value={money(balance)} />
             </Surface>
             <ContactCard
               contactName={contactName}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { dotted, Initials, Inline, Page, Pill, TwoColumns } from '../../components/common';
+import { dotted, Initials, Page, TwoColumns } from '../../components/common';
 import { InboxButton } from '../../components/inbox/InboxButton';
 import { DueReminders } from '../../components/sales/DueReminders';
 import { useBusiness, useFormats, useIsOffice, useMe } from '../../hooks/business';
@@ -29,11 +29,7 @@ export function DashboardScreen() {
           <InboxButton />
         </>
       }
-      band={
-        <Inline>
-          <Pill label={dotted(t(`common.roles.${me.role}`), useBusiness().name)} />
-        </Inline>
-      }
+      badge={dotted(t(`common.roles.${me.role}`), useBusiness().name)}
     >
       <TwoColumns
         first={

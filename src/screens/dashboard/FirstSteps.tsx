@@ -5,7 +5,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
-import { Glyph, ItemRow, Section } from '../../components/common';
+import { ActionRow, Section } from '../../components/common';
 import { useMe } from '../../hooks/business';
 import { useLocal } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
@@ -54,11 +54,11 @@ export function FirstSteps() {
       action={{ label: t('dashboard.firstSteps.hide'), onPress: () => setIsHidden(true) }}
     >
       {remainingSteps.map(({ name, icon, onPress }) => (
-        <ItemRow
+        <ActionRow
           key={name}
-          leading={<Glyph icon={icon} />}
-          title={t(`dashboard.firstSteps.${name}`)}
-          meta={[t(`dashboard.firstSteps.${name}Hint`)]}
+          icon={icon}
+          label={t(`dashboard.firstSteps.${name}`)}
+          hint={t(`dashboard.firstSteps.${name}Hint`)}
           onPress={onPress}
         />
       ))}

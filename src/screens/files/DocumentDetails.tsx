@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share-2';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { canEditFile } from '@jobwren/domain/files/operations';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { isPhoto, joinFileName, splitFileName } from '@jobwren/domain/files/fileTypes';
 import { canEditFileLocation } from '@jobwren/domain/files/operations';
 import type { Row } from '@jobwren/domain/records/collections';
-import { WithRecord } from '../../components/common';
+import { Surface, WithRecord } from '../../components/common';
 import { FileThumbnail } from '../../components/files';
 import { FormPage, TextField } from '../../components/form';
 import { PinField } from '../../components/map/PinField';
@@ -30,16 +30,18 @@ function FileForm({ file }: { file: Row<'files'> }) {
   });
   return (
     <FormPage form={form} title={t(isPhoto(file) ? 'files.editPhoto' : 'files.editDocument')}>
-      {isPhoto(file) && <FileThumbnail file={file} size={THUMBNAIL_SIZE} />}
-      <TextField {...form.field('name')} label={t('common.name')} onEnter={form.submit} />
-      {canEditFileLocation(file) && (
-        <PinField
-          label={t('files.location')}
-          lat={form.field('lat')}
-          lng={form.field('lng')}
-          near={job ?? lead}
-        />
-      )}
+      <Surface>
+        {isPhoto(file) && <FileThumbnail file={file} size={THUMBNAIL_SIZE} />}
+        <TextField {...form.field('name')} label={t('common.name')} onEnter={form.submit} />
+        {canEditFileLocation(file) && (
+          <PinField
+            label={t('files.location')}
+            lat={form.field('lat')}
+            lng={form.field('lng')}
+            near={job ?? lead}
+          />
+        )}
+      </Surface>
     </FormPage>
   );
 }

@@ -5,7 +5,7 @@ import { getInvoiceName } from '@jobwren/domain/invoices/status';
 import { cents, exact } from '@jobwren/domain/money/decimal';
 import type { Row } from '@jobwren/domain/records/collections';
 import { Surface, WithRecord } from '../../components/common';
-import { FormPage, TextField } from '../../components/form';
+import { FormPage, MoneyField, TextField } from '../../components/form';
 import { useFormats } from '../../hooks/business';
 import { useEntryForm } from '../../hooks/forms';
 import { usePerform } from '../../hooks/local';
@@ -34,11 +34,10 @@ function CreditNoteForm({ invoice }: { invoice: Row<'invoices'> }) {
       submitLabel={issueCreditNote.title}
     >
       <Surface>
-        <TextField
+        <MoneyField
           {...form.field('amount')}
           label={t('invoices.amountWithTax')}
           hint={t('invoices.creditAmountHint', { amount: money(maxAmount) })}
-          kind="decimal"
         />
         <TextField
           {...form.field('reason')}

@@ -12,11 +12,10 @@ import {
 import type { Row } from '@jobwren/domain/records/collections';
 import {
   ActionButton,
+  ActionRow,
   DeleteButton,
   Facts,
-  Glyph,
   Inline,
-  ItemRow,
   Page,
   RoundButton,
   Section,
@@ -107,14 +106,8 @@ function Invoice({ invoice }: InvoiceProps) {
       {invoice.type !== 'credit' && <InvoiceDetails invoice={invoice} />}
       {others.length > 0 && (
         <Section>
-          {others.map(({ icon, label, hint, onPress }) => (
-            <ItemRow
-              key={label}
-              leading={<Glyph icon={icon} />}
-              title={label}
-              meta={[hint]}
-              onPress={onPress}
-            />
+          {others.map(action => (
+            <ActionRow key={action.label} {...action} />
           ))}
         </Section>
       )}

@@ -1,5 +1,5 @@
 import { orderBy, sortBy } from 'es-toolkit';
-import FileDown from 'lucide-react-native/icons/file-down';
+import Download from 'lucide-react-native/icons/download';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useState } from 'react';
@@ -97,7 +97,7 @@ export function InvoicesScreen() {
           />
           <RoundButton
             onBand
-            icon={FileDown}
+            icon={Download}
             label={t('accounting.title')}
             onPress={() => go.navigate('AccountingExport')}
           />

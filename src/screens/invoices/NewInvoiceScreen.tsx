@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { JobBilling } from '@jobwren/domain/invoices/jobBilling';
 import { Section, Surface, WithRecord } from '../../components/common';
 import { FigureStrip } from '../../components/documents/FigureStrip';
-import { ChipsField, FormPage, TextField, TickField } from '../../components/form';
+import { ChipsField, FormPage, MoneyField, TextField, TickField } from '../../components/form';
 import { UnrecordedTimeBanner } from '../../components/invoices/UnrecordedTimeBanner';
 import { useBusiness } from '../../hooks/business';
 import { useJobBilling, useUnrecordedMinutes } from '../../hooks/invoices';
@@ -51,13 +51,16 @@ function InstalmentFields({ form }: { form: NewInvoiceForm }) {
         label={t('invoices.basis.label')}
         options={BASES.map(value => ({ value, label: t(`invoices.basis.${value}`) }))}
       />
-      <TextField
-        key={basis}
-        {...form.field(basis)}
-        label={t(basis === 'percent' ? 'invoices.percentOfQuote' : 'invoices.amountWithTax')}
-        unit={basis === 'percent' ? '%' : undefined}
-        kind="decimal"
-      />
+      {basis === 'percent' ? (
+        <TextField
+          {...form.field('percent')}
+          label={t('invoices.percentOfQuote')}
+          kind="decimal"
+          unit="%"
+        />
+      ) : (
+        <MoneyField {...form.field('amount')} label={t('invoices.amountWithTax')} />
+      )}
     </>
   );
 }

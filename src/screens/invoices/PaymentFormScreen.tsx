@@ -8,7 +8,7 @@ import { balanceOf, getInvoiceName } from '@jobwren/domain/invoices/status';
 import { cents, exact } from '@jobwren/domain/money/decimal';
 import type { Row } from '@jobwren/domain/records/collections';
 import { DeleteButton, Surface, WithRecord } from '../../components/common';
-import { DateField, FormPage, TextField } from '../../components/form';
+import { DateField, FormPage, MoneyField, TextField } from '../../components/form';
 import { useEntryForm } from '../../hooks/forms';
 import { usePerform, useRecord } from '../../hooks/local';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
@@ -53,7 +53,7 @@ function PaymentForm({
       subtitle={getInvoiceName(invoice)}
     >
       <Surface>
-        <TextField {...form.field('amount')} label={t('invoices.amount')} kind="decimal" />
+        <MoneyField {...form.field('amount')} label={t('invoices.amount')} />
         <DateField {...form.field('date')} label={t('common.date')} />
         <TextField
           {...form.field('note')}

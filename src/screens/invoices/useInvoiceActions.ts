@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Check from 'lucide-react-native/icons/check';
 import FileCheck from 'lucide-react-native/icons/file-check';
-import FileDown from 'lucide-react-native/icons/file-down';
+import Download from 'lucide-react-native/icons/download';
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Mail from 'lucide-react-native/icons/mail';
@@ -14,13 +14,12 @@ import { markInvoicePaid } from '@jobwren/domain/invoices/payments';
 import { isIssued, isRefundDue, isUnpaid } from '@jobwren/domain/invoices/status';
 import { exact } from '@jobwren/domain/money/decimal';
 import type { Row } from '@jobwren/domain/records/collections';
-import type { Action } from '../../components/common';
+import type { RowAction } from '../../components/common';
 import { useSharePdf } from '../../hooks/documents';
 import { usePerform } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 
 type Invoice = Row<'invoices'>;
-type InvoiceAction = Required<Action> & { hint?: string };
 
 function useAllActions({ id, type, total, mailStatus }: Invoice) {
   const { t } = useTranslation('translation', { keyPrefix: 'invoices.actions' });
@@ -69,17 +68,15 @@ function useAllActions({ id, type, total, mailStatus }: Invoice) {
       onPress: () => go.navigate('CreditNote', { invoiceId: id }),
     },
     exportCsv: {
-      icon: FileDown,
+      icon: Download,
       label: t('export'),
       onPress: () => go.navigate('AccountingExport', { kind: 'invoices', id }),
     },
-  } satisfies Record<string, InvoiceAction>;
+  } satisfies Record<string, RowAction>;
 }
 
 /** Returns the invoice's next steps for the footer (the main one last), and its other actions. */
-export function useInvoiceActions(
-  invoice: Invoice,
-): Record<'nextSteps' | 'others', InvoiceAction[]> {
+export function useInvoiceActions(invoice: Invoice): Record<'nextSteps' | 'others', RowAction[]> {
   const actions = useAllActions(invoice);
   if (invoice.status === 'void') {
     return { nextSteps: [actions.share], others: [] };
@@ -87,7 +84,7 @@ export function useInvoiceActions(
   const isDraft = invoice.status === 'draft';
   const needsSending = invoice.needsResend || (!invoice.sentAt && invoice.mailStatus !== 'queued');
 
-  function getNextSteps(): InvoiceAction[] {
+  function getNextSteps(): RowAction[] {
     if (isRefundDue(invoice)) {
       return [actions.share, actions.refund];
     }
@@ -97,7 +94,7 @@ export function useInvoiceActions(
   }
 
   const nextSteps = getNextSteps();
-  const available = compact<InvoiceAction | false>([
+  const available = compact<RowAction | false>([
     actions.share,
     actions.email,
     isDraft && actions.issue,

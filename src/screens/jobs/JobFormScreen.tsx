@@ -2,15 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { jobWrites } from '@jobwren/domain/jobs/jobs';
 import type { Row } from '@jobwren/domain/records/collections';
 import { DeleteButton, Surface, WithRecord } from '../../components/common';
-import { FormPage, TextField } from '../../components/form';
+import { FormPage, MoneyField, TextField } from '../../components/form';
 import { numberOf } from '../../components/records/statuses';
-import { useBusiness } from '../../hooks/business';
 import { useRecordForm } from '../../hooks/forms';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
 
 function JobForm({ job }: { job: Row<'jobs'> }) {
   const { t } = useTranslation();
-  const { currency } = useBusiness();
   const form = useRecordForm('jobs', {
     writes: jobWrites,
     record: job,
@@ -31,12 +29,10 @@ function JobForm({ job }: { job: Row<'jobs'> }) {
           kind="decimal"
           unit={t('common.hourUnit')}
         />
-        <TextField
+        <MoneyField
           {...form.field('budgetCost')}
           label={t('jobs.budget.cost')}
           hint={t('jobs.budget.costHint')}
-          kind="decimal"
-          unit={currency}
         />
       </Surface>
       {!job.quoteId && (

@@ -12,7 +12,6 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import {
   completeJob,
   holdJob,
@@ -21,17 +20,13 @@ import {
   reopenJob,
 } from '@jobwren/domain/jobs/status';
 import type { Row } from '@jobwren/domain/records/collections';
-import { Glyph, ItemRow, RoundButton, Sheet, type Action } from '../../components/common';
+import { ActionRow, RoundButton, Sheet, Stack, type RowAction } from '../../components/common';
 import { useRepeatMenuItem } from '../../components/repeats/useRepeatMenuItem';
 import { useHasKits } from '../../hooks/kits';
 import { usePerform, useRecords } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 
-interface MenuItem extends Required<Action> {
-  detail?: string | false;
-}
-
-function useMenuItems(job: Row<'jobs'>): MenuItem[] {
+function useMenuItems(job: Row<'jobs'>): RowAction[] {
   const { t } = useTranslation();
   const [go, perform] = [useGo(), usePerform()];
   const { id, quoteId, clientId } = job;
@@ -60,7 +55,7 @@ function useMenuItems(job: Row<'jobs'>): MenuItem[] {
     repeatItem,
     !isJobFinished(job) && {
       label: t('variations.add'),
-      detail: t('variations.addHint'),
+      hint: t('variations.addHint'),
       icon: FilePlus,
       onPress: () => go.navigate('NewVariation', { jobId: id }),
     },
@@ -76,7 +71,7 @@ function useMenuItems(job: Row<'jobs'>): MenuItem[] {
     },
     isJobUnderWay(job) && {
       label: holdJob.title,
-      detail: t('jobs.holdHint'),
+      hint: t('jobs.holdHint'),
       icon: CirclePause,
       onPress: () => perform(holdJob, { id }),
     },
@@ -87,7 +82,7 @@ function useMenuItems(job: Row<'jobs'>): MenuItem[] {
     },
     !isJobFinished(job) && {
       label: completeJob.title,
-      detail: openTaskCount > 0 && t('jobs.openTasks', { count: openTaskCount }),
+      hint: openTaskCount > 0 && t('jobs.openTasks', { count: openTaskCount }),
       icon: CircleCheck,
       onPress: () => perform(completeJob, { id }),
     },
@@ -100,7 +95,7 @@ export function JobMenu({ job }: { job: Row<'jobs'> }) {
   const items = useMenuItems(job);
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectItem(item: MenuItem) {
+  function selectItem(item: RowAction) {
     setIsOpen(false);
     return item.onPress();
   }
@@ -110,17 +105,11 @@ export function JobMenu({ job }: { job: Row<'jobs'> }) {
       <RoundButton onBand icon={Ellipsis} label={t('jobs.menu')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={t('jobs.menu')} onClose={() => setIsOpen(false)}>
-          <ScrollView>
+          <Stack gap="none">
             {items.map(item => (
-              <ItemRow
-                key={item.label}
-                leading={<Glyph icon={item.icon} />}
-                title={item.label}
-                meta={[item.detail]}
-                onPress={() => selectItem(item)}
-              />
+              <ActionRow key={item.label} {...item} onPress={() => selectItem(item)} />
             ))}
-          </ScrollView>
+          </Stack>
         </Sheet>
       )}
     </>

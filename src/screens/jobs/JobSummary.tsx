@@ -23,7 +23,7 @@ export function JobSummary({ job }: { job: Row<'jobs'> }) {
     <Surface>
       <JobSite job={job} />
       <Tappable
-        aria-label={t('jobs.budget.screenTitle')}
+        accessibilityHint={t('jobs.budget.screenTitle')}
         onPress={() => go.navigate('JobBudget', { id })}
         style={styles.budget}
       >

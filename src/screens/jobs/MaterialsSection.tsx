@@ -11,10 +11,9 @@ import type { Row } from '@jobwren/domain/records/collections';
 import {
   Inline,
   ItemRow,
+  LabelledFigure,
   Section,
-  Stack,
   Tappable,
-  Txt,
   type PillProps,
 } from '../../components/common';
 import { usePagedRows } from '../../components/common/usePagedRows';
@@ -30,12 +29,13 @@ type Line = Row<'lineItems'>;
 
 function Cell({ label, value, color }: { label: string; value: string; color?: string }) {
   return (
-    <Stack gap="none" grow role="group" aria-label={`${label}: ${value}`}>
-      <Txt variant="meta">{label}</Txt>
-      <Txt figures color={color ?? colors.text}>
-        {value}
-      </Txt>
-    </Stack>
+    <LabelledFigure
+      label={label}
+      value={value}
+      variant="body"
+      color={color ?? colors.text}
+      style={styles.cell}
+    />
   );
 }
 
@@ -49,7 +49,7 @@ function QuantityCells({ line }: { line: Line }) {
   const formatQty = (qty: string | null) =>
     qty === null ? emptyValue : `${number(qty)} ${line.unit}`.trim();
   return (
-    <Inline top>
+    <Inline top wrap>
       <Cell label={t('jobs.planned')} value={formatQty(plannedQty)} />
       <Cell
         label={t('jobs.used')}
@@ -159,6 +159,7 @@ export function MaterialsSection({ jobId }: { jobId: string }) {
 }
 
 const styles = StyleSheet.create({
+  cell: { minWidth: '26%' },
   checkbox: {
     width: size.touch,
     height: size.touch,

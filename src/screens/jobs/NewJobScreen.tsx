@@ -72,7 +72,7 @@ export function NewJobScreen({ route, navigation }: ScreenProps<'NewJob'>) {
           <>
             <TextField {...form.field('clientName')} label={t('jobs.clientName')} kind="name" />
             <TextField {...form.field('phone')} label={t('common.phone')} kind="phone" />
-            <TextField {...form.field('address')} label={t('common.address')} kind="name" />
+            <TextField {...form.field('address')} label={t('common.address')} kind="wrapping" />
             <TextField {...form.field('email')} label={t('common.email')} kind="email" />
           </>
         ) : (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { createKit, renameKit } from '@jobwren/domain/kits/kits';
 import type { Row } from '@jobwren/domain/records/collections';
-import { ActionButton, Banner, Sheet, Stack } from '../../components/common';
+import { ActionButton, Banner, Sheet } from '../../components/common';
 import { TextField } from '../../components/form';
 import { useEntryForm } from '../../hooks/forms';
 import { usePerform } from '../../hooks/local';
@@ -31,17 +31,15 @@ export function KitNameSheet({ kit, onClose }: KitNameSheetProps) {
   });
   return (
     <Sheet title={t(kit ? 'kits.rename' : 'kits.new')} onClose={onClose}>
-      <Stack gap="lg">
-        <TextField
-          {...form.field('name')}
-          label={t('kits.name')}
-          placeholder={t('kits.nameExample')}
-          autoFocus
-          onEnter={form.submit}
-        />
-        {!!form.failure && <Banner tone="danger" text={form.failure} />}
-        <ActionButton label={t(kit ? 'common.save' : 'kits.create')} onPress={form.submit} />
-      </Stack>
+      <TextField
+        {...form.field('name')}
+        label={t('kits.name')}
+        placeholder={t('kits.nameExample')}
+        autoFocus
+        onEnter={form.submit}
+      />
+      {!!form.failure && <Banner tone="danger" text={form.failure} />}
+      <ActionButton label={t(kit ? 'common.save' : 'kits.create')} onPress={form.submit} />
     </Sheet>
   );
 }

@@ -18,7 +18,7 @@ export function PinSearchSheet({ pins, onPinPress, onClose }: PinSearchSheetProp
   const matches = matchesWords(query);
   const matchingPins = pins.filter(pin => matches(pin.title, pin.detail));
   return (
-    <Sheet title={t('map.search')} onClose={onClose}>
+    <Sheet title={t('map.search')} scrollable={false} onClose={onClose}>
       <SearchBox label={t('common.search')} value={query} onChange={setQuery} />
       {matchingPins.length === 0 && (
         <Txt variant="meta" center>

@@ -1,7 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Glyph, Initials, ItemRow, Page, Section } from '../../components/common';
+import { ActionButton, ActionRow, Initials, ItemRow, Page, Section } from '../../components/common';
 import { useBusiness, useMe } from '../../hooks/business';
 import { useGo } from '../../hooks/navigation';
 import { menuSections } from './menu';
@@ -28,11 +28,11 @@ export function MoreScreen() {
       {sections.map(section => (
         <Section key={section.title} title={t(section.title)}>
           {section.items.map(({ screen, title, hint, icon }) => (
-            <ItemRow
+            <ActionRow
               key={screen}
-              leading={<Glyph icon={icon} />}
-              title={t(title)}
-              meta={[t(hint)]}
+              icon={icon}
+              label={t(title)}
+              hint={t(hint)}
               onPress={() => go.dispatch(CommonActions.navigate(screen))}
             />
           ))}

@@ -6,7 +6,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardClock from 'lucide-react-native/icons/clipboard-clock';
 import Database from 'lucide-react-native/icons/database';
 import Navigation from 'lucide-react-native/icons/navigation';
-import FileDown from 'lucide-react-native/icons/file-down';
+import Download from 'lucide-react-native/icons/download';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MailClock from 'lucide-react-native/icons/mail-clock';
 import Package from 'lucide-react-native/icons/package';
@@ -83,7 +83,7 @@ export const menuSections: { title: ParseKeys; items: MenuItem[] }[] = [
         screen: 'AccountingExport',
         title: 'accounting.title',
         hint: 'accounting.menuHint',
-        icon: FileDown,
+        icon: Download,
         roles: officeStaff,
       },
     ],

@@ -5,9 +5,10 @@ import { orderJobMaterials } from '@jobwren/domain/purchasing/orders';
 import { splitBySupplier, sumGroupTotals } from '@jobwren/domain/purchasing/orderSplit';
 import type { Row } from '@jobwren/domain/records/collections';
 import { say } from '@jobwren/domain/text/say';
-import { ActionButton, Chips, Facts, Inline, Surface, Txt } from '../../components/common';
+import { ActionButton, Chips, Inline, Surface, Txt } from '../../components/common';
+import { FigureStrip } from '../../components/documents/FigureStrip';
 import { DateField, FormPage, TextField } from '../../components/form';
-import { useBusiness, useFormats } from '../../hooks/business';
+import { useBusiness } from '../../hooks/business';
 import { useEntryForm } from '../../hooks/forms';
 import { usePerform, useRecord } from '../../hooks/local';
 import { SupplierGroupCard } from './SupplierGroupCard';
@@ -22,7 +23,6 @@ interface OrderBuilderProps {
 export function OrderBuilder({ job, lines, onOrdered }: OrderBuilderProps) {
   const { t } = useTranslation();
   const perform = usePerform();
-  const { money } = useFormats();
   const business = useBusiness();
   const site = useRecord('sites', job.siteId);
   const client = useRecord('clients', job.clientId);
@@ -69,11 +69,11 @@ export function OrderBuilder({ job, lines, onOrdered }: OrderBuilderProps) {
   ];
   const subtotal = {
     label: say('common.document.subtotal'),
-    value: money(cents(sum(selections.map(selection => selection.subtotal)))),
+    amount: cents(sum(selections.map(selection => selection.subtotal))),
   };
   const total = {
     label: t('purchasing.builder.total', { taxLabel: business.taxLabel }),
-    value: money(sumGroupTotals(selections)),
+    amount: sumGroupTotals(selections),
     strong: true,
   };
 
@@ -87,7 +87,7 @@ export function OrderBuilder({ job, lines, onOrdered }: OrderBuilderProps) {
       form={form}
       title={t('purchasing.orderMaterials')}
       subtitle={job.title}
-      footer={<Facts facts={[subtotal, total]} />}
+      footer={<FigureStrip figures={[subtotal, total]} />}
       submitLabel={t('purchasing.builder.send', { count: Math.max(orderCount, 1) })}
     >
       {lines.length > 1 && (

@@ -11,6 +11,7 @@ import { buildOrderDocument, getOrderPaperLines } from '@jobwren/domain/purchasi
 import type { Row } from '@jobwren/domain/records/collections';
 import {
   ActionButton,
+  ActionRow,
   DeleteButton,
   Facts,
   Glyph,
@@ -55,16 +56,16 @@ function FailureRemedies({ order }: OrderProps) {
 
   return (
     <Section>
-      <ItemRow
-        leading={<Glyph icon={Pencil} />}
-        title={t('purchasing.fixEmail')}
-        meta={[supplier?.email]}
+      <ActionRow
+        icon={Pencil}
+        label={t('purchasing.fixEmail')}
+        hint={supplier?.email}
         onPress={() => navigation.navigate('SupplierForm', { id: order.supplierId })}
       />
-      <ItemRow
-        leading={<Glyph icon={Check} />}
-        title={markOrderSent.title}
-        meta={[t('purchasing.markSentHint')]}
+      <ActionRow
+        icon={Check}
+        label={markOrderSent.title}
+        hint={t('purchasing.markSentHint')}
         onPress={markAsSent}
       />
     </Section>
@@ -82,9 +83,10 @@ function PurchaseOrder({ order }: OrderProps) {
   const job = useRecord('jobs', order.jobId);
   const { id, parties, issueDate, requiredDate } = order;
 
+  const sums = sumsOf(order, getOrderPaperLines(order), parties?.from ?? business);
   const footer = (
     <>
-      <Facts facts={sumsOf(order, getOrderPaperLines(order), parties?.from ?? business)} />
+      <Facts facts={sums.slice(-1)} />
       <ActionButton
         look="tinted"
         icon={Share}
@@ -130,10 +132,10 @@ function PurchaseOrder({ order }: OrderProps) {
           onPress={() => navigation.navigate('Supplier', { id: order.supplierId })}
         />
         {job && (
-          <ItemRow
-            leading={<Glyph icon={Briefcase} />}
-            title={job.title}
-            meta={[numberOf(job)]}
+          <ActionRow
+            icon={Briefcase}
+            label={job.title}
+            hint={numberOf(job)}
             onPress={() => navigation.navigate('Job', { id: job.id })}
           />
         )}
@@ -148,6 +150,9 @@ function PurchaseOrder({ order }: OrderProps) {
           />
         ))}
       </Section>
+      <Surface>
+        <Facts facts={sums} />
+      </Surface>
       <Surface title={t('purchasing.delivery')}>
         <Facts facts={deliveryFacts} />
       </Surface>

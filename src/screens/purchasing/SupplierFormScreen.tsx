@@ -31,7 +31,7 @@ export function SupplierFormScreen({ route, navigation }: ScreenProps<'SupplierF
           kind="email"
         />
         <TextField {...form.field('phone')} label={t('common.phone')} kind="phone" />
-        <TextField {...form.field('address')} label={t('common.address')} kind="name" />
+        <TextField {...form.field('address')} label={t('common.address')} kind="wrapping" />
         <TextField
           {...form.field('accountNumber')}
           label={t('purchasing.accountNumber')}

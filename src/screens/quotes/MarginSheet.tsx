@@ -4,7 +4,7 @@ import { getDefaultMargin } from '@jobwren/domain/lines/price';
 import { lineAmount, priceFromMargin } from '@jobwren/domain/money/pricing';
 import { applyMaterialMargin, isCostedMaterial } from '@jobwren/domain/quotes/lineOperations';
 import type { Row } from '@jobwren/domain/records/collections';
-import { ActionButton, Banner, Sheet, Stack } from '../../components/common';
+import { ActionButton, Banner, Sheet } from '../../components/common';
 import { TextField } from '../../components/form';
 import { useBusiness } from '../../hooks/business';
 import { useEntryForm } from '../../hooks/forms';
@@ -38,23 +38,21 @@ export function MarginSheet({ quote, lines, onClose }: MarginSheetProps) {
 
   return (
     <Sheet title={t('quotes.margin.title')} onClose={onClose}>
-      <Stack gap="lg">
-        <TextField
-          {...form.field('marginPct')}
-          label={t('documents.margin')}
-          hint={t('quotes.margin.hint')}
-          kind="signed"
-          unit="%"
-          autoFocus
-          onEnter={form.submit}
-        />
-        {!!form.failure && <Banner tone="danger" text={form.failure} />}
-        <QuoteTotals
-          lines={margin ? lines.map(line => previewMargin(line, margin)) : lines}
-          taxRate={quote.taxRate}
-        />
-        <ActionButton label={t('quotes.margin.apply', { count })} onPress={form.submit} />
-      </Stack>
+      <TextField
+        {...form.field('marginPct')}
+        label={t('documents.margin')}
+        hint={t('quotes.margin.hint')}
+        kind="signed"
+        unit="%"
+        autoFocus
+        onEnter={form.submit}
+      />
+      {!!form.failure && <Banner tone="danger" text={form.failure} />}
+      <QuoteTotals
+        lines={margin ? lines.map(line => previewMargin(line, margin)) : lines}
+        taxRate={quote.taxRate}
+      />
+      <ActionButton label={t('quotes.margin.apply', { count })} onPress={form.submit} />
     </Sheet>
   );
 }

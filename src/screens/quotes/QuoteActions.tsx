@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Copy from 'lucide-react-native/icons/copy';
-import FileDown from 'lucide-react-native/icons/file-down';
+import Download from 'lucide-react-native/icons/download';
 import Package from 'lucide-react-native/icons/package';
 import Send from 'lucide-react-native/icons/send';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
@@ -11,7 +11,7 @@ import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { declineQuote } from '@jobwren/domain/quotes/quotes';
 import type { Row } from '@jobwren/domain/records/collections';
-import { Glyph, ItemRow, Section } from '../../components/common';
+import { ActionRow, Section } from '../../components/common';
 import { useLines } from '../../hooks/documents';
 import { usePerform, useRecord } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
@@ -29,63 +29,57 @@ export function QuoteActions({ quote }: { quote: Row<'quotes'> }) {
   const actions = [
     variedJob && {
       icon: Briefcase,
-      title: variedJob.title,
+      label: variedJob.title,
       hint: t('variations.job'),
       onPress: () => openRecord('jobs', variedJob.id),
     },
     client && {
       icon: User,
-      title: client.name,
+      label: client.name,
       hint: t('quotes.client'),
       onPress: () => openRecord('clients', client.id),
     },
     lead && {
       icon: Target,
-      title: lead.title,
+      label: lead.title,
       hint: t('quotes.lead'),
       onPress: () => openRecord('leads', lead.id),
     },
     {
       icon: Send,
-      title: t('quotes.sendOrShare'),
+      label: t('quotes.sendOrShare'),
       onPress: () => go.navigate('SendQuote', { id }),
     },
     canOrder && {
       icon: ShoppingCart,
-      title: t('purchasing.orderMaterials'),
+      label: t('purchasing.orderMaterials'),
       onPress: () => go.navigate('NewPurchaseOrder', { quoteId: id }),
     },
     {
       icon: Copy,
-      title: t('quotes.duplicate'),
+      label: t('quotes.duplicate'),
       onPress: () => go.navigate('QuoteForm', { copyOfId: id }),
     },
     {
       icon: Package,
-      title: t('kits.save.title'),
+      label: t('kits.save.title'),
       onPress: () => go.navigate('SaveKit', { quoteId: id }),
     },
     {
-      icon: FileDown,
-      title: t('invoices.actions.export'),
+      icon: Download,
+      label: t('invoices.actions.export'),
       onPress: () => go.navigate('AccountingExport', { kind: 'quotes', id }),
     },
     (status === 'draft' || status === 'accepted') && {
       icon: ThumbsDown,
-      title: t('quotes.decline'),
+      label: t('quotes.decline'),
       onPress: () => perform(declineQuote, { id }),
     },
   ];
   return (
     <Section>
-      {compact(actions).map(({ icon, title, hint, onPress }) => (
-        <ItemRow
-          key={hint ?? title}
-          leading={<Glyph icon={icon} />}
-          title={title}
-          meta={[hint]}
-          onPress={onPress}
-        />
+      {compact(actions).map(action => (
+        <ActionRow key={action.hint ?? action.label} {...action} />
       ))}
     </Section>
   );

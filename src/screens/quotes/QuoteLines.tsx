@@ -34,6 +34,7 @@ export function QuoteLines({ quote, lines, editable }: QuoteLinesProps) {
   const { t } = useTranslation();
   const go = useGo();
   const hasKits = useHasKits();
+  const hasSeveralLines = lines.length > 1;
   const [isMarginOpen, setMarginOpen] = useState(false);
   const openLineForm = (id?: string) =>
     go.navigate('LineForm', { parentType: 'quote', parentId: quote.id, id });
@@ -41,9 +42,9 @@ export function QuoteLines({ quote, lines, editable }: QuoteLinesProps) {
   const header = (
     <Stack gap="sm">
       <QuoteSummary quote={quote} editable={editable} />
-      {editable && lines.length > 1 && (
+      {editable && (hasKits || hasSeveralLines) && (
         <Inline wrap>
-          {lines.some(isCostedMaterial) && (
+          {hasSeveralLines && lines.some(isCostedMaterial) && (
             <ActionButton
               grow
               look="tinted"
@@ -52,22 +53,24 @@ export function QuoteLines({ quote, lines, editable }: QuoteLinesProps) {
               onPress={() => setMarginOpen(true)}
             />
           )}
-          <ActionButton
-            grow
-            look="tinted"
-            icon={ArrowUpDown}
-            label={t('quotes.reorder.open')}
-            onPress={() => go.navigate('ReorderLines', { quoteId: quote.id })}
-          />
+          {hasSeveralLines && (
+            <ActionButton
+              grow
+              look="tinted"
+              icon={ArrowUpDown}
+              label={t('quotes.reorder.open')}
+              onPress={() => go.navigate('ReorderLines', { quoteId: quote.id })}
+            />
+          )}
+          {hasKits && (
+            <ActionButton
+              look="tinted"
+              icon={PackagePlus}
+              label={t('kits.add.title')}
+              onPress={() => go.navigate('AddKit', { quoteId: quote.id })}
+            />
+          )}
         </Inline>
-      )}
-      {editable && hasKits && (
-        <ActionButton
-          look="tinted"
-          icon={PackagePlus}
-          label={t('kits.add.title')}
-          onPress={() => go.navigate('AddKit', { quoteId: quote.id })}
-        />
       )}
     </Stack>
   );

@@ -1,26 +1,35 @@
 import Eye from 'lucide-react-native/icons/eye';
+import Images from 'lucide-react-native/icons/images';
+import Info from 'lucide-react-native/icons/info';
+import List from 'lucide-react-native/icons/list';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Row } from '@jobwren/domain/records/collections';
-import { Banner, Chips, Page, RoundButton, Stack, WithRecord } from '../../components/common';
+import { Banner, Page, RoundButton, Stack, TabBar, WithRecord } from '../../components/common';
 import { FileGallery } from '../../components/files/FileGallery';
 import { TasksSection } from '../../components/jobs/TasksSection';
 import { useLines } from '../../hooks/documents';
 import { useRecords } from '../../hooks/local';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useRecipient } from '../../hooks/quotes';
-import { colors, size, space } from '../../theme';
+import { size, space } from '../../theme';
 import { QuoteDetails } from './QuoteDetails';
 import { QuoteFooter } from './QuoteFooter';
 import { QuoteLines } from './QuoteLines';
 import { useQuotePdf } from './useQuotePdf';
 
-const TABS = ['lines', 'tasks', 'files', 'details'] as const;
+const TABS = [
+  { value: 'lines', icon: List },
+  { value: 'tasks', icon: ListChecks },
+  { value: 'files', icon: Images },
+  { value: 'details', icon: Info },
+] as const;
 
 function QuoteEditor({ quote }: { quote: Row<'quotes'> }) {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('lines');
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('lines');
   const { previewPdf } = useQuotePdf(quote.id);
   const parent = { quoteId: quote.id };
   const lines = useLines(quote.id);
@@ -41,17 +50,17 @@ function QuoteEditor({ quote }: { quote: Row<'quotes'> }) {
       actions={<RoundButton onBand icon={Eye} label={t('quotes.preview')} onPress={previewPdf} />}
       footer={<QuoteFooter quote={quote} lines={lines} />}
     >
-      <View style={styles.tabBar}>
-        <View style={styles.column}>
-          <Chips
-            options={TABS.map(value => ({
-              value,
-              label: `${t(`quotes.tabs.${value}`)} ${counts[value] || ''}`.trim(),
-            }))}
-            value={tab}
-            onChange={setTab}
-          />
-        </View>
+      <View style={styles.column}>
+        <TabBar
+          tabs={TABS.map(({ value, icon }) => ({
+            value,
+            icon,
+            label: t(`quotes.tabs.${value}`),
+            count: counts[value],
+          }))}
+          value={tab}
+          onChange={setTab}
+        />
       </View>
       {tab === 'lines' ? (
         <QuoteLines quote={quote} lines={lines} editable={editable} />
@@ -82,7 +91,6 @@ export function QuoteScreen({ route }: ScreenProps<'Quote'>) {
 }
 
 const styles = StyleSheet.create({
-  tabBar: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
   column: {
     width: '100%',
     maxWidth: size.formWidth,

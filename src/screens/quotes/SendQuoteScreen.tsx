@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Handshake from 'lucide-react-native/icons/handshake';
-import Share from 'lucide-react-native/icons/share-2';
+import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { quoteWrites } from '@jobwren/domain/quotes/quotes';
 import { handOverQuote, sendQuote } from '@jobwren/domain/quotes/send';

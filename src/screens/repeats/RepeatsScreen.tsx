@@ -1,7 +1,7 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ItemRow, LongList, Page, Txt } from '../../components/common';
+import { ItemRow, LongList, Page } from '../../components/common';
 import { formatFrequency, getRepeatPill } from '../../components/repeats/labels';
 import { useFormats } from '../../hooks/business';
 import type { ScreenProps } from '../../hooks/navigation';
@@ -24,13 +24,10 @@ export function RepeatsScreen({ navigation }: ScreenProps<'Repeats'>) {
             card
             title={repeat.title}
             meta={[clientName, formatFrequency(repeat)]}
+            note={!!nextVisit && t('repeats.next', { date: date(nextVisit) })}
             pill={getRepeatPill(repeat)}
             onPress={() => navigation.navigate('Repeat', { id: repeat.id })}
-          >
-            {!!nextVisit && (
-              <Txt variant="label">{t('repeats.next', { date: date(nextVisit) })}</Txt>
-            )}
-          </ItemRow>
+          />
         )}
         search={{ label: t('repeats.search'), value: searchText, onChange: setSearchText }}
         empty={{ icon: Repeat, title: t('repeats.empty'), hint: t('repeats.emptyHint') }}

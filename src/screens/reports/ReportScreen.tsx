@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { addByteOrderMark } from '@jobwren/domain/core/csv';
@@ -6,11 +5,10 @@ import { getReportFileName } from '@jobwren/domain/reports/format';
 import { say } from '@jobwren/domain/text/say';
 import type { DateRangePreset } from '@jobwren/domain/time/dateRange';
 import { fetchReportCsv } from '../../api/reports';
-import { Banner, Blank, Page, RoundButton, Surface, Txt, Waiting } from '../../components/common';
+import { Banner, Page, QueryFallback, RoundButton, Surface, Txt } from '../../components/common';
 import { DateRangeFilter } from '../../components/form';
 import { useFormats } from '../../hooks/business';
 import { useDevice, useWorkspace } from '../../hooks/contexts';
-import { explain } from '../../hooks/feedback';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useReport, useReportRange } from '../../hooks/reports';
 import { useSyncState } from '../../hooks/sync';
@@ -48,23 +46,6 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
     });
   }
 
-  function renderContent() {
-    if (report) {
-      return <ReportContent key={from + to} name={name} report={report} />;
-    }
-    if (!query.error || query.isFetching) {
-      return <Waiting />;
-    }
-    return (
-      <Blank
-        icon={CloudOff}
-        title={t('reports.failed')}
-        hint={isOffline ? t('reports.notCached') : explain(query.error)}
-        action={{ label: t('common.tryAgain'), onPress: query.refetch }}
-      />
-    );
-  }
-
   return (
     <Page
       title={say(`reports.titles.${name}`)}
@@ -90,7 +71,15 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
         />
       )}
       {report && unsent > 0 && <Banner text={t('reports.unsent')} />}
-      {renderContent()}
+      {report ? (
+        <ReportContent key={from + to} name={name} report={report} />
+      ) : (
+        <QueryFallback
+          query={query}
+          errorTitle={t('reports.failed')}
+          errorHint={isOffline && t('reports.notCached')}
+        />
+      )}
       <Surface title={t('reports.methodTitle')}>
         <Txt>{t(`reports.${name}.method`)}</Txt>
       </Surface>

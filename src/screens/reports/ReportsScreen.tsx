@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getReportRoles } from '@jobwren/domain/reports/definitions';
 import { say } from '@jobwren/domain/text/say';
-import { Glyph, ItemRow, Page, Section } from '../../components/common';
+import { ActionRow, Page, Section } from '../../components/common';
 import { useMe } from '../../hooks/business';
 import { useGo } from '../../hooks/navigation';
 import { reportIcons } from './icons';
@@ -23,11 +23,11 @@ export function ReportsScreen() {
           {names
             .filter(name => getReportRoles(name).includes(role))
             .map(name => (
-              <ItemRow
+              <ActionRow
                 key={name}
-                leading={<Glyph icon={reportIcons[name]} />}
-                title={say(`reports.titles.${name}`)}
-                meta={[t(`reports.${name}.hint`)]}
+                icon={reportIcons[name]}
+                label={say(`reports.titles.${name}`)}
+                hint={t(`reports.${name}.hint`)}
                 onPress={() => go.navigate('Report', { name })}
               />
             ))}

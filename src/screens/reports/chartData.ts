@@ -44,7 +44,10 @@ export function buildBarGroups(
     stages: (label: string) => translateValue('stage', label),
     ranking: (label: string) => label,
   };
-  return report.chart.map(point => ({
+  const points = report.chart.filter(
+    point => chartType !== 'ranking' || chartSeries.some(field => Number(point[field]) !== 0),
+  );
+  return points.map(point => ({
     label: labelFormatters[chartType](point.label),
     bars: chartSeries.map(field => ({
       value: Number(point[field]) / (fieldTypes[field] === 'minutes' ? 60 : 1),

@@ -9,6 +9,7 @@ import {
   ActionButton,
   DeleteButton,
   Inline,
+  LabelledFigure,
   Page,
   RoundButton,
   Section,
@@ -18,7 +19,6 @@ import {
 } from '../../components/common';
 import { HistoryTimeline } from '../../components/history/HistoryTimeline';
 import { ContactCard } from '../../components/sales/ContactCard';
-import { KeyFigure } from '../../components/sales/KeyFigure';
 import { LeadRow } from '../../components/sales/LeadRow';
 import { RelatedRecords } from '../../components/sales/RelatedRecords';
 import { useFormats } from '../../hooks/business';
@@ -59,7 +59,7 @@ function AccountDetail({ account }: { account: Row<'accounts'> }) {
         first={
           <>
             <Surface>
-              <KeyFigure label={t('sales.account.openValue')} value={money(openValue)} />
+              <LabelledFigure label={t('sales.account.openValue')} value={money(openValue)} />
             </Surface>
             <ContactCard address={address} phone={phone} email={email} onEdit={editAccount} />
             {clientId && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { accountWrites } from '@jobwren/domain/sales/accounts';
 import { leadWrites } from '@jobwren/domain/sales/leads';
 import { ActionButton, Banner, Surface } from '../../components/common';
-import { ChoiceField, FormPage, TextField } from '../../components/form';
+import { ChoiceField, FormPage, MoneyField, TextField } from '../../components/form';
 import { ContactFields } from '../../components/sales/ContactFields';
 import { useAccounts } from '../../hooks/clients';
 import type { Duplicate } from '../../hooks/duplicates';
@@ -92,11 +92,10 @@ export function LeadFormScreen({ route, navigation }: ScreenProps<'LeadForm'>) {
         <Surface>
           <TextField {...form.field('address')} label={t('common.address')} kind="wrapping" />
           <AccountField {...form.field('accountId')} />
-          <TextField
+          <MoneyField
             {...form.field('manualValue')}
             label={t('sales.manualValue')}
             hint={t('sales.manualValueHint')}
-            kind="decimal"
           />
         </Surface>
       ) : (

@@ -10,6 +10,7 @@ import {
   ActionButton,
   DeleteButton,
   Inline,
+  LabelledFigure,
   Page,
   RoundButton,
   Section,
@@ -22,7 +23,6 @@ import { FileGallery } from '../../components/files/FileGallery';
 import { HistoryTimeline } from '../../components/history/HistoryTimeline';
 import { QuoteRow } from '../../components/quotes/QuoteRow';
 import { ContactCard } from '../../components/sales/ContactCard';
-import { KeyFigure } from '../../components/sales/KeyFigure';
 import { RelatedRecords } from '../../components/sales/RelatedRecords';
 import { useFormats } from '../../hooks/business';
 import { usePerform, useRecord } from '../../hooks/local';
@@ -84,7 +84,7 @@ function LeadDetail({ lead }: LeadProps) {
               <Txt variant="heading" role="heading" selectable>
                 {lead.title}
               </Txt>
-              <KeyFigure label={t('sales.value')} value={money(lead.value)} />
+              <LabelledFigure label={t('sales.value')} value={money(lead.value)} />
               <StageStepper
                 value={lead.stage}
                 onChange={stage => perform(leadWrites.update, { id, stage })}

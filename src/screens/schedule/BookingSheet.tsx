@@ -1,9 +1,8 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import type { Row } from '@jobwren/domain/records/collections';
 import type { TimeSpan } from '@jobwren/domain/schedule/workingTime';
-import { ActionButton, Banner, Facts, Inline, Sheet, Stack } from '../../components/common';
+import { ActionButton, Banner, Facts, Inline, Sheet } from '../../components/common';
 import { taskPill } from '../../components/records/statuses';
 import { useFormats, useIsOffice, useNames } from '../../hooks/business';
 import { useRecord } from '../../hooks/local';
@@ -36,51 +35,45 @@ export function BookingSheet({ task, span, warning, showsGanttLink, onClose }: B
 
   return (
     <Sheet title={task.name} onClose={onClose}>
-      <ScrollView>
-        <Stack>
-          {!!warning && <Banner tone="danger" text={warning} />}
-          <Facts
-            facts={[
-              {
-                label: t(task.start ? 'schedule.booked' : 'schedule.suggested'),
-                value: formats.span(start, end),
-              },
-              {
-                label: t('schedule.people'),
-                value: getNames(...task.assigneeIds) || t('schedule.unassigned'),
-              },
-              { label: t('schedule.job'), value: job?.title },
-              { label: t('schedule.client'), value: client?.name },
-              { label: t('schedule.status'), value: job && taskPill(task).label },
-            ]}
+      {!!warning && <Banner tone="danger" text={warning} />}
+      <Facts
+        facts={[
+          {
+            label: t(task.start ? 'schedule.booked' : 'schedule.suggested'),
+            value: formats.span(start, end),
+          },
+          {
+            label: t('schedule.people'),
+            value: getNames(...task.assigneeIds) || t('schedule.unassigned'),
+          },
+          { label: t('schedule.job'), value: job?.title },
+          { label: t('schedule.client'), value: client?.name },
+          { label: t('schedule.status'), value: job && taskPill(task).label },
+        ]}
+      />
+      <Inline wrap>
+        <ActionButton
+          grow
+          look="tinted"
+          label={t(task.jobId ? 'schedule.openTask' : 'schedule.openEvent')}
+          onPress={closeAndRun(() => navigation.push('Task', { id: task.id }))}
+        />
+        {job && showsGanttLink && (
+          <ActionButton
+            grow
+            look="tinted"
+            label={t('schedule.gantt')}
+            onPress={closeAndRun(() => navigation.push('Gantt', { jobId: job.id }))}
           />
-          <Inline wrap>
-            <ActionButton
-              grow
-              look="tinted"
-              label={t(task.jobId ? 'schedule.openTask' : 'schedule.openEvent')}
-              onPress={closeAndRun(() => navigation.push('Task', { id: task.id }))}
-            />
-            {job && showsGanttLink && (
-              <ActionButton
-                grow
-                look="tinted"
-                label={t('schedule.gantt')}
-                onPress={closeAndRun(() => navigation.push('Gantt', { jobId: job.id }))}
-              />
-            )}
-          </Inline>
-          {isOffice && (
-            <ActionButton
-              icon={CalendarClock}
-              label={t(task.start ? 'schedule.move' : 'schedule.book')}
-              onPress={closeAndRun(() =>
-                navigation.push('Reschedule', { id: task.id, start, end }),
-              )}
-            />
-          )}
-        </Stack>
-      </ScrollView>
+        )}
+      </Inline>
+      {isOffice && (
+        <ActionButton
+          icon={CalendarClock}
+          label={t(task.start ? 'schedule.move' : 'schedule.book')}
+          onPress={closeAndRun(() => navigation.push('Reschedule', { id: task.id, start, end }))}
+        />
+      )}
     </Sheet>
   );
 }

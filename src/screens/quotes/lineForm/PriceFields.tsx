@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Inline } from '../../../components/common';
-import { TextField } from '../../../components/form';
+import { MoneyField, TextField } from '../../../components/form';
 import { useBusiness } from '../../../hooks/business';
 import type { LineForm } from './useLineForm';
 
@@ -10,11 +10,11 @@ export function PriceFields({ form }: { form: LineForm }) {
   return (
     <>
       <Inline top>
-        <TextField
+        <MoneyField
           grow
           {...form.field('cost')}
           label={t('documents.cost')}
-          kind="decimal"
+
           onTyped={() => form.updateDerivedField()}
         />
         <TextField
@@ -27,7 +27,7 @@ export function PriceFields({ form }: { form: LineForm }) {
         />
       </Inline>
       <Inline top>
-        <TextField
+        <MoneyField
           grow
           {...form.field('sell')}
           label={t('documents.sell')}

@@ -8,7 +8,7 @@ import { Draggable } from '../grid/Draggable';
 import type { Frame } from '../grid/gridController';
 import type { DragHandlers } from '../grid/useGridDrag';
 import type { BoardTask } from './boardLayout';
-import { BookingCard } from './BookingCard';
+import { BookingCard, useJobTitle } from './BookingCard';
 
 const MIN_WIDTH_FOR_END_TIME = 160;
 
@@ -27,12 +27,19 @@ export const BoardCard = memo(({ item, frame, handlers, isLifted, onSelect }: Bo
   const getNames = useNames();
   const { task, userId, start, end } = item;
   const isDoubleBooked = item.conflicts.length > 0;
+  const jobTitle = useJobTitle(task);
+  const timeText =
+    frame.width >= MIN_WIDTH_FOR_END_TIME
+      ? `${formats.time(start)} – ${formats.time(end)}`
+      : formats.time(start);
   return (
     <Draggable<BoardTask>
       item={{ task, item }}
       handlers={handlers}
       label={dotted(
         task.name,
+        timeText,
+        jobTitle,
         userId ? getNames(userId) : t('schedule.unassigned'),
         formats.span(start, end),
         isDoubleBooked && t('schedule.doubleBooked'),
@@ -42,11 +49,7 @@ export const BoardCard = memo(({ item, frame, handlers, isLifted, onSelect }: Bo
     >
       <BookingCard
         task={task}
-        timeText={
-          frame.width >= MIN_WIDTH_FOR_END_TIME
-            ? `${formats.time(start)} – ${formats.time(end)}`
-            : formats.time(start)
-        }
+        timeText={timeText}
         height={frame.height}
         isDoubleBooked={isDoubleBooked}
       />

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,12 @@ const VERTICAL_INSET = 12;
 const ICON_SIZE = 12;
 
 const toneByStatus = { todo: 'info', in_progress: 'teal', done: 'neutral' } as const;
+
+/** The title of the task's job, or undefined if it only repeats the task's name. */
+export function useJobTitle(task: Row<'tasks'>): string | undefined {
+  const title = useRecord('jobs', task.jobId)?.title;
+  return title === task.name ? undefined : title;
+}
 
 function getCardTone(task: Row<'tasks'>, isDoubleBooked?: boolean): Tone {
   if (isDoubleBooked) {
@@ -30,14 +37,17 @@ interface BookingCardProps {
 }
 
 export function BookingCard({ task, timeText, height, isDoubleBooked }: BookingCardProps) {
-  const job = useRecord('jobs', task.jobId);
+  const jobTitle = useJobTitle(task);
   const { strong, tint } = tones[getCardTone(task, isDoubleBooked)];
   const lineCount = Math.floor((height - VERTICAL_INSET) / LINE_HEIGHT);
-  const showsJob = !!job && lineCount >= 3;
-  const nameLineCount = Math.min(3, lineCount - (showsJob ? 2 : 1));
+  const showsJob = !!jobTitle && lineCount >= 3;
+  const nameLineCount = clamp(lineCount - (showsJob ? 2 : 1), 1, 3);
   const textProps = { variant: 'caption', maxFontSizeMultiplier: MAX_GRID_FONT_SCALE } as const;
   return (
     <View style={[styles.card, { backgroundColor: tint, borderLeftColor: strong }]}>
+      <Txt {...textProps} color={colors.text} numberOfLines={nameLineCount}>
+        {task.name}
+      </Txt>
       <Inline gap="xs">
         {isDoubleBooked && <TriangleAlert size={ICON_SIZE} color={strong} />}
         {task.status === 'done' && <Check size={ICON_SIZE} color={strong} />}
@@ -45,12 +55,10 @@ export function BookingCard({ task, timeText, height, isDoubleBooked }: BookingC
           {timeText}
         </Txt>
       </Inline>
-      <Txt {...textProps} color={colors.text} numberOfLines={nameLineCount}>
-        {task.name}
-      </Txt>
+
       {showsJob && (
         <Txt {...textProps} style={styles.job} numberOfLines={lineCount - nameLineCount - 1}>
-          {job.title}
+          {jobTitle}
         </Txt>
       )}
     </View>

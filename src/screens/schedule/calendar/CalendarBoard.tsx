@@ -102,7 +102,6 @@ export function CalendarBoard({ view, day, onSelect }: CalendarBoardProps) {
           onScroll={followScroll}
         >
           <GridLines layout={layout} />
-          {view === 'day' && <NowLine day={day} />}
           {drawnCards.map(({ item, frame }) => (
             <BoardCard
               key={`${item.task.id}/${getCellKey(item)}`}
@@ -113,6 +112,7 @@ export function CalendarBoard({ view, day, onSelect }: CalendarBoardProps) {
               onSelect={onSelect}
             />
           ))}
+          {view === 'day' && <NowLine day={day} />}
           {target && <DropOutline layout={layout} target={target} />}
         </ScrollGrid>
         <MoveSnackbar dragText={drag && dragText} />

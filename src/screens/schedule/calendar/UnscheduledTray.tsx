@@ -3,18 +3,41 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Tappable, Txt } from '../../../components/common';
+import { dotted, Tappable, Txt } from '../../../components/common';
 import { useFormats } from '../../../hooks/business';
 import { useRemembered } from '../../../hooks/remembered';
 import { colors, size, space } from '../../../theme';
 import { Draggable } from '../grid/Draggable';
 import type { DragHandlers } from '../grid/useGridDrag';
 import type { BoardTask } from './boardLayout';
-import { BookingCard } from './BookingCard';
+import { BookingCard, useJobTitle } from './BookingCard';
 import { useUnscheduledTasks } from './useCalendarData';
 
 const CARD_SIZE = { width: 152, height: 64 };
 const TALL_SCREEN_HEIGHT = 700;
+
+type TrayCardProps = Pick<BoardTask, 'task'> & Omit<UnscheduledTrayProps, 'isDragging'>;
+
+function TrayCard({ task, handlers, onSelect }: TrayCardProps) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const jobTitle = useJobTitle(task);
+  const estimate =
+    Number(task.estHours) > 0
+      ? t('common.hours', { hours: formats.hours(task.estHours) })
+      : t('schedule.noEstimate');
+  return (
+    <Draggable<BoardTask>
+      item={{ task }}
+      handlers={handlers}
+      label={t('schedule.unscheduledTask', { name: dotted(task.name, estimate, jobTitle) })}
+      onPress={() => onSelect({ task })}
+      style={CARD_SIZE}
+    >
+      <BookingCard task={task} timeText={estimate} height={CARD_SIZE.height} />
+    </Draggable>
+  );
+}
 
 interface UnscheduledTrayProps {
   handlers: DragHandlers<BoardTask>;
@@ -24,7 +47,7 @@ interface UnscheduledTrayProps {
 
 export const UnscheduledTray = memo(({ handlers, isDragging, onSelect }: UnscheduledTrayProps) => {
   const { t } = useTranslation();
-  const formats = useFormats();
+
   const tasks = useUnscheduledTasks();
   const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
   const [isExpanded, setIsExpanded] = useRemembered('schedule/isTrayExpanded', isTallScreen);
@@ -50,23 +73,7 @@ export const UnscheduledTray = memo(({ handlers, isDragging, onSelect }: Unsched
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.cards}
           renderItem={({ item: task }) => (
-            <Draggable<BoardTask>
-              item={{ task }}
-              handlers={handlers}
-              label={t('schedule.unscheduledTask', { name: task.name })}
-              onPress={() => onSelect({ task })}
-              style={CARD_SIZE}
-            >
-              <BookingCard
-                task={task}
-                timeText={
-                  Number(task.estHours) > 0
-                    ? t('common.hours', { hours: formats.hours(task.estHours) })
-                    : t('schedule.noEstimate')
-                }
-                height={CARD_SIZE.height}
-              />
-            </Draggable>
+            <TrayCard task={task} handlers={handlers} onSelect={onSelect} />
           )}
         />
       )}

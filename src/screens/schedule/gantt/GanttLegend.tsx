@@ -11,6 +11,7 @@ export function GanttLegend() {
     { label: t('schedule.booked'), style: styles.booked },
     { label: t('schedule.suggested'), style: styles.suggested },
     { label: t('schedule.worked'), style: styles.worked },
+    { label: t('jobs.taskStatuses.done'), style: styles.done },
     { label: t('schedule.today'), style: styles.today },
   ];
   return (
@@ -45,5 +46,6 @@ const styles = StyleSheet.create({
   booked: { backgroundColor: tones.info.tint },
   suggested: { borderStyle: 'dashed' },
   worked: { backgroundColor: tones.info.strong },
+  done: { borderColor: tones.good.strong, backgroundColor: tones.good.strong },
   today: { width: 2, borderColor: colors.danger },
 });
