@@ -1,13 +1,14 @@
 import { groupBy, Mutex, uniqBy } from 'es-toolkit';
 import {
   collections,
+  kinds,
   withDefaults,
   type Change,
   type Kind,
-  type Row,
 } from '@jobwren/domain/records/collections';
 import type { Storage } from '../device/device';
 import { RecordStore } from './recordStore';
+import { decodeRows, encodeRows, type RowTable } from './rowTable';
 import { keysUnder, readAllJson, readJson } from './storedJson';
 
 export interface Mark {
@@ -19,14 +20,14 @@ export interface Mark {
 
 interface Bucket {
   kind: Kind;
-  rows: Row[];
+  tables: RowTable[];
 }
 
 const ROWS = 'copy/';
 const MARK = 'mark';
 
 // A key for each record would make opening slow, and one key for all would make each pull slow.
-const BUCKETS = 64;
+const BUCKETS = 32;
 const bucketOf = (id: string) => parseInt(id.slice(-2), 16) % BUCKETS;
 
 /** The records that the server has confirmed, in memory and in storage. */
@@ -41,8 +42,13 @@ export class LocalCopy {
 
   async open(): Promise<void> {
     this.mark = await readJson(this.storage, MARK);
-    for (const { kind, rows } of await readAllJson<Bucket>(this.storage, ROWS)) {
-      this.records.apply(rows.map(row => ({ kind, id: row.id, row: withDefaults(kind, row) })));
+    const buckets = await readAllJson<Bucket>(this.storage, ROWS);
+    for (const kind of kinds) {
+      const tables = buckets.flatMap(bucket => (bucket.kind === kind ? bucket.tables : []));
+      this.records.setRows(
+        kind,
+        tables.flatMap(table => decodeRows(kind, table)),
+      );
     }
   }
 
@@ -99,7 +105,8 @@ export class LocalCopy {
     for (const [kind, ofKind] of Object.entries(groupBy(changes, change => change.kind))) {
       const held = groupBy(this.records.list(kind as Kind), row => bucketOf(row.id));
       for (const bucket of new Set(ofKind.map(change => bucketOf(change.id)))) {
-        buckets[`${ROWS}${kind}/${bucket}`] = JSON.stringify({ kind, rows: held[bucket] ?? [] });
+        const tables = encodeRows(held[bucket] ?? []);
+        buckets[`${ROWS}${kind}/${bucket}`] = JSON.stringify({ kind, tables });
       }
     }
     return buckets;

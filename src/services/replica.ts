@@ -6,6 +6,7 @@ import type { Operation } from '@jobwren/domain/operations/operation';
 import { settleBatch } from '@jobwren/domain/operations/settle';
 import {
   fieldOf,
+  kinds,
   type Change,
   type Kind,
   type Ref,
@@ -47,6 +48,12 @@ export class Replica {
     private readonly uploadQueue: UploadQueue,
     private readonly phone: Phone,
   ) {}
+
+  /** Fills the view from the opened copy and queue. */
+  open(): Promise<void> {
+    kinds.forEach(kind => this.view.setRows(kind, this.copy.records.list(kind)));
+    return this.refresh();
+  }
 
   /**
    * Checks a write, stores it durably and only then shows it. Gives its record's id.
