@@ -1,4 +1,6 @@
-import { useQuery, type QueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
+import { createContext, useContext, useId, useLayoutEffect, useState } from 'react';
 import type { Kind, Row } from '@jobwren/domain/records/collections';
 import type { Where } from '@jobwren/domain/records/source';
 import type { Records } from '../services/recordStore';
@@ -8,6 +10,15 @@ interface Reading<T> {
   value: T;
   kinds: Kind[];
 }
+
+const ROOT_SCOPE = 'root';
+
+/** Names the group of local queries that are reread together. */
+export const LocalScopeContext = createContext(ROOT_SCOPE);
+
+/** The default structural sharing would copy every row that moves within a list. */
+const keepIfEqual = (previous: unknown, next: unknown) =>
+  isEqual(previous, next) ? previous : next;
 
 function readTracked<T>(view: Records, read: (records: Records) => T): Reading<T> {
   const kinds = new Set<Kind>();
@@ -30,10 +41,11 @@ export function useLocal<T>(key: unknown[], read: (records: Records) => T): T {
   const { replica } = useWorkspace();
   const reading = () => readTracked(replica.view, read);
   return useQuery({
-    queryKey: ['local', ...key],
+    queryKey: ['local', useContext(LocalScopeContext), ...key],
     queryFn: reading,
     initialData: reading,
     meta: { reading },
+    structuralSharing: keepIfEqual,
     networkMode: 'always',
     staleTime: Infinity,
     // Long enough for a screen that is being drawn to subscribe.
@@ -42,13 +54,36 @@ export function useLocal<T>(key: unknown[], read: (records: Records) => T): T {
 }
 
 /** Brings every reading of the changed kinds up to date, in one step, so that they always agree. */
-export function rereadLocal(client: QueryClient, changed: Set<Kind>): void {
-  for (const query of client.getQueryCache().findAll({ queryKey: ['local'] })) {
-    const reading = query.meta?.reading as () => Reading<unknown>;
-    if ((query.state.data as Reading<unknown>).kinds.some(kind => changed.has(kind))) {
+export function rereadLocal(client: QueryClient, changed: Set<Kind>, scope = ROOT_SCOPE): void {
+  const cache = client.getQueryCache();
+  const affectedQueries = cache
+    .findAll({ queryKey: ['local', scope] })
+    .filter(query => (query.state.data as Reading<unknown>).kinds.some(kind => changed.has(kind)));
+  for (const query of affectedQueries) {
+    if (query.getObserversCount() === 0) {
+      cache.remove(query);
+    } else {
+      const reading = query.meta?.reading as () => Reading<unknown>;
       client.setQueryData(query.queryKey, reading());
     }
   }
+}
+
+/** Returns a new scope for `LocalScopeContext`. Its queries catch up when `isPaused` turns false. */
+export function usePausableScope(isPaused: boolean): string {
+  const scope = useId();
+  const client = useQueryClient();
+  const { replica } = useWorkspace();
+  const [pendingKinds] = useState(() => new Set<Kind>());
+  useLayoutEffect(() => {
+    if (isPaused) {
+      return replica.changed.subscribe(kinds => kinds.forEach(kind => pendingKinds.add(kind)));
+    }
+    rereadLocal(client, pendingKinds, scope);
+    pendingKinds.clear();
+    return replica.changed.subscribe(kinds => rereadLocal(client, kinds, scope));
+  }, [isPaused, scope, client, replica, pendingKinds]);
+  return scope;
 }
 
 export const useRecord = <K extends Kind>(
