@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import { dayOf, wallTimeOf } from '../time/zone';
 
 interface Region {
@@ -18,17 +18,19 @@ const COMPACT_UNITS = [
 
 function buildFormats({ locale, currency, timeZone }: Region) {
   const numbers = (options: Intl.NumberFormatOptions) => {
-    const format = new Intl.NumberFormat(locale, options);
-    return (value: string | number) => format.format(Number(value));
+    const getFormat = once(() => new Intl.NumberFormat(locale, options));
+    return (value: string | number) => getFormat().format(Number(value));
   };
   // Intl only ever sees UTC here; the zone has been applied already.
   const dates = (options: Intl.DateTimeFormatOptions) => {
-    const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    const getFormat = once(() => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }));
     return (dayOrInstant: string) => {
       const wall = dayOrInstant.includes('T')
         ? `${dayOf(dayOrInstant, timeZone)}T${wallTimeOf(dayOrInstant, timeZone)}`
         : `${dayOrInstant}T00:00`;
-      return format.format(new Date(`${wall}:00Z`)).replace(/\s/g, NO_BREAK_SPACE);
+      return getFormat()
+        .format(new Date(`${wall}:00Z`))
+        .replace(/\s/g, NO_BREAK_SPACE);
     };
   };
   const inCurrency = { style: 'currency', currency, minimumFractionDigits: 2 } as const;

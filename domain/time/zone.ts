@@ -3,6 +3,10 @@
 import moment from 'moment-timezone';
 
 const DAY = 'YYYY-MM-DD';
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+/** `Date.parse` is several times faster than moment's ISO 8601 parser. */
+const parseUtc = (isoText: string) => moment.utc(Date.parse(isoText));
 
 export const isTimeZone = (name: string) => timeZoneNames().includes(name);
 export const timeZoneNames = () => moment.tz.names();
@@ -17,16 +21,17 @@ export const wallTimeOf = (instant: string, zone: string) =>
   moment.tz(Date.parse(instant), zone).format('HH:mm');
 
 export const instantAt = (day: string, wallTime: string, zone: string) =>
-  moment.tz(`${day}T${wallTime}`, zone).toISOString();
+  moment.tz(parseUtc(`${day}T${wallTime}Z`).toArray(), zone).toISOString();
 
-export const addDays = (day: string, days: number) => moment.utc(day).add(days, 'days').format(DAY);
+export const addDays = (day: string, days: number) =>
+  new Date(Date.parse(day) + days * MILLISECONDS_PER_DAY).toISOString().slice(0, DAY.length);
 
 /** The signed number of calendar days from `from` to `to`. */
 export const countDaysBetween = (from: string, to: string) =>
-  moment.utc(to).diff(moment.utc(from), 'days');
+  (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY;
 
 /** The ISO weekday of `day`: 1 is Monday and 7 is Sunday. */
-export const getWeekday = (day: string) => moment.utc(day).isoWeekday();
+export const getWeekday = (day: string) => parseUtc(day).isoWeekday();
 
 export const addMinutes = (instant: string, minutes: number) =>
   new Date(Date.parse(instant) + minutes * 60_000).toISOString();
@@ -40,4 +45,4 @@ export const getMinuteOfDay = (instant: string, zone: string) =>
 
 /** The inverse of `getMinuteOfDay`. A `minuteOfDay` outside 0 to 1439 falls on another day. */
 export const getInstantAtMinute = (day: string, minuteOfDay: number, zone: string) =>
-  moment.tz(moment.utc(day).add(minuteOfDay, 'minutes').toArray(), zone).toISOString();
+  moment.tz(parseUtc(day).add(minuteOfDay, 'minutes').toArray(), zone).toISOString();

@@ -6,6 +6,7 @@ import House from 'lucide-react-native/icons/house';
 import MapIcon from 'lucide-react-native/icons/map';
 import Menu from 'lucide-react-native/icons/menu';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOffice } from '../hooks/business';
@@ -16,6 +17,7 @@ import { MapScreen } from '../screens/map/MapScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { SalesScreen, type SalesTabRoute } from '../screens/sales/SalesScreen';
 import { colors, type } from '../theme';
+import { TabScope } from './TabScope';
 
 type TabRoutes = Record<'Dashboard' | 'Jobs' | 'Map' | 'More', undefined> & SalesTabRoute;
 
@@ -41,12 +43,15 @@ const tabs = [
   { name: 'More', component: MoreScreen, icon: iconOf(Menu) },
 ] as const;
 
+const renderTabScope = ({ children }: { children: ReactNode }) => <TabScope>{children}</TabScope>;
+
 export function Tabs() {
   const { t } = useTranslation();
   const isOffice = useIsOffice();
   return (
     <Tab.Navigator
       detachInactiveScreens
+      screenLayout={renderTabScope}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

@@ -34,7 +34,7 @@ export async function openWorkspace(
     ]);
   }
   const replica = new Replica(copy, outbox, uploadQueue, phone);
-  await replica.refresh(copy.records.all());
+  await replica.open();
   const priceDownloader = new EditionDownloader(api, priceEditions, copy, replica, user.id);
   const fileServices = await openFileServices({
     api,

@@ -1,18 +1,17 @@
+import { memo } from 'react';
 import type { Row } from '@jobwren/domain/records/collections';
 import { useGo } from '../../hooks/navigation';
 import { ItemRow } from '../common';
 import { jobPill, numberOf } from '../records/statuses';
 import { Budget } from './Budget';
 
-export function JobRow({
-  job,
-  client,
-  card,
-}: {
+interface JobRowProps {
   job: Row<'jobs'>;
   client?: Row<'clients'>;
   card?: boolean;
-}) {
+}
+
+export const JobRow = memo(({ job, client, card }: JobRowProps) => {
   const go = useGo();
   return (
     <ItemRow
@@ -25,4 +24,4 @@ export function JobRow({
       <Budget job={job} />
     </ItemRow>
   );
-}
+});

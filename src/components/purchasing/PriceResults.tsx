@@ -5,9 +5,12 @@ import type { PriceSearchResult } from '@jobwren/domain/purchasing/priceItems';
 import { useFormats, useIsOffice } from '../../hooks/business';
 import { explain } from '../../hooks/feedback';
 import { usePendingSuppliers, usePriceSearch, useSuppliers } from '../../hooks/prices';
+import { useStagedRows } from '../../hooks/stagedRows';
 import { useSyncState } from '../../hooks/sync';
 import { MAX_SEARCH_RESULTS } from '../../services/prices/searchPrices';
 import { Banner, Blank, ItemRow, Section, Stack, Txt, Waiting } from '../common';
+
+const INITIAL_ROW_COUNT = 9;
 
 interface PriceResultsProps {
   searchText: string;
@@ -27,6 +30,7 @@ export function PriceResults({ searchText, supplierId, onSelect }: PriceResultsP
     .map(supplier => supplier.name)
     .join(', ');
   const { data: items, error, refetch } = usePriceSearch(searchText, supplierId);
+  const stagedItems = useStagedRows(items ?? [], INITIAL_ROW_COUNT, items);
 
   const formatCost = (cost: string, unit: string) =>
     unit ? t('purchasing.search.costPerUnit', { cost: unitPrice(cost), unit }) : unitPrice(cost);
@@ -55,7 +59,7 @@ export function PriceResults({ searchText, supplierId, onSelect }: PriceResultsP
       {items.length > 0 && (
         <Section>
           {/* Keyed by index, so that each keystroke updates the rows instead of remounting them. */}
-          {items.map((item, index) => (
+          {stagedItems.map((item, index) => (
             <ItemRow
               key={index}
               title={item.description}

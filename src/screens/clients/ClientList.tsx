@@ -18,7 +18,8 @@ import { normalizeText } from '../../utils/search';
 /** The balance of each client that owes money, by client id. */
 const useBalancesOwing = () =>
   useLocal(['balancesOwing'], records => {
-    const jobsByClientId = groupBy(records.list('jobs'), job => job.clientId);
+    const unsettledJobs = records.list('jobs').filter(job => Number(job.owing) !== 0);
+    const jobsByClientId = groupBy(unsettledJobs, job => job.clientId);
     const balances = Object.entries(jobsByClientId).map(
       ([clientId, jobs]) => [clientId, getBalanceOwing(jobs)] as const,
     );
@@ -26,10 +27,10 @@ const useBalancesOwing = () =>
   });
 
 /** Returns a function that gives the normalized names and addresses of a client's sites. */
-function useGetSiteText() {
-  const textsByClientId = useLocal(['siteTextsByClientId'], records =>
+function useGetSiteText(isSearching: boolean) {
+  const textsByClientId = useLocal(['siteTextsByClientId', isSearching], records =>
     mapValues(
-      groupBy(records.list('sites'), site => site.clientId),
+      groupBy(isSearching ? records.list('sites') : [], site => site.clientId),
       sites => normalizeText(sites.map(site => `${site.name} ${site.address}`).join(' ')),
     ),
   );
@@ -52,7 +53,7 @@ export function ClientList() {
   const { money } = useFormats();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<'all' | 'owing'>('all');
-  const clients = useContactSearch(useClients(), searchText, useGetSiteText());
+  const clients = useContactSearch(useClients(), searchText, useGetSiteText(!!searchText));
   const balances = useBalancesOwing();
   const importAction = useClientImportAction();
   return (

@@ -70,17 +70,19 @@ const buildFilePins = (records: Records) =>
     }),
   );
 
-const buildWorkPins = (records: Records) =>
-  locateWorkRecords(records).map(({ record: work, coordinates }) =>
+function buildWorkPins(records: Records) {
+  const title = i18n.t('map.workRecord');
+  return locateWorkRecords(records).map(({ record: work, coordinates }) =>
     buildPin('work', coordinates, {
       id: work.id,
-      title: i18n.t('map.workRecord'),
+      title,
       detail: dotted(
         records.get('tasks', work.taskId)?.name,
         records.get('users', work.userId)?.name,
       ),
     }),
   );
+}
 
 const buildLeadPins = (records: Records) =>
   locateLeads(records).map(({ record: lead, coordinates }) =>

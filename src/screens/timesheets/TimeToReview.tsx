@@ -1,5 +1,6 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildTimesheetDays, listPendingDays } from '@jobwren/domain/timesheets/days';
 import { Glyph, ItemRow, Section } from '../../components/common';
@@ -11,13 +12,14 @@ import { useFlaggedTime } from './useTimesheets';
 
 function usePendingSummary() {
   const today = useToday();
-  return useLocal(['pendingTimeSummary', today], records => {
-    const entries = records
-      .list('timeEntries', { approved: false })
-      .filter(({ day }) => day < today);
+  const entries = useLocal(['unapprovedEntries', today], records =>
+    records.list('timeEntries', { approved: false }).filter(({ day }) => day < today),
+  );
+  // Today's clock-ins leave `entries` unchanged, so they skip this.
+  return useMemo(() => {
     const days = listPendingDays(buildTimesheetDays(entries));
     return { dayCount: days.length, earliestDay: days[0]?.day };
-  });
+  }, [entries]);
 }
 
 /** A dashboard card for flagged time and, for an admin, past days that await approval. */

@@ -9,12 +9,15 @@ import { listPendingDays } from '@jobwren/domain/timesheets/days';
 import { Blank, Facts, Page, RoundButton, Surface } from '../../components/common';
 import { useMe, useNames } from '../../hooks/business';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
+import { useStagedRows } from '../../hooks/stagedRows';
 import { ApproveWeekButton } from './ApproveWeekButton';
 import { DaySection } from './DaySection';
 import { formatDuration } from './labels';
 import { useTimesheetDays } from './useTimesheets';
 import { WeekCells } from './WeekCells';
 import { WeekContent } from './WeekContent';
+
+const INITIAL_DAY_COUNT = 2;
 
 export function UserTimesheet({ userId, initialDay }: { userId: string; initialDay: string }) {
   const { t } = useTranslation();
@@ -24,6 +27,7 @@ export function UserTimesheet({ userId, initialDay }: { userId: string; initialD
   const [day, setDay] = useState(initialDay);
   const week = getWeekRange(day);
   const { days, older } = useTimesheetDays(week, userId);
+  const stagedDays = useStagedRows(days, INITIAL_DAY_COUNT);
   const addShift = {
     label: t('timesheets.addShift'),
     icon: Plus,
@@ -71,7 +75,7 @@ export function UserTimesheet({ userId, initialDay }: { userId: string; initialD
             />
           </Surface>
         )}
-        {days.map(timesheetDay => (
+        {stagedDays.map(timesheetDay => (
           <DaySection
             key={timesheetDay.day}
             timesheetDay={timesheetDay}

@@ -12,6 +12,7 @@ import {
 import { Banner, Initials, ItemRow, Page, RoundButton } from '../../components/common';
 import { useMe, useStaff } from '../../hooks/business';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
+import { useStagedRows } from '../../hooks/stagedRows';
 import { useToday } from '../../hooks/time';
 import { ApproveWeekButton } from './ApproveWeekButton';
 import { formatDuration, getStatusPill } from './labels';
@@ -19,6 +20,8 @@ import { UserTimesheet } from './TimesheetScreen';
 import { useFlaggedTime, useTimesheetDays } from './useTimesheets';
 import { WeekCells } from './WeekCells';
 import { WeekContent } from './WeekContent';
+
+const INITIAL_USER_COUNT = 5;
 
 interface UserWeekRowProps {
   user: Row<'users'>;
@@ -55,6 +58,10 @@ function TeamTimesheets({ initialDay }: { initialDay: string }) {
   const flaggedCount = useFlaggedTime().count;
   const daysByUserId = groupBy(days, ({ userId }) => userId);
   const users = useStaff().filter(user => user.active || daysByUserId[user.id]);
+  const stagedUsers = useStagedRows(
+    sortBy(users, [user => !daysByUserId[user.id]]),
+    INITIAL_USER_COUNT,
+  );
 
   return (
     <Page
@@ -84,7 +91,7 @@ function TeamTimesheets({ initialDay }: { initialDay: string }) {
             action={{ label: t('timesheets.review'), onPress: () => navigation.push('TimeReview') }}
           />
         )}
-        {sortBy(users, [user => !daysByUserId[user.id]]).map(user => (
+        {stagedUsers.map(user => (
           <UserWeekRow
             key={user.id}
             user={user}
