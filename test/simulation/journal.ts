@@ -39,10 +39,11 @@ export class Journal {
   recordWrites(phone) {
     for (const { write } of phone.outbox.entries) {
       if (!isEqual(this.writes.get(write.id), write)) {
-        this.writes.set(write.id, write);
         this.coverage.add(write.route);
         this.addTrace('write', { phone: phone.name, ...write });
       }
+      // Also after a restart, so that the next comparison is by reference.
+      this.writes.set(write.id, write);
     }
   }
 
