@@ -65,6 +65,9 @@ export const timeGenerators = {
   }),
   'DELETE /work-records/:id': generateId('workRecords'),
   'POST /work-records/:id/accept': generateId('workRecords', record => record.flag),
+  'POST /jobs/:id/record-clocked-time': ({ pickRow }) => ({
+    id: pickRow('timeEntries', entry => entry.jobId && entry.clockOut).jobId,
+  }),
 
   'POST /timesheets/approve': ({ pickId }) => ({
     entryIds: [pickId('timeEntries', entry => entry.clockOut && !entry.flag && !entry.approved)],
