@@ -1,7 +1,15 @@
+import { pick } from 'es-toolkit';
 import { fieldOf, type Row } from './collections';
 import { matcher } from './source';
 
-type Index = Map<unknown, Set<Row>>;
+interface Index {
+  rowsByKey: Map<unknown, Set<Row>>;
+  /** False while it holds only the keys that have been looked up. */
+  isComplete: boolean;
+}
+
+/** Most fields are searched for a few keys only, and a scan for one is cheaper than a full index. */
+const MAX_SCANNED_KEYS = 4;
 
 /** A row is indexed under each element of a list field. */
 function listIndexKeys(row: Row, field: string): unknown[] {
@@ -9,9 +17,14 @@ function listIndexKeys(row: Row, field: string): unknown[] {
   return Array.isArray(value) ? value : [value];
 }
 
-function addToIndex(index: Index, field: string, row: Row): void {
+function addToIndex({ rowsByKey, isComplete }: Index, field: string, row: Row): void {
   for (const key of listIndexKeys(row, field)) {
-    index.set(key, (index.get(key) ?? new Set<Row>()).add(row));
+    const rows = rowsByKey.get(key);
+    if (rows) {
+      rows.add(row);
+    } else if (isComplete) {
+      rowsByKey.set(key, new Set([row]));
+    }
   }
 }
 
@@ -30,12 +43,13 @@ export class IndexedRows {
 
   /** The first field of `where` is looked up in its index, so it should be the most selective. */
   list(where: object = {}): Row[] {
-    const [field] = Object.keys(where);
+    const [field, ...otherFields] = Object.keys(where);
     if (!field) {
       return [...this.rowsById.values()];
     }
-    const candidates = this.getIndex(field).get(fieldOf(where, field)) ?? [];
-    return [...candidates].filter(matcher(where));
+    const key = fieldOf(where, field);
+    const candidates = this.getIndex(field, key).rowsByKey.get(key) ?? [];
+    return [...candidates].filter(matcher(pick(where as Record<string, unknown>, otherFields)));
   }
 
   /** A null `row` removes `id`. */
@@ -43,7 +57,7 @@ export class IndexedRows {
     const previous = this.rowsById.get(id);
     for (const [field, index] of this.indexes) {
       if (previous) {
-        listIndexKeys(previous, field).forEach(key => index.get(key)?.delete(previous));
+        listIndexKeys(previous, field).forEach(key => index.rowsByKey.get(key)?.delete(previous));
       }
       if (row) {
         addToIndex(index, field, row);
@@ -56,11 +70,19 @@ export class IndexedRows {
     }
   }
 
-  private getIndex(field: string): Index {
-    const index: Index = this.indexes.get(field) ?? new Map();
-    if (!this.indexes.has(field)) {
+  /** The index of `field`, extended if necessary to cover `key`. */
+  private getIndex(field: string, key: unknown): Index {
+    const index = this.indexes.get(field) ?? { rowsByKey: new Map(), isComplete: false };
+    if (index.isComplete || index.rowsByKey.has(key)) {
+      return index;
+    }
+    this.indexes.set(field, index);
+    if (index.rowsByKey.size < MAX_SCANNED_KEYS) {
+      const rows = this.list().filter(row => listIndexKeys(row, field).includes(key));
+      index.rowsByKey.set(key, new Set(rows));
+    } else {
+      index.isComplete = true;
       this.rowsById.forEach(row => addToIndex(index, field, row));
-      this.indexes.set(field, index);
     }
     return index;
   }
