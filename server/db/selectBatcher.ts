@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers';
 import DataLoader from 'dataloader';
 import type { Knex } from 'knex';
 import { runPrepared } from './prepared';
@@ -11,8 +12,8 @@ export interface SqlFragment {
 }
 
 /**
- * Merges the selects of one tick into one statement, so they cost one round trip and share one
- * snapshot. Equal selects run once. Rows arrive as JSON, so a select must cast decimals to text.
+ * Merges the selects of one event loop turn into one statement, so they cost one round trip and
+ * share one snapshot. Equal selects run once. Rows arrive as JSON, so cast decimals to text.
  */
 export class SelectBatcher {
   private latestStatement: Promise<unknown> = Promise.resolve();
@@ -26,6 +27,7 @@ export class SelectBatcher {
     },
     {
       cacheKeyFn: ({ sql, bindings }) => sql + JSON.stringify(bindings),
+      batchScheduleFn: dispatch => setImmediate(dispatch),
       maxBatchSize: MAX_SELECTS_PER_STATEMENT,
     },
   );

@@ -25,6 +25,13 @@ function getReferencedKind(field: string, { parentType }: Write['input']): Kind 
   return referencedKind(isParent ? `${parentType}Id` : field);
 }
 
+/** The jobs whose totals `writes` change by recording time. */
+const listTimedJobIds = (writes: Write[]) =>
+  writes
+    .filter(({ route }) => operationAt(route)?.kind === 'timeEntries')
+    .map(({ input }) => input.jobId)
+    .filter(isId);
+
 /** The days that the overlap checks of `writes` read, whatever the business's time zone. */
 function listNearbyDays(writes: Write[]): string[] {
   const utcDays = writes
@@ -54,6 +61,10 @@ export async function prefetchRecords(
   const days = writes.length > 1 ? listNearbyDays(writes) : [];
   await Promise.all([
     ...refs.map(({ kind, id }) => source.get(kind, id)),
+    ...listTimedJobIds(writes).flatMap(jobId => [
+      source.list('timeEntries', { jobId, userId: actor.id }),
+      source.list('workRecords', { jobId, userId: actor.id }),
+    ]),
     ...days.map(day => source.list('timeEntries', { day, userId: actor.id })),
   ]);
 }
