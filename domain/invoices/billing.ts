@@ -46,13 +46,20 @@ async function settleQuotes(records: Draft): Promise<void> {
   }
 }
 
+/** No other change to the job record itself affects whether it is fully billed. */
+async function listJobsWithNewStatus(records: Draft): Promise<string[]> {
+  return (await records.changesOf('jobs')).flatMap(({ before, after }) =>
+    after && after.status !== before?.status ? after.id : [],
+  );
+}
+
 /** Keeps each job's billed and owing sums. A job that is complete and fully billed is invoiced. */
 export async function settleBilling(records: Draft): Promise<void> {
   const invoicedJobIds = await records.touched('invoices', invoice => invoice.jobId);
   await Promise.all(invoicedJobIds.map(jobId => settleJobTotals(records, jobId)));
   const jobIds = uniq([
     ...invoicedJobIds,
-    ...(await records.touched('jobs', job => job.id)),
+    ...(await listJobsWithNewStatus(records)),
     ...(await records.touched('quotes', quote => quote.jobId)),
     ...(await records.touched('workRecords', record => record.jobId)),
     ...(await records.touched('lineItems', line => line.jobId)),

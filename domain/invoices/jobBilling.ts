@@ -131,7 +131,13 @@ export function getJobBilling(records: JobRecords): JobBilling {
 
 export async function loadJobBilling(records: Source, job: Row<'jobs'>): Promise<JobBilling> {
   const where = { jobId: job.id };
-  const quotes = await records.list('quotes', where);
+  const [quotes, lines, invoices, workRecords, writeOffs] = await Promise.all([
+    records.list('quotes', where),
+    records.list('lineItems', where),
+    records.list('invoices', where),
+    records.list('workRecords', where),
+    records.list('writeOffs', where),
+  ]);
   const quoteLines = await Promise.all(
     quotes.map(quote => records.list('lineItems', { parentId: quote.id })),
   );
@@ -139,10 +145,10 @@ export async function loadJobBilling(records: Source, job: Row<'jobs'>): Promise
     job,
     quotes,
     quoteLines: quoteLines.flat(),
-    lines: await records.list('lineItems', where),
-    invoices: await records.list('invoices', where),
-    workRecords: await records.list('workRecords', where),
-    writeOffs: await records.list('writeOffs', where),
+    lines,
+    invoices,
+    workRecords,
+    writeOffs,
   });
 }
 

@@ -5,7 +5,7 @@ import type { Row } from '../records/collections';
 import type { Draft } from '../records/draft';
 import type { Source } from '../records/source';
 import { hoursOf } from '../time/rounding';
-import { getUnclockedMinutes, usageOf } from '../time/usage';
+import { getMinutesUsed, getUnclockedMinutes, usageOf } from '../time/usage';
 
 // Totals move by the difference that a draft makes to one worker's share. That is exact, reads
 // few rows, and also works on a worker's phone, which holds nobody else's time.
@@ -15,23 +15,28 @@ interface Share {
   userId: string;
 }
 
-async function readShare(records: Source, { jobId, userId }: Share) {
+interface RecordedTime {
+  entries: Row<'timeEntries'>[];
+  work: Row<'workRecords'>[];
+}
+
+async function readShare(records: Source, { jobId, userId }: Share): Promise<RecordedTime> {
   const [entries, work] = await Promise.all([
     records.list('timeEntries', { jobId, userId }),
     records.list('workRecords', { jobId, userId }),
   ]);
-  const onTask = <T extends { taskId: string | null }>(rows: T[], taskId?: string) =>
-    taskId ? rows.filter(row => row.taskId === taskId) : rows;
-  return {
-    entries,
-    work,
-    taskIds: compact([...entries, ...work].map(row => row.taskId)),
-    usage: (taskId?: string) => ({
-      ...usageOf(onTask(entries, taskId), onTask(work, taskId)),
-      count: onTask([...entries, ...work], taskId).length,
-    }),
-  };
+  return { entries, work };
 }
+
+const filterByTask = ({ entries, work }: RecordedTime, taskId: string): RecordedTime => ({
+  entries: entries.filter(entry => entry.taskId === taskId),
+  work: work.filter(record => record.taskId === taskId),
+});
+
+const listRows = ({ entries, work }: RecordedTime) => [...entries, ...work];
+
+const hasNewWork = (before: RecordedTime, after: RecordedTime) =>
+  listRows(after).length > listRows(before).length;
 
 const timeUsed = (minutesUsed: number) => ({ minutesUsed, hoursUsed: hoursOf(minutesUsed) });
 
@@ -45,38 +50,40 @@ async function readShareChange(records: Draft, share: Share) {
 
 type ShareChange = Awaited<ReturnType<typeof readShareChange>>;
 
-async function settleShare(records: Draft, { share, before, after }: ShareChange): Promise<void> {
-  const growth = (taskId?: string) => {
-    const [was, is] = [before.usage(taskId), after.usage(taskId)];
-    return {
-      minutes: is.minutes - was.minutes,
-      cost: is.cost.minus(was.cost),
-      newWork: is.count > was.count,
-    };
-  };
+async function settleTask(records: Draft, taskId: string, change: ShareChange): Promise<void> {
+  const before = filterByTask(change.before, taskId);
+  const after = filterByTask(change.after, taskId);
+  const addedMinutes =
+    getMinutesUsed(after.entries, after.work) - getMinutesUsed(before.entries, before.work);
+  const isChanged = addedMinutes !== 0 || hasNewWork(before, after);
+  const task = isChanged && (await records.get('tasks', taskId));
+  if (task) {
+    records.derive('tasks', task, {
+      ...timeUsed(task.minutesUsed + addedMinutes),
+      status: hasNewWork(before, after) && task.status === 'todo' ? 'in_progress' : task.status,
+    });
+  }
+}
 
+async function settleShare(records: Draft, change: ShareChange): Promise<void> {
+  const { share, before, after } = change;
   for (const record of after.work) {
     const unclockedMinutes = getUnclockedMinutes(record, after.entries);
     records.derive('workRecords', record, { unclockedMinutes });
   }
   const job = await records.get('jobs', share.jobId);
   if (job) {
-    const { minutes, cost, newWork } = growth();
+    const previous = usageOf(before.entries, before.work);
+    const current = usageOf(after.entries, after.work);
     records.derive('jobs', job, {
-      ...timeUsed(job.minutesUsed + minutes),
-      costUsed: cents(cost.plus(job.costUsed)),
-      status: newWork && job.status === 'scheduled' ? 'active' : job.status,
+      ...timeUsed(job.minutesUsed + current.minutes - previous.minutes),
+      costUsed: cents(current.cost.minus(previous.cost).plus(job.costUsed)),
+      status: hasNewWork(before, after) && job.status === 'scheduled' ? 'active' : job.status,
     });
   }
-  for (const taskId of uniq([...before.taskIds, ...after.taskIds])) {
-    const { minutes, newWork } = growth(taskId);
-    const task = (minutes !== 0 || newWork) && (await records.get('tasks', taskId));
-    if (task) {
-      records.derive('tasks', task, {
-        ...timeUsed(task.minutesUsed + minutes),
-        status: newWork && task.status === 'todo' ? 'in_progress' : task.status,
-      });
-    }
+  const taskIds = [...listRows(before), ...listRows(after)].map(row => row.taskId);
+  for (const taskId of uniq(compact(taskIds))) {
+    await settleTask(records, taskId, change);
   }
 }
 

@@ -2,7 +2,7 @@ import { refuse } from '../core/refusal';
 import type { Context } from '../operations/context';
 import type { Row } from '../records/collections';
 import { listDays } from './dateRange';
-import { minuteOf, minutesBetween } from './rounding';
+import { minutesBetween } from './rounding';
 import { addDays, addMinutes, countDaysBetween, dayOf } from './zone';
 
 type Entry = Row<'timeEntries'>;
@@ -20,9 +20,10 @@ export function getLongShiftDeadline(entry: Entry): string | null {
 
 /** Whether two entries share a whole minute. An open entry runs until `now`. */
 export function areOverlapping(first: ClockTimes, second: ClockTimes, now: string): boolean {
-  const latestStart = Math.max(minuteOf(first.clockIn), minuteOf(second.clockIn));
-  const earliestEnd = Math.min(minuteOf(first.clockOut ?? now), minuteOf(second.clockOut ?? now));
-  return latestStart < earliestEnd;
+  const latestStart = first.clockIn > second.clockIn ? first.clockIn : second.clockIn;
+  const [firstEnd, secondEnd] = [first.clockOut ?? now, second.clockOut ?? now];
+  const earliestEnd = firstEnd < secondEnd ? firstEnd : secondEnd;
+  return latestStart < earliestEnd && minutesBetween(latestStart, earliestEnd) > 0;
 }
 
 const isOtherCountedEntry = (entry: Entry, other: Entry) =>

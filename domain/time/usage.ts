@@ -29,20 +29,23 @@ export function getUnclockedMinutes(
 }
 
 /**
- * Time and labour cost on one job or task: its clocked time, plus the part of each work record
+ * The time that counts on one job or task: its clocked time, plus the part of each work record
  * that the same worker's clock does not cover. An unreviewed overlap counts for nothing.
  */
-export function usageOf(entries: Row<'timeEntries'>[], records: Row<'workRecords'>[]) {
-  const clocked = entries.filter(isCounted);
-  const parts = [
-    ...clocked.map(entry => ({ minutes: entry.roundedMinutes, rate: entry.costRate })),
-    ...records.map(record => ({
-      minutes: getUnclockedMinutes(record, clocked),
-      rate: record.costRate,
-    })),
-  ];
-  return {
-    minutes: sumBy(parts, part => part.minutes),
-    cost: sum(parts.map(part => labourAmount(part.minutes, part.rate))),
-  };
-}
+const listCountedParts = (entries: Row<'timeEntries'>[], records: Row<'workRecords'>[]) => [
+  ...entries
+    .filter(isCounted)
+    .map(entry => ({ minutes: entry.roundedMinutes, rate: entry.costRate })),
+  ...records.map(record => ({
+    minutes: getUnclockedMinutes(record, entries),
+    rate: record.costRate,
+  })),
+];
+
+export const getMinutesUsed = (entries: Row<'timeEntries'>[], records: Row<'workRecords'>[]) =>
+  sumBy(listCountedParts(entries, records), part => part.minutes);
+
+export const usageOf = (entries: Row<'timeEntries'>[], records: Row<'workRecords'>[]) => ({
+  minutes: getMinutesUsed(entries, records),
+  cost: sum(listCountedParts(entries, records).map(part => labourAmount(part.minutes, part.rate))),
+});
