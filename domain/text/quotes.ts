@@ -27,7 +27,7 @@ export const quotes = {
   attachmentsTooLarge:
     'The quote and its files come to over {{limit}} MB, which is too much to email. Remove a file.',
   mail: {
-    subject: 'Quote {{number}} from {{business}}',
+    subject: '{{title}} {{number}} from {{business}}',
     body: 'Our quote {{number}} for {{total}} is attached.',
     validUntil: 'It is valid until {{date}}.',
     howToAccept: 'To go ahead, or to ask anything, just reply to this email.',

@@ -49,7 +49,7 @@ export const quoteEmail: Letter = {
     ]);
     const answerPrompt = await createAnswerPrompt(services, document);
     return {
-      subject: say('quotes.mail.subject', { number, business: business.name }),
+      subject: say('quotes.mail.subject', { title: paper.title, number, business: business.name }),
       paragraphs: [
         say('common.document.greeting', { name: paper.parties.to.name }),
         mail.message,

@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { hire, openJob, refusalOf, signUp } from '../support/firm';
 import { createDraft, createIssuedInvoice, createQuotedJob, parseCsv } from '../support/invoices';
@@ -125,7 +124,9 @@ describe('selection', () => {
 
   test('an export of several files is served only by part', async () => {
     const { admin, input, fetchRows } = await setUpInvoice();
-    await Promise.all(range(100).map(() => createIssuedInvoice(admin, input, [{ sell: '1' }])));
+    for (let count = 0; count < 100; count++) {
+      await createIssuedInvoice(admin, input, [{ sell: '1' }]);
+    }
     expect(await refusalOf(admin.get('/exports/invoices.csv?format=quickbooks'))).toMatchObject({
       code: 'invoices.export.needsPart',
     });
