@@ -3,7 +3,7 @@ import { afterEach, describe, expect, test } from 'vitest';
 import { findBusinessData } from './expectations/visibility';
 import { setUpEnvironment } from './support/environment';
 import { findReferencedId, listIdFields } from './support/referencedIds';
-import { allCases, buildSample } from './support/routeTable';
+import { allCases, buildSample, findRouteCase } from './support/routeTable';
 
 const environment = setUpEnvironment();
 
@@ -64,13 +64,13 @@ for (const routeCase of allCases.filter(({ roles }) => roles)) {
 
 test('a nested id of another business is unknown', async () => {
   const { fixture, otherFixture } = environment;
-  const routeCase = allCases.find(({ route }) => route === 'POST /tasks/:id/restore-bookings');
+  const routeCase = findRouteCase('POST /tasks/:id/restore-bookings');
   const input = { ...(await buildSample(routeCase, fixture)), id: otherFixture.task.id };
   expect(await sendAsOtherAdmin(routeCase, input)).toMatchObject({ status: 404 });
 });
 
 test('another business’s sync cursor gives the caller’s own records', async () => {
-  const routeCase = allCases.find(({ route }) => route === 'GET /changes');
+  const routeCase = findRouteCase('GET /changes');
   const { text } = await sendAsOtherAdmin(routeCase, { since: environment.fixture.cursor });
   expect(text).toContain(environment.otherFixture.marker);
 });

@@ -4,7 +4,7 @@ import { collections, kinds } from '@jobwren/domain/records/collections';
 import { findLeaks, listHiddenIds } from './expectations/visibility';
 import { setUpEnvironment } from './support/environment';
 import { listIdFields } from './support/referencedIds';
-import { buildSample, routeCases, syncCases } from './support/routeTable';
+import { buildSample, findRouteCase, routeCases, syncCases } from './support/routeTable';
 
 const environment = setUpEnvironment();
 afterEach(() => environment.snapshot.restore());
@@ -87,7 +87,7 @@ describe.each([
   }
 
   test.each(refusals)('%s: %s with %s is %i', async (role, route, _subject, expected, prepare) => {
-    const routeCase = cases.find(candidate => candidate.route === route);
+    const routeCase = findRouteCase(route, cases);
     const overrides = await prepare(environment.fixture);
     expect(await sendSampleWith(routeCase, role, overrides)).toBe(expected);
   });

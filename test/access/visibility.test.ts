@@ -1,10 +1,10 @@
 import { afterEach, describe, expect, test } from 'vitest';
 import { collections, kinds } from '@jobwren/domain/records/collections';
 import { findLeaks, listHiddenIds, listVisibleIds } from './expectations/visibility';
-import { ADMIN_MARKER, COST_RATE, OFFICE_MARKER } from './support/businessFixture';
+import { ADMIN_MARKER, COST_RATE, OFFICE_MARKER } from './support/fixtureValues';
 import { setUpEnvironment } from './support/environment';
 import { sendOverRest } from './support/requests';
-import { buildSample, routeCases, syncCases } from './support/routeTable';
+import { buildSample, findRouteCase, syncCases } from './support/routeTable';
 
 const environment = setUpEnvironment();
 afterEach(() => environment.snapshot.restore());
@@ -89,10 +89,7 @@ test.each([
   ['GET /purchase-orders/:id/pdf', COSTS, SELL_PRICES],
 ])('%s shows its recipient only their own prices', async (route, shownPrices, hiddenPrices) => {
   const { fixture } = environment;
-  const input = await buildSample(
-    routeCases.find(routeCase => routeCase.route === route),
-    fixture,
-  );
+  const input = await buildSample(findRouteCase(route), fixture);
   const { text } = await sendOverRest(fixture.admin, route, input);
   expect(text).toMatch(shownPrices);
   expect(text).not.toMatch(hiddenPrices);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { newEmail, onMonday, PASSWORD } from '../../support/firm';
-import { PHOTO } from '../support/businessFixture';
+import { PHOTO } from '../support/fixtureValues';
 import {
   allowAdmin,
   allowOffice,

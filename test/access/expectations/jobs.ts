@@ -1,7 +1,7 @@
 import { fileInput } from '@jobwren/domain/files/addFile';
 import { onMonday } from '../../support/firm';
 import { SITE } from '../../support/location';
-import { PHOTO, STROKES } from '../support/businessFixture';
+import { PHOTO, STROKES } from '../support/fixtureValues';
 import { allowAdmin, allowOffice, allowStaff, expectReads, withId } from './expectation';
 
 const [start, end] = [onMonday('13:00'), onMonday('14:00')];
@@ -23,6 +23,7 @@ export const jobExpectations = {
   'POST /jobs/:id/hold': allowOffice(withId('job')),
   'POST /jobs/:id/complete': allowOffice(withId('job')),
   'POST /jobs/:id/reopen': allowOffice(withId('job')),
+  'POST /jobs/:id/record-clocked-time': allowOffice(withId('job')),
   'POST /jobs/:id/status-update': allowOffice(withId('job', { message: 'New' })),
 
   ...expectReads('/tasks', allowStaff, 'task'),

@@ -1,5 +1,5 @@
 // The table "Who sees what" of docs/guarantees.md, for the rows of the business fixture.
-import { ADMIN_MARKER, COST_RATE, OFFICE_MARKER } from '../support/businessFixture';
+import { ADMIN_MARKER, COST_RATE, OFFICE_MARKER } from '../support/fixtureValues';
 
 const always = () => true;
 const isOwn = (row, { user }) => row.userId === user.id;

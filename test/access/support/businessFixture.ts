@@ -1,20 +1,13 @@
 // One business with a record of every kind. Every text contains the business's marker, and text
 // that a role may not see also contains `OFFICE_MARKER` or `ADMIN_MARKER`.
-import { createQuoteLink, loadOffer } from '../../../server/acceptance/links';
 import { issueCode } from '../../../server/auth/codes';
-import { recordMailResult } from '../../../server/mail/recordResult';
-import { createPhoto, uploadContent } from '../../support/files';
+import { uploadContent } from '../../support/files';
 import { hire, newEmail, onMonday, recordWork, signUp } from '../../support/firm';
-import { createDraft } from '../../support/invoices';
 import { SITE } from '../../support/location';
 import { addMaterial, addSupplier, importPriceRows, postCsv } from '../../support/purchasing';
-import { addLine, uploadLogo } from '../../support/quotes';
-
-export const OFFICE_MARKER = 'OfficeOnly';
-export const ADMIN_MARKER = 'AdminOnly';
-export const COST_RATE = '43.21';
-export const STROKES = 'M1 1L9 9';
-export const PHOTO = await createPhoto({ width: 40, height: 30 });
+import { addLine } from '../../support/quotes';
+import { createDocuments, createKitAndVariation, createLinkToken } from './documentFixture';
+import { ADMIN_MARKER, COST_RATE, OFFICE_MARKER, PHOTO, STROKES } from './fixtureValues';
 
 export async function createStaff(server, marker) {
   const admin = await signUp(server, {
@@ -134,27 +127,6 @@ async function createRecordsByRole(fixture) {
   return { ownRecords };
 }
 
-async function createDocuments({ admin, job, supplier, marker, officeText }, server) {
-  const material = { description: marker, supplierId: supplier.id, cost: '12.34' };
-  const orderedLine = await addMaterial(admin, job, material);
-  await admin.post(`/jobs/${job.id}/order`, { lineIds: [orderedLine.id], notes: officeText });
-  const [failedOrder] = await admin.list('/purchase-orders');
-  const [failedMail] = await admin.list(`/mails?parentId=${failedOrder.id}`);
-  await recordMailResult(server.services, admin.user, failedMail.id, officeText);
-
-  const createInvoice = lineIds =>
-    createDraft(admin, { jobId: job.id, lineIds }, [{ description: officeText, sell: '200' }]);
-  const draftInvoice = await createInvoice([]);
-  const invoice = await createInvoice([orderedLine.id]);
-  await admin.post(`/invoices/${invoice.id}/hand-over`);
-  const [invoiceCopy] = await admin.list('/invoice-copies');
-  const paidInvoice = await admin.post(`/invoices/${(await createInvoice([])).id}/pay`);
-  const [payment] = await admin.list(`/payments?invoiceId=${paidInvoice.id}`);
-  const writeOff = await admin.post('/write-offs', { jobId: job.id });
-  const logo = await uploadLogo(admin, PHOTO);
-  return { failedOrder, failedMail, draftInvoice, invoice, invoiceCopy, payment, writeOff, logo };
-}
-
 /** Each conflict note quotes both values of a field that some role may not see. */
 async function createConflicts({ admin, field, job, plannedLine }) {
   for (const [path, fieldName, winningValue, losingValue] of [
@@ -172,21 +144,6 @@ async function createInvitation({ admin }, { services: { db, settings } }) {
   const invitedUser = await admin.post('/staff/invite', { email: newEmail() });
   const invitationCode = await issueCode(db, settings.JWT_SECRET, invitedUser, '1 day');
   return { invitedUser, invitationCode };
-}
-
-async function createKitAndVariation({ admin, job, task, plannedLine, marker, officeText }) {
-  const kitItems = { lineIds: [plannedLine.id], taskIds: [task.id] };
-  const kit = await admin.post('/kits', { name: officeText, ...kitItems });
-  const [kitTask] = await admin.list('/kit-tasks');
-  const variation = await admin.post('/variations', { jobId: job.id, title: marker });
-  await admin.post(`/quotes/${variation.id}/add-kit`, { kitId: kit.id });
-  return { kit, kitTask, variation };
-}
-
-async function createLinkToken({ admin, variation }, { services }) {
-  await admin.post(`/quotes/${variation.id}/hand-over`);
-  const offer = await loadOffer(services.ledger.recordsOf(admin.user), variation.id);
-  return { linkToken: (await createQuoteLink(services, offer)).split('/').at(-1) };
 }
 
 async function createRepeatJob({ admin, otherJob }) {

@@ -44,3 +44,6 @@ export const allCases = [...routeCases, ...syncCases];
 /** The sample input of a route, for the fixture's user of `role`. */
 export const buildSample = async ({ buildInput }, fixture, role = 'admin') =>
   buildInput({ ...fixture, ...fixture.ownRecords[role] });
+
+export const findRouteCase = (route, cases = routeCases) =>
+  cases.find(routeCase => routeCase.route === route);
