@@ -68,3 +68,10 @@ test('a field worker cannot record a job’s clocked time', async () => {
   const { worker, path } = await createClockedJob();
   expect((await refusalOf(worker.post(path))).status).toBe(403);
 });
+
+test('a complete job with only clocked time is closed by an empty write-off', async () => {
+  const { admin, job } = await createClockedJob();
+  await admin.post(`/jobs/${job.id}/complete`);
+  await admin.post('/write-offs', { jobId: job.id, itemIds: [] });
+  expect(await admin.get(`/jobs/${job.id}`)).toMatchObject({ status: 'invoiced' });
+});
