@@ -6,32 +6,26 @@ import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
 import { getVisitDay, isRepeatOpen, listOccurrences } from '@jobwren/domain/repeats/recurrence';
 import { pauseRepeat, resumeRepeat, stopRepeat } from '@jobwren/domain/repeats/repeats';
-import { getSubtotal } from '@jobwren/domain/repeats/template';
 import { addDays } from '@jobwren/domain/time/zone';
 import {
   ActionButton,
-  Banner,
-  Facts,
   Inline,
   ItemRow,
   Page,
-  Pill,
   RoundButton,
   Section,
-  Surface,
   TwoColumns,
-  Txt,
   useConfirm,
   WithRecord,
 } from '../../components/common';
 import { usePagedRows } from '../../components/common/usePagedRows';
 import { jobPill, numberOf } from '../../components/records/statuses';
-import { formatFrequency, getRepeatPill } from '../../components/repeats/labels';
 import { useBusiness, useFormats } from '../../hooks/business';
-import { usePerform, useRecord } from '../../hooks/local';
+import { usePerform } from '../../hooks/local';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
 import { useToday } from '../../hooks/time';
 import { useJobsWithDay } from './repeatJobs';
+import { RepeatSummary } from './RepeatSummary';
 import { RepeatTemplate } from './RepeatTemplate';
 
 interface RepeatProps {
@@ -40,37 +34,6 @@ interface RepeatProps {
 
 const UPCOMING_COUNT = 3;
 const JOBS_PAGE_SIZE = 5;
-
-function RepeatSummary({ repeat }: RepeatProps) {
-  const { t } = useTranslation();
-  const { date, money } = useFormats();
-  const { quote } = repeat.template;
-  const client = useRecord('clients', repeat.clientId);
-  const site = useRecord('sites', repeat.siteId);
-  const price = quote
-    ? t('repeats.fixedPrice', { amount: money(getSubtotal(quote.lines)) })
-    : t('invoices.sources.actuals');
-  return (
-    <Surface>
-      <Inline top>
-        <Txt variant="section" grow>
-          {formatFrequency(repeat)}
-        </Txt>
-        <Pill {...getRepeatPill(repeat)} />
-      </Inline>
-      <Facts
-        facts={[
-          { label: t('repeats.client'), value: client?.name },
-          { label: t('repeats.site'), value: site?.address },
-          { label: t('repeats.price'), value: price },
-          { label: t('repeats.leadDays'), value: t('repeats.days', { count: repeat.leadDays }) },
-          { label: t('repeats.endDate'), value: repeat.endDate && date(repeat.endDate) },
-        ]}
-      />
-      {repeat.status === 'paused' && <Banner tone="warning" text={t('repeats.pausedHint')} />}
-    </Surface>
-  );
-}
 
 function UpcomingVisits({ repeat }: RepeatProps) {
   const { t } = useTranslation();
