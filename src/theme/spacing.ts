@@ -6,6 +6,7 @@ export const size = {
   /** The least that a gloved thumb can hit. */
   touch: 48,
   icon: 20,
+  smallIcon: 16,
   formWidth: 600,
   pageWidth: 1080,
   /** Compared with the window width divided by the font scale. */

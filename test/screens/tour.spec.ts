@@ -72,15 +72,18 @@ test('the signed-out screens are accessible', async ({ openApp }) => {
 
 test('the screens of a refused write are accessible', async ({ server, openApp }) => {
   const admin = await signUp(server);
-  const account = await admin.post('/accounts', { name: 'Harbour Builders' });
+  const client = await admin.post('/clients', { name: 'Harbour Builders' });
+  const quote = await admin.post('/quotes', { clientId: client.id, title: 'Garage lights' });
   const app = await openApp(admin);
   await app.tab('Sales');
-  await app.chip('Accounts');
-  await app.tapRow(account.name);
-  await app.tap('Edit account');
+  await app.chip('Quotes');
+  await app.tapRow(quote.title);
+  await app.chip('Details');
+  await app.tap('Edit');
   await app.setOffline(true);
-  await app.submit({ 'Organisation name': 'Harbour Homes' });
-  await admin.delete(`/accounts/${account.id}`);
+  await app.submit({ Title: 'Shed lights' });
+  await admin.post(`/quotes/${quote.id}/accept`);
+  await admin.post(`/quotes/${quote.id}/convert`);
   await app.setOffline(false);
   await app.text('A change was not accepted.').click();
 

@@ -29,7 +29,7 @@ export function Blank({ icon, title, hint, action }: BlankProps) {
           {hint}
         </Txt>
       )}
-      {action && <ActionButton look="tinted" {...action} />}
+      {action && <ActionButton look="tinted" {...action} style={styles.action} />}
     </Stack>
   );
 }
@@ -44,4 +44,7 @@ export function Waiting() {
   );
 }
 
-const styles = StyleSheet.create({ blank: { alignItems: 'center', padding: space.xl } });
+const styles = StyleSheet.create({
+  blank: { alignItems: 'center', padding: space.xl },
+  action: { marginTop: space.sm },
+});

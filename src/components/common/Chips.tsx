@@ -61,7 +61,12 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', columnGap: space.sm },
   wrap: { flexWrap: 'wrap' },
-  target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
+  target: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    paddingVertical: space.xs,
+    justifyContent: 'center',
+  },
   chip: {
     alignItems: 'center',
     paddingHorizontal: space.md,

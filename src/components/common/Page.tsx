@@ -10,6 +10,7 @@ import { useWorkspace } from '../../hooks/contexts';
 import { colors, size, space } from '../../theme';
 import { Stack } from './Layout';
 import { TitleBar, type TitleBarProps } from './TitleBar';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from './Txt';
 import { useBottomInset } from './useBottomInset';
 
 interface BodyProps {
@@ -46,7 +47,7 @@ function Footer({ children }: { children: ReactNode }) {
     !!children && (
       <View style={[styles.footer, { paddingBottom }]}>
         <Stack gap="sm" style={[styles.column, styles.narrow]}>
-          {children}
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
         </Stack>
       </View>
     )

@@ -5,12 +5,13 @@ import { Txt } from './Txt';
 export interface PillProps {
   label: string;
   tone?: Tone;
+  numberOfLines?: number;
 }
 
-export function Pill({ label, tone = 'neutral' }: PillProps) {
+export function Pill({ label, tone = 'neutral', numberOfLines }: PillProps) {
   return (
     <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
-      <Txt variant="caption" color={tones[tone].strong} numberOfLines={2}>
+      <Txt variant="caption" color={tones[tone].strong} numberOfLines={numberOfLines}>
         {label}
       </Txt>
     </View>

@@ -20,7 +20,7 @@ export function SearchBox({ label, value, autoFocus, onChange }: SearchBoxProps)
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"
-      before={<Search size={size.icon} color={colors.quiet} />}
+      before={<Search size={size.smallIcon} color={colors.quiet} />}
     />
   );
 }

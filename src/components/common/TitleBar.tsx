@@ -10,7 +10,7 @@ import { Inline, Stack } from './Layout';
 import { Pill } from './Pill';
 import { RoundButton } from './RoundButton';
 import { SyncPill } from './SyncPill';
-import { Txt } from './Txt';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext, Txt } from './Txt';
 
 export interface TitleBarProps {
   title: string;
@@ -25,8 +25,6 @@ export interface TitleBarProps {
   band?: ReactNode;
 }
 
-/** The bar never scrolls away, so large text must leave room for the content. */
-const MAX_FONT_SCALE = 1.3;
 const MAX_SHORT_TITLE_LENGTH = 25;
 
 export function TitleBar({ title, subtitle, leading, actions, badge, band }: TitleBarProps) {
@@ -36,49 +34,45 @@ export function TitleBar({ title, subtitle, leading, actions, badge, band }: Tit
   const isLongTitle = title.length > MAX_SHORT_TITLE_LENGTH;
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={{ backgroundColor: useAccent().strong }}>
-      <Stack gap="sm" style={[styles.bar, isPushed && styles.pushed]}>
-        <Inline style={styles.row}>
-          {isPushed ? (
-            <RoundButton onBand label={t('common.back')} icon={ArrowLeft} onPress={go.goBack} />
-          ) : (
-            leading
-          )}
-          <Stack gap="none" grow>
-            <Txt
-              variant={isLongTitle ? 'section' : 'heading'}
-              role="heading"
-              color={colors.inverse}
-              numberOfLines={isLongTitle ? 2 : 1}
-              adjustsFontSizeToFit
-              minimumFontScale={0.8}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {title}
-            </Txt>
-            {!!subtitle && (
-              <Txt
-                variant="meta"
-                color={colors.inverseQuiet}
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-              >
-                {subtitle}
-              </Txt>
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <Stack gap="sm" style={[styles.bar, isPushed && styles.pushed]}>
+          <Inline style={styles.row}>
+            {isPushed ? (
+              <RoundButton onBand label={t('common.back')} icon={ArrowLeft} onPress={go.goBack} />
+            ) : (
+              leading
             )}
-          </Stack>
-          {!badge && <SyncPill />}
-          {!!actions && <Inline gap="none">{actions}</Inline>}
-        </Inline>
-        {!!badge && (
-          <Inline>
-            <Inline grow>
-              <Pill label={badge} />
-            </Inline>
-            <SyncPill />
+            <Stack gap="none" grow>
+              <Txt
+                variant={isLongTitle ? 'section' : 'heading'}
+                role="heading"
+                color={colors.inverse}
+                numberOfLines={isLongTitle ? 2 : 1}
+                adjustsFontSizeToFit
+                minimumFontScale={0.8}
+              >
+                {title}
+              </Txt>
+              {!!subtitle && (
+                <Txt variant="meta" color={colors.inverseQuiet} numberOfLines={1}>
+                  {subtitle}
+                </Txt>
+              )}
+            </Stack>
+            {!badge && <SyncPill />}
+            {!!actions && <Inline gap="none">{actions}</Inline>}
           </Inline>
-        )}
-        {band}
-      </Stack>
+          {!!badge && (
+            <Inline>
+              <Inline grow>
+                <Pill label={badge} numberOfLines={1} />
+              </Inline>
+              <SyncPill />
+            </Inline>
+          )}
+          {band}
+        </Stack>
+      </MaxFontScaleContext>
     </SafeAreaView>
   );
 }

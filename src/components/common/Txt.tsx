@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { type } from '../../theme';
 
@@ -11,10 +12,15 @@ interface TxtProps extends TextProps {
   grow?: boolean;
 }
 
+export const MaxFontScaleContext = createContext(2);
+
+/** For bars that never scroll away, so that large text leaves room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 export function Txt({ variant = 'body', color, figures, center, grow, style, ...props }: TxtProps) {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
       style={[
         type[variant],
         styles.text,

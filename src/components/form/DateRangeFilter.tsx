@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   dateRangePresets,
   getPresetRange,
@@ -11,6 +12,7 @@ import {
 import { useFormats } from '../../hooks/business';
 import { useDevice } from '../../hooks/contexts';
 import { useToday } from '../../hooks/time';
+import { space } from '../../theme';
 import { Chips, Inline, Stack } from '../common';
 import { PickerBox } from './PickerBox';
 
@@ -48,7 +50,7 @@ export function DateRangeFilter({
   }
 
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={styles.filter}>
       <Chips<DateRangePreset | 'custom'>
         options={presets.map(preset => ({ value: preset, label: t(`dateRange.${preset}`) }))}
         value={selectedPreset ?? 'custom'}
@@ -77,3 +79,6 @@ export function DateRangeFilter({
     </Stack>
   );
 }
+
+// Cancels the transparent part of the chips' touch targets.
+const styles = StyleSheet.create({ filter: { marginTop: -space.sm } });
