@@ -64,6 +64,7 @@ export function QuoteLines({ quote, lines, editable }: QuoteLinesProps) {
           )}
           {hasKits && (
             <ActionButton
+              grow
               look="tinted"
               icon={PackagePlus}
               label={t('kits.add.title')}
