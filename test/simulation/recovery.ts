@@ -46,7 +46,9 @@ function waitForBackgroundJobs({ cluster, journal }) {
     interruptedIds.forEach(id => journal.interruptedJobIds.add(id));
     const dueJob = await cluster
       .db('graphile_worker.jobs')
-      .whereRaw('run_at <= now() or attempts > 0')
+      .whereRaw('(run_at <= now() or attempts > 0)')
+      // A running job that is replaced loses its key and its attempts. A kill leaves that row behind.
+      .whereRaw('not (key is null and attempts >= max_attempts and locked_at is null)')
       .first('id');
     return !dueJob;
   });
