@@ -11,25 +11,23 @@ const LABOUR_BY_USER_AND_JOB = `
 
 export const staffQuery: ReportQuery = {
   sources: {
-    labour: LABOUR,
-    user_jobs: 'select distinct user_id, job_id from labour',
-    job_counts: 'select user_id, count(job_id) as job_count from user_jobs group by user_id',
     user_totals: `
-      select user_id, max(day) as day,
+      select user_id, max(day) as day, array_remove(array_agg(distinct job_id), null) as job_ids,
         coalesce(sum(minutes) filter (where job_id is not null), 0) as job_minutes,
         coalesce(sum(minutes) filter (where job_id is null), 0) as other_minutes,
         coalesce(sum(charge_cents) filter (where job_id is not null), 0) * 0.01 as charge_value,
         sum(cost_cents) * 0.01 as labour_cost
-      from labour
+      from (${LABOUR}) labour
       group by user_id`,
   },
   rows: `
-    select users.id, users.name as person, user_totals.*, job_count,
+    select users.id, users.name as person, user_totals.*, cardinality(job_ids) as job_count,
       ${toPercent('job_minutes', 'job_minutes + other_minutes')} as utilisation
-    from user_totals join job_counts using (user_id) ${JOIN_USER}`,
+    from user_totals ${JOIN_USER}`,
   orderBy: 'job_minutes desc, person',
   totals: {
-    jobCount: '(select count(job_id) from (select distinct job_id from user_jobs) job_ids)',
+    jobCount:
+      '(select count(*) from (select distinct unnest(job_ids) from user_totals) worked_jobs)',
     utilisation: toPercent('sum(job_minutes)', 'sum(job_minutes + other_minutes)'),
   },
   chart: 'select person as label, job_minutes, other_minutes from report_rows',
