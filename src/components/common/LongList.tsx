@@ -9,6 +9,7 @@ import type { Action } from './ActionButton';
 import { Blank, Waiting, type BlankProps } from './Blank';
 import { FloatingAddButton } from './FloatingAddButton';
 import { useIsWide } from './Layout';
+import { ListCell } from './ListCell';
 import { ListControls } from './ListControls';
 import { usePullToRefresh } from './Page';
 import { PauseWhenCovered } from './PauseWhenCovered';
@@ -68,6 +69,7 @@ export function LongList<Item>({
           data={items}
           numColumns={columns}
           keyExtractor={keyOf}
+          CellRendererComponent={ListCell}
           renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
           ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
           ListEmptyComponent={<NoRows empty={empty} searching={!!search?.value.trim()} />}
