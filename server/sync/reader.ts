@@ -17,9 +17,14 @@ export class Reader {
     this.visibleKinds = kinds.filter(kind => sightOf(actor, kind));
   }
 
+  /** The plain part of the actor's access rule, as SQL. */
+  buildAccessCondition(kind: Kind): SqlFragment {
+    return buildCondition(kind, [sightOf(this.actor, kind)?.where?.(this.actor) ?? {}]);
+  }
+
   /** The rows that match `condition` and the plain part of the actor's access rule. */
   async selectChanges(kind: Kind, condition: SqlFragment): Promise<Change[]> {
-    const access = buildCondition(kind, [sightOf(this.actor, kind)?.where?.(this.actor) ?? {}]);
+    const access = this.buildAccessCondition(kind);
     const rows = await this.records.selectWhere(kind, {
       sql: `${access.sql} and ${condition.sql}`,
       bindings: [...access.bindings, ...condition.bindings],

@@ -20,12 +20,16 @@ export const IS_ARCHIVED = `not ${IS_ACTIVE_ROW} and (${ACTIVE_FAMILY_IDS} and i
 
 /** The first `limit` rows of the working set after `afterId`, found without scanning the history. */
 function buildPageCondition(
-  businessId: string,
+  reader: Reader,
   kind: Kind,
   afterId: string,
   limit: number,
 ): SqlFragment {
-  const selectIds = `select id from ${sqlName(kind)} where business_id = ?`;
+  const { businessId } = reader.actor;
+  // Applied before `limit`, because a page with fewer rows is taken as the end of its kind.
+  const access = reader.buildAccessCondition(kind);
+  const selectIds = `select id from ${sqlName(kind)} where business_id = ? and ${access.sql}`;
+  const selectBindings = [businessId, ...access.bindings];
   // With `or` in place of `union`, PostgreSQL would search the whole array again for each row.
   return {
     sql: `id = any(array(
@@ -34,7 +38,7 @@ function buildPageCondition(
           union all ${selectIds} and not is_open and root_id = any(array(${ACTIVE_FAMILY_IDS})))
         select id from members where id > ? order by id limit ?))
       order by id`,
-    bindings: [businessId, businessId, businessId, afterId, limit],
+    bindings: [...selectBindings, ...selectBindings, businessId, afterId, limit],
   };
 }
 
@@ -50,12 +54,7 @@ export async function readCopyPage(reader: Reader, cursor: Cursor, from: Ref): P
   for (const kind of remainingKinds) {
     if (changes.length < PAGE_ROWS) {
       const afterId = kind === from.kind ? from.id : NIL;
-      const condition = buildPageCondition(
-        reader.actor.businessId,
-        kind,
-        afterId,
-        PAGE_ROWS - changes.length,
-      );
+      const condition = buildPageCondition(reader, kind, afterId, PAGE_ROWS - changes.length);
       changes.push(...(await reader.selectChanges(kind, condition)));
     }
   }
