@@ -6,6 +6,7 @@ import { route } from '../http/route';
 import type { Ledger } from './ledger';
 
 const LONGEST_WAIT_SECONDS = 25;
+const CONNECTION_CLOSED = 'connection closed';
 
 const isEmptyPage = ({ changes, more, fresh }: ChangePage) =>
   changes.length === 0 && !more && !fresh;
@@ -16,13 +17,16 @@ async function waitForChanges(
   actor: Actor,
   since: string | undefined,
   signal: AbortSignal,
-): Promise<ChangePage> {
+): Promise<ChangePage | undefined> {
   // Subscribes before each read, so that no write falls between the two.
   let nextWrite = ledger.nextWrite(actor, signal);
   let page = await ledger.changes(actor, since);
   let shouldWait = page.cursor === since;
   while (shouldWait) {
     await nextWrite;
+    if (signal.reason === CONNECTION_CLOSED) {
+      return undefined;
+    }
     nextWrite = ledger.nextWrite(actor, signal);
     const { cursor } = page;
     page = await ledger.changes(actor, cursor);
@@ -76,7 +80,7 @@ export const syncRoutes = (ledger: Ledger) => [
       const timer = setTimeout(() => timeout.abort(), wait * 1000);
       response.once('close', () => {
         clearTimeout(timer);
-        timeout.abort();
+        timeout.abort(CONNECTION_CLOSED);
       });
       return waitForChanges(ledger, actor, since, timeout.signal);
     },
