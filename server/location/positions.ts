@@ -2,8 +2,7 @@ import type { Knex } from 'knex';
 import type { Actor } from '@jobwren/domain/access/roles';
 import type { TeamPosition } from '@jobwren/domain/location/positions';
 
-/** Stores `position` unless a later one is stored. Returns false if the actor is not clocked in. */
-export async function savePosition(
+async function upsertIfClockedIn(
   db: Knex,
   actor: Actor,
   { lat, lng, at }: Omit<TeamPosition, 'userId'>,
@@ -24,6 +23,16 @@ export async function savePosition(
     { businessId: actor.businessId, userId: actor.id, lat, lng, at },
   );
   return rowCount > 0;
+}
+
+/** Stores `position` unless a later one is stored. Returns false if the actor is not clocked in. */
+export async function savePosition(
+  db: Knex,
+  actor: Actor,
+  position: Omit<TeamPosition, 'userId'>,
+): Promise<boolean> {
+  // A concurrent task switch opens an entry that only the second statement's snapshot contains.
+  return (await upsertIfClockedIn(db, actor, position)) || upsertIfClockedIn(db, actor, position);
 }
 
 export async function deletePosition(db: Knex, actor: Actor): Promise<void> {
