@@ -8,6 +8,8 @@ import { createServerResources } from '../support/realServer';
 import { buildServer, spawnServer } from '../support/serverProcess';
 
 export const SERVER_COUNT = 2;
+/** A query that was in flight at a kill or a connection drop can still lock a job this much later. */
+const IN_FLIGHT_MARGIN = '3 seconds';
 
 /** Starts two production server processes on one throwaway database, behind a TCP proxy. */
 export async function startCluster() {
@@ -58,10 +60,10 @@ export async function startCluster() {
       );
       const { rows } = await db.raw(
         `update graphile_worker._private_jobs set locked_at = null, locked_by = null
-         where locked_at < :interruptedAt::timestamptz + interval '1 second'
-           and now() > :interruptedAt::timestamptz + interval '1 second'
+         where locked_at < :interruptedAt::timestamptz + :margin::interval
+           and now() > :interruptedAt::timestamptz + :margin::interval
          returning payload->>'id' as id`,
-        { interruptedAt },
+        { interruptedAt, margin: IN_FLIGHT_MARGIN },
       );
       await db.raw(`select pg_notify('jobs:insert', '{"count":4}')`);
       return rows.map(row => row.id);
