@@ -10,9 +10,16 @@ export function recordMailResult(
   errorMessage?: string,
 ): Promise<void> {
   return ledger.write(sender, async ctx => {
+    const stored = await ctx.related('mails', mailId);
+    // A call is repeated if its commit's reply is lost. A cancelled mail can still have been sent.
+    const isRecorded =
+      errorMessage === undefined ? stored.status === 'sent' : stored.status !== 'queued';
+    if (isRecorded) {
+      return;
+    }
     const mail = ctx.update(
       'mails',
-      await ctx.related('mails', mailId),
+      stored,
       errorMessage === undefined
         ? { status: 'sent', sentAt: ctx.at }
         : { status: 'failed', error: errorMessage.slice(0, 200) },

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { recordMailResult } from '../../server/mail/recordResult';
 import { createPhoto, uploadContent } from '../support/files';
 import { openJob, refusalOf, signUp } from '../support/firm';
 import { setUpServerFixture } from '../support/serverFixture';
@@ -69,4 +70,13 @@ test('a photo of another job is refused', async () => {
 test('an address is required when the client has none', async () => {
   const { sendUpdate } = await setUpJob({ email: '' });
   expect((await refusalOf(sendUpdate())).errors).toMatchObject([{ field: 'to' }]);
+});
+
+test('a mail result that is recorded twice adds one history entry', async () => {
+  const { admin, sendUpdate, listUpdateHistory } = await setUpJob();
+  await sendUpdate();
+  await expect.poll(listUpdateHistory).toHaveLength(1);
+  const [mail] = await admin.list('/mails');
+  await recordMailResult(server.services, admin.user, mail.id);
+  expect(await listUpdateHistory()).toHaveLength(1);
 });
