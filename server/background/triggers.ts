@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { Kind, Row } from '@jobwren/domain/records/collections';
 import type { Draft } from '@jobwren/domain/records/draft';
 import { getLongShiftDeadline } from '@jobwren/domain/time/flags';
@@ -22,15 +23,22 @@ const createDeletionTrigger = (kind: Kind) => async (draft: Draft) =>
       : [],
   );
 
+/** Compares `stamps`, since an offline edit leaves `updatedAt` unchanged if a later one came first. */
+const findActivatedOrEditedRepeats = async (draft: Draft) =>
+  (await draft.changesOf('repeatJobs')).flatMap(({ before, after }) =>
+    after?.status === 'active' &&
+    (before?.status !== 'active' || !isEqual(before.stamps, after.stamps))
+      ? { businessId: after.businessId, id: after.id, runAt: new Date().toISOString() }
+      : [],
+  );
+
 const triggers = {
   removeStoredFile: createDeletionTrigger('files'),
   deliverMail: trigger('mails', mail => (mail.status === 'queued' ? mail.createdAt : null)),
   deleteEdition: findReplacedEditions,
   sendReminder: trigger('reminders', reminder => (reminder.sentApp ? null : reminder.at)),
   flagLongShift: trigger('timeEntries', getLongShiftDeadline),
-  createRepeatJobs: trigger('repeatJobs', repeat =>
-    repeat.status === 'active' ? repeat.updatedAt : null,
-  ),
+  createRepeatJobs: findActivatedOrEditedRepeats,
 };
 
 export type TaskName = keyof typeof triggers;

@@ -239,3 +239,10 @@ describe('a repeat of a quoted job', () => {
     expect(await admin.list('/quotes')).toMatchObject([{ number: 'Q-0001' }]);
   });
 });
+
+test('an edit older than the repeat’s last change creates the job that it makes due', async () => {
+  const { admin, path, listCreatedJobs } = await setUpRepeat();
+  const updatedAt = new Date(Date.now() - 3600_000).toISOString();
+  await admin.patch(path, { nextDate: getDateFromToday(10), updatedAt });
+  await expect.poll(listCreatedJobs).toHaveLength(1);
+});
