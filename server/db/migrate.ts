@@ -11,13 +11,13 @@ import * as schedule from '../migrations/009_schedule';
 import * as files from '../migrations/010_files';
 import * as location from '../migrations/011_location';
 import * as invoices from '../migrations/012_invoices';
-import * as performance from '../migrations/014_performance';
-import * as timeTotals from '../migrations/014_time_totals';
-import * as proof from '../migrations/015_proof';
 import * as reports from '../migrations/013_reports';
+import * as indexes from '../migrations/014_indexes';
+import * as timeTotals from '../migrations/015_time_totals';
+import * as repeatsAndSignatures from '../migrations/016_repeats_and_signatures';
+import * as quoteLinksAndFollowUps from '../migrations/017_quote_links_and_follow_ups';
+import * as kitsAndVariations from '../migrations/018_kits_and_variations';
 import * as refusedWrites from '../migrations/019_refused_writes';
-import * as online from '../migrations/016_online';
-import * as kits from '../migrations/017_kits';
 
 // Listed here, and not read from a folder, because the server is built into one file.
 const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
@@ -33,13 +33,13 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '010_files': files,
   '011_location': location,
   '012_invoices': invoices,
-  '014_performance': performance,
-  '014_time_totals': timeTotals,
-  '015_proof': proof,
   '013_reports': reports,
+  '014_indexes': indexes,
+  '015_time_totals': timeTotals,
+  '016_repeats_and_signatures': repeatsAndSignatures,
+  '017_quote_links_and_follow_ups': quoteLinksAndFollowUps,
+  '018_kits_and_variations': kitsAndVariations,
   '019_refused_writes': refusedWrites,
-  '016_online': online,
-  '017_kits': kits,
 };
 
 type Entry = [name: string, migration: Pick<Knex.Migration, 'up'>];
