@@ -10,7 +10,7 @@ import { findVisible } from '../records/routes';
 import type { Services } from '../services';
 import { sendDownload } from './download';
 import { getFileDirectory, ORIGINAL_NAME, THUMBNAIL_NAME } from './storage';
-import { receiveUpload } from './upload';
+import { cancelUpload, receiveUpload } from './upload';
 
 export function createFileRoutes(services: Services): Route[] {
   const { ledger, settings } = services;
@@ -25,6 +25,17 @@ export function createFileRoutes(services: Services): Route[] {
       status: 201,
       output: files.schema,
       handle: ({ actor, request, response }) => receiveUpload(services, actor, request, response),
+    }),
+    route({
+      route: 'DELETE /uploads/:id',
+      title: 'Cancel one of the caller’s own uploads, whether or not it has arrived',
+      roles: everyone,
+      status: 204,
+      input: byId,
+      async handle({ actor, input }) {
+        await cancelUpload(services, actor, input.id);
+        return {};
+      },
     }),
     route({
       route: 'GET /files/:id',

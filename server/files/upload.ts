@@ -57,3 +57,19 @@ export async function receiveUpload(
     await removeDirectory(stagingDirectory);
   }
 }
+
+/** Deletes the actor's upload `id`, whether it has arrived or is still in transit. */
+export function cancelUpload({ ledger }: Services, actor: Actor, id: string): Promise<void> {
+  return ledger.write(actor, async (ctx, trx) => {
+    const file = await ctx.records.get('files', id);
+    if (!file) {
+      // `findEarlierUpload` reads this row. Version 0 precedes every cursor, so no phone receives it.
+      await trx('deletions')
+        .insert({ business_id: actor.businessId, version: 0, kind: 'files', id })
+        .onConflict()
+        .ignore();
+    } else if (file.uploaderId === actor.id) {
+      ctx.records.remove('files', id);
+    }
+  });
+}

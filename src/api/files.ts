@@ -21,8 +21,8 @@ export const postFile = (
     signal,
   });
 
-export const deleteFile = (api: Api, id: string, signal?: AbortSignal) =>
-  api.request({ method: 'DELETE', path: `/files/${id}`, signal });
+export const cancelUpload = (api: Api, id: string, signal?: AbortSignal) =>
+  api.request({ method: 'DELETE', path: `/uploads/${id}`, signal });
 
 export async function fetchUploadedFileIds(api: Api, uploaderId: string): Promise<Set<string>> {
   const ids = new Set<string>();

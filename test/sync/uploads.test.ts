@@ -4,8 +4,14 @@ import { MAX_FILE_BYTES } from '@jobwren/domain/files/limits';
 import { leadWrites } from '@jobwren/domain/sales/leads';
 import { Unreachable } from '../../src/api/api';
 import { NotStored } from '../../src/services/replica';
-import { createDocument, createPhoto, downloadContent, toLocalFile } from '../support/files';
-import { openJob, refusalOf, signUp } from '../support/firm';
+import {
+  createDocument,
+  createPhoto,
+  downloadContent,
+  toLocalFile,
+  uploadContent,
+} from '../support/files';
+import { hire, openJob, refusalOf, signUp } from '../support/firm';
 import { openPhone } from '../support/phone';
 import { setUpServerFixture } from '../support/serverFixture';
 
@@ -159,6 +165,22 @@ describe('after a lost reply', () => {
     expect(await listServerFiles()).toEqual([]);
   });
 
+  test('a deletion reaches the server after its worker was taken off the job', async () => {
+    const worker = await hire(server, admin);
+    const task = await admin.post('/tasks', {
+      jobId: job.id,
+      name: 'Fit',
+      assigneeIds: [worker.id],
+    });
+    phone = await openPhone(server, worker);
+    const id = await addFile();
+    await sendWithLostReply();
+    await admin.patch(`/tasks/${task.id}`, { assigneeIds: [] });
+    await phone.fileActions.deleteFile(id);
+    await syncEverything();
+    expect(await listServerFiles()).toEqual([]);
+  });
+
   test("another user's deletion stands", async () => {
     const id = await addFile();
     await sendWithLostReply();
@@ -213,4 +235,18 @@ describe('a refused file', () => {
     }
     expect(await getLocalFile(id)).toMatchObject({ uploadState });
   });
+});
+
+test('an upload that arrives after its deletion is refused', async () => {
+  const id = await addFile();
+  await phone.fileActions.deleteFile(id);
+  await syncEverything();
+  const lateUpload = uploadContent(admin, createDocument(), { jobId: job.id, id });
+  expect(await refusalOf(lateUpload)).toMatchObject({ code: 'files.deleted' });
+});
+
+test('a user cannot cancel another user’s upload', async () => {
+  const { id } = await uploadContent(admin, createDocument(), { jobId: job.id });
+  await (await hire(server, admin)).delete(`/uploads/${id}`);
+  expect(await listServerFiles()).toMatchObject([{ id }]);
 });

@@ -3,7 +3,7 @@ import { refuse, Refusal, type Problem } from '@jobwren/domain/core/refusal';
 import { fileWrites } from '@jobwren/domain/files/operations';
 import { getParentRef } from '@jobwren/domain/files/parent';
 import type { Row } from '@jobwren/domain/records/collections';
-import { deleteFile, postFile } from '../../api/files';
+import { cancelUpload, postFile } from '../../api/files';
 import { Signal } from '../../utils/signal';
 import type { FileDependencies } from './dependencies';
 import type { Upload } from './uploadQueue';
@@ -73,12 +73,11 @@ export class Uploader {
   }
 
   private async sendDeletion(file: Row<'files'>, signal?: AbortSignal): Promise<void> {
-    await deleteFile(this.dependencies.api, file.id, signal);
+    await cancelUpload(this.dependencies.api, file.id, signal);
     await this.dependencies.uploadQueue.updateUpload(file.id, () => null);
   }
 
   private async recordRefusal({ file, isDeleted }: Upload, problem: Problem): Promise<void> {
-    // A deletion is refused when the server never received the file.
     const isObsolete = isDeleted || problem.code === 'files.deleted';
     await this.dependencies.uploadQueue.updateUpload(file.id, upload =>
       isObsolete ? null : { ...upload, problem },
