@@ -27,7 +27,7 @@ export function createFileRoutes(services: Services): Route[] {
       handle: ({ actor, request, response }) => receiveUpload(services, actor, request, response),
     }),
     route({
-      route: 'DELETE /uploads/:id',
+      route: 'DELETE /files/:id/upload',
       title: 'Cancel one of the caller’s own uploads, whether or not it has arrived',
       roles: everyone,
       status: 204,

@@ -22,7 +22,7 @@ export const postFile = (
   });
 
 export const cancelUpload = (api: Api, id: string, signal?: AbortSignal) =>
-  api.request({ method: 'DELETE', path: `/uploads/${id}`, signal });
+  api.request({ method: 'DELETE', path: `/files/${id}/upload`, signal });
 
 export async function fetchUploadedFileIds(api: Api, uploaderId: string): Promise<Set<string>> {
   const ids = new Set<string>();

@@ -247,6 +247,6 @@ test('an upload that arrives after its deletion is refused', async () => {
 
 test('a user cannot cancel another user’s upload', async () => {
   const { id } = await uploadContent(admin, createDocument(), { jobId: job.id });
-  await (await hire(server, admin)).delete(`/uploads/${id}`);
+  await (await hire(server, admin)).delete(`/files/${id}/upload`);
   expect(await listServerFiles()).toMatchObject([{ id }]);
 });
