@@ -1,4 +1,4 @@
-import { isJobUnderWay } from '../jobs/status';
+import { isJobUnderWay } from '../jobs/statusPredicates';
 import type { Kind, Row } from '../records/collections';
 import type { Source, Where } from '../records/source';
 import type { Actor, Role } from './roles';

@@ -23,7 +23,7 @@ export type ExportSettings = z.output<typeof exportSettings>;
 type Region = Pick<Row<'business'>, 'currency' | 'locale' | 'taxLabel'>;
 type TaxNamePair = [taxed: string, taxFree: string];
 
-export function getDefaultTaxName(format: ExportFormat, region: Region, rate: string): string {
+function getDefaultTaxName(format: ExportFormat, region: Region, rate: string): string {
   const namesByCurrency: Record<ExportFormat, Record<string, TaxNamePair>> = {
     plain: {},
     xero: {

@@ -5,7 +5,7 @@ import { parties } from '../documents/parties';
 import { lineItems } from '../lines/records';
 import { collection } from '../records/collection';
 
-export const invoiceStatuses = ['draft', 'issued', 'sent', 'paid', 'void'] as const;
+const invoiceStatuses = ['draft', 'issued', 'sent', 'paid', 'void'] as const;
 export const invoiceLayouts = ['detailed', 'summary'] as const;
 export const instalmentTypes = ['deposit', 'progress'] as const;
 

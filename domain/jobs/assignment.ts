@@ -4,7 +4,7 @@ import { nameOf } from '../operations/context';
 import { byId, operation } from '../operations/operation';
 import { say } from '../text/say';
 import { addJobHistory } from './history';
-import { isJobUnderWay } from './status';
+import { isJobUnderWay } from './statusPredicates';
 
 /** Assigns an unassigned job task to the actor. Of two concurrent claims, the first to sync wins. */
 export const takeTask = operation({

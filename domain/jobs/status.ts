@@ -5,11 +5,9 @@ import { byId, operation } from '../operations/operation';
 import type { Row } from '../records/collections';
 import { say } from '../text/say';
 import { addJobHistory } from './history';
+import { isJobFinished, isJobUnderWay } from './statusPredicates';
 
 type Job = Row<'jobs'>;
-
-export const isJobUnderWay = (job: Job) => job.status === 'scheduled' || job.status === 'active';
-export const isJobFinished = (job: Job) => job.status === 'complete' || job.status === 'invoiced';
 
 // Each transition is idempotent, so two phones that make the same one both succeed.
 const transition = { kind: 'jobs', roles: officeStaff, input: byId } as const;

@@ -1,4 +1,4 @@
-import { isJobUnderWay } from '../jobs/status';
+import { isJobUnderWay } from '../jobs/statusPredicates';
 import type { Row } from '../records/collections';
 import { inOrder } from '../records/order';
 import type { Source } from '../records/source';

@@ -1,4 +1,4 @@
-import { isJobFinished } from '../jobs/status';
+import { isJobFinished } from '../jobs/statusPredicates';
 import type { Kind, Row } from '../records/collections';
 import type { Where } from '../records/source';
 import { isOpenStage } from '../sales/records';

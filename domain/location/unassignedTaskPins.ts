@@ -1,4 +1,4 @@
-import { isJobUnderWay } from '../jobs/status';
+import { isJobUnderWay } from '../jobs/statusPredicates';
 import type { Row } from '../records/collections';
 import type { Draft } from '../records/draft';
 

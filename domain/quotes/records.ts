@@ -4,7 +4,7 @@ import * as field from '../core/fields';
 import { documentFields } from '../documents/fields';
 import { collection } from '../records/collection';
 
-export const quoteStatuses = ['draft', 'sent', 'accepted', 'declined', 'converted'] as const;
+const quoteStatuses = ['draft', 'sent', 'accepted', 'declined', 'converted'] as const;
 
 /** What the PDF shows: priced lines, lines without prices, or the totals alone. */
 export const quoteLayouts = ['detailed', 'unpriced', 'totals'] as const;

@@ -36,7 +36,7 @@ export function addWorkingDays(day: string, count: number, hours: WorkingHours):
 }
 
 /** The first instant within working hours that is not before `instant`. */
-export function getNextWorkingInstant(instant: string, hours: WorkingHours): string {
+function getNextWorkingInstant(instant: string, hours: WorkingHours): string {
   const day = dayOf(instant, hours.timeZone);
   const workday = getWorkday(day, hours);
   return isWorkingDay(day, hours) && instant < workday.end

@@ -2,7 +2,6 @@ import { isEqual } from 'es-toolkit';
 import type { Kind, Row } from '@jobwren/domain/records/collections';
 import type { Draft } from '@jobwren/domain/records/draft';
 import { getLongShiftDeadline } from '@jobwren/domain/time/flags';
-import { findReplacedEditions } from '../purchasing/editionCleanup';
 
 /** When a record calls for its task to run, or null where it does not. */
 const trigger =
@@ -31,6 +30,16 @@ const findActivatedOrEditedRepeats = async (draft: Draft) =>
       ? { businessId: after.businessId, id: after.id, runAt: new Date().toISOString() }
       : [],
   );
+
+/** One job for each edition that `draft` replaces, or whose supplier it deletes. */
+async function findReplacedEditions(draft: Draft) {
+  const changes = await draft.changesOf('suppliers');
+  return changes.flatMap(({ before, after }) =>
+    before?.editionId && before.editionId !== after?.editionId
+      ? { businessId: before.businessId, id: before.editionId, runAt: new Date().toISOString() }
+      : [],
+  );
+}
 
 const triggers = {
   removeStoredFile: createDeletionTrigger('files'),

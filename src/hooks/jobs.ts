@@ -2,7 +2,7 @@ import { orderBy, sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isTaskDueOn } from '@jobwren/domain/jobs/dueTasks';
-import { isJobUnderWay } from '@jobwren/domain/jobs/status';
+import { isJobUnderWay } from '@jobwren/domain/jobs/statusPredicates';
 import type { Row } from '@jobwren/domain/records/collections';
 import { sortByKey } from '../utils/sort';
 import { useBusiness, useMe, useStaff } from './business';

@@ -18,7 +18,7 @@ async function waitUntil(description, isDone) {
 }
 
 /** Whether the upload is refused, or waits for a parent record whose own write was refused. */
-export const needsAttention = ({ outbox }, { file, problem, isDeleted }) =>
+const needsAttention = ({ outbox }, { file, problem, isDeleted }) =>
   !isDeleted &&
   (!!problem ||
     outbox.refused.some(({ makes }) => makes.includes(file.jobId ?? file.leadId ?? file.quoteId)));

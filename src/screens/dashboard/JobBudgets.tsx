@@ -1,7 +1,7 @@
 import { orderBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { getBudgetRatio } from '@jobwren/domain/jobs/budget';
-import { isJobUnderWay } from '@jobwren/domain/jobs/status';
+import { isJobUnderWay } from '@jobwren/domain/jobs/statusPredicates';
 import { Section } from '../../components/common';
 import { JobRow } from '../../components/jobs/JobRow';
 import { useMe } from '../../hooks/business';

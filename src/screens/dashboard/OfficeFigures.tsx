@@ -6,7 +6,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { getBudgetRatio } from '@jobwren/domain/jobs/budget';
-import { isJobUnderWay } from '@jobwren/domain/jobs/status';
+import { isJobUnderWay } from '@jobwren/domain/jobs/statusPredicates';
 import { cents, exact, sum } from '@jobwren/domain/money/decimal';
 import { buildPipeline } from '@jobwren/domain/sales/pipeline';
 import { useFormats, useMe } from '../../hooks/business';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { canEditFile } from '@jobwren/domain/files/operations';
 import type { Row } from '@jobwren/domain/records/collections';
 import { ActionButton, Inline, ItemRow, Page, RoundButton, Surface } from '../../components/common';
-import { FileThumbnail } from '../../components/files';
+import { FileThumbnail } from '../../components/files/FileThumbnail';
 import { getUploadPill } from '../../components/files/uploadPill';
 import { useDeleteFile } from '../../components/files/useDeleteFile';
 import { useMe } from '../../hooks/business';

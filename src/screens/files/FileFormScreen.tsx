@@ -3,7 +3,7 @@ import { isPhoto, joinFileName, splitFileName } from '@jobwren/domain/files/file
 import { canEditFileLocation } from '@jobwren/domain/files/operations';
 import type { Row } from '@jobwren/domain/records/collections';
 import { Surface, WithRecord } from '../../components/common';
-import { FileThumbnail } from '../../components/files';
+import { FileThumbnail } from '../../components/files/FileThumbnail';
 import { FormPage, TextField } from '../../components/form';
 import { PinField } from '../../components/map/PinField';
 import { useWorkspace } from '../../hooks/contexts';

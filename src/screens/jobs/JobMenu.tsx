@@ -12,13 +12,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  completeJob,
-  holdJob,
-  isJobFinished,
-  isJobUnderWay,
-  reopenJob,
-} from '@jobwren/domain/jobs/status';
+import { completeJob, holdJob, reopenJob } from '@jobwren/domain/jobs/status';
+import { isJobFinished, isJobUnderWay } from '@jobwren/domain/jobs/statusPredicates';
 import type { Row } from '@jobwren/domain/records/collections';
 import { ActionRow, RoundButton, Sheet, Stack, type RowAction } from '../../components/common';
 import { useRepeatMenuItem } from '../../components/repeats/useRepeatMenuItem';

@@ -6,7 +6,7 @@ import Play from 'lucide-react-native/icons/play';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { takeTask } from '@jobwren/domain/jobs/assignment';
-import { isJobUnderWay } from '@jobwren/domain/jobs/status';
+import { isJobUnderWay } from '@jobwren/domain/jobs/statusPredicates';
 import type { Row } from '@jobwren/domain/records/collections';
 import type { Action } from '../../components/common';
 import { useIsOffice, useMe } from '../../hooks/business';

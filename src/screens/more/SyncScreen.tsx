@@ -2,7 +2,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Banner, Blank, ItemRow, Page, Section } from '../../components/common';
-import { UploadList } from '../../components/files';
+import { UploadList } from '../../components/files/UploadList';
 import { useFormats } from '../../hooks/business';
 import { useWorkspace } from '../../hooks/contexts';
 import { useRefusedWrites, useSyncState } from '../../hooks/sync';

@@ -1,5 +1,5 @@
 import { orderBy } from 'es-toolkit';
-import { isJobFinished } from '@jobwren/domain/jobs/status';
+import { isJobFinished } from '@jobwren/domain/jobs/statusPredicates';
 import type { Row } from '@jobwren/domain/records/collections';
 import type { Where } from '@jobwren/domain/records/source';
 import { getVisitDay, isRepeatOpen } from '@jobwren/domain/repeats/recurrence';

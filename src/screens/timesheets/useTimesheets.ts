@@ -41,7 +41,7 @@ function useOlderEntries(range: DateRange) {
 
 export type OlderEntries = ReturnType<typeof useOlderEntries>;
 
-export function useLocalTimesheetDays(range: DateRange, userId?: string) {
+function useLocalTimesheetDays(range: DateRange, userId?: string) {
   return useLocal(['timesheetDays', range, userId], records =>
     buildTimesheetDays(
       listDays(range).flatMap(day =>

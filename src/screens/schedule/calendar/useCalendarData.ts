@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { isJobUnderWay } from '@jobwren/domain/jobs/status';
+import { isJobUnderWay } from '@jobwren/domain/jobs/statusPredicates';
 import { inOrder } from '@jobwren/domain/records/order';
 import { buildCalendarItems } from '@jobwren/domain/schedule/calendar';
 import type { DateRange } from '@jobwren/domain/time/dateRange';
