@@ -7,7 +7,7 @@ import type { Actor } from '@jobwren/domain/access/roles';
 import { refuse } from '@jobwren/domain/core/refusal';
 import { addFile } from '@jobwren/domain/files/addFile';
 import { isPhoto } from '@jobwren/domain/files/fileTypes';
-import type { Context } from '@jobwren/domain/operations/context';
+import { nameOf, type Context } from '@jobwren/domain/operations/context';
 import type { Services } from '../services';
 import { processPhoto } from './images';
 import { readMultipart } from './multipart';
@@ -58,18 +58,24 @@ export async function receiveUpload(
   }
 }
 
-/** Deletes the actor's upload `id`, whether it has arrived or is still in transit. */
-export function cancelUpload({ ledger }: Services, actor: Actor, id: string): Promise<void> {
-  return ledger.write(actor, async (ctx, trx) => {
+/** Deletes the actor's upload `id`. One that has not arrived gets a 404, and is refused if it does. */
+export async function cancelUpload({ ledger }: Services, actor: Actor, id: string): Promise<void> {
+  const wasDeleted = await ledger.write(actor, async (ctx, trx) => {
     const file = await ctx.records.get('files', id);
+    if (file?.uploaderId === actor.id) {
+      ctx.records.remove('files', id);
+      return true;
+    }
     if (!file) {
       // `findEarlierUpload` reads this row. Version 0 precedes every cursor, so no phone receives it.
       await trx('deletions')
         .insert({ business_id: actor.businessId, version: 0, kind: 'files', id })
         .onConflict()
         .ignore();
-    } else if (file.uploaderId === actor.id) {
-      ctx.records.remove('files', id);
     }
+    return false;
   });
+  if (!wasDeleted) {
+    refuse(404, 'common.notFound', nameOf('files'));
+  }
 }

@@ -247,6 +247,7 @@ test('an upload that arrives after its deletion is refused', async () => {
 
 test('a user cannot cancel another user’s upload', async () => {
   const { id } = await uploadContent(admin, createDocument(), { jobId: job.id });
-  await (await hire(server, admin)).delete(`/files/${id}/upload`);
+  const worker = await hire(server, admin);
+  expect(await refusalOf(worker.delete(`/files/${id}/upload`))).toMatchObject({ status: 404 });
   expect(await listServerFiles()).toMatchObject([{ id }]);
 });

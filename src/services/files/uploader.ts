@@ -78,6 +78,7 @@ export class Uploader {
   }
 
   private async recordRefusal({ file, isDeleted }: Upload, problem: Problem): Promise<void> {
+    // A deletion is refused when the server never received the file.
     const isObsolete = isDeleted || problem.code === 'files.deleted';
     await this.dependencies.uploadQueue.updateUpload(file.id, upload =>
       isObsolete ? null : { ...upload, problem },

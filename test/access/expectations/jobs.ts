@@ -76,7 +76,7 @@ export const jobExpectations = {
   }),
   'PATCH /files/:id': allowStaff(withId('file', { name: 'Edited' })),
   'DELETE /files/:id': allowStaff(withId('file')),
-  'DELETE /files/:id/upload': allowStaff(withId('file'), { foreignIdStatus: 'ok' }),
+  'DELETE /files/:id/upload': allowStaff(withId('file')),
 
   ...expectReads('/work-records', allowStaff, 'workRecord'),
   'POST /work-records': allowStaff(({ task }) => ({ taskId: task.id, start, end })),
