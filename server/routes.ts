@@ -35,7 +35,7 @@ export function allRoutes(services: Services): Route[] {
     ...authRoutes(services),
     ...createBusinessRoutes(services),
     ...createSalesRoutes(services),
-    ...createSearchRoutes(services),
+    ...createSearchRoutes(services.ledger),
     ...syncRoutes(services.ledger),
     ...createPurchasingRoutes(services),
     ...createImportRoutes(services),

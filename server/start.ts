@@ -13,6 +13,7 @@ import { failQueuedMail } from './mail/failQueuedMail';
 import { createPostbox } from './mail/postbox';
 import { PdfPrinter } from './pdf/printer';
 import { allRoutes } from './routes';
+import { backfillSearchTexts } from './search/backfill';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { News } from './sync/news';
@@ -23,6 +24,7 @@ export async function startServer(settings: Settings, { afterRestore = false } =
   const db = connect(settings.DATABASE_URL, log);
   await migrate(db);
   await loadJsonColumns(db);
+  await backfillSearchTexts(db);
   const news = new News(settings.DATABASE_URL, log);
   await news.listen();
 

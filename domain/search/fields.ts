@@ -1,7 +1,22 @@
-import type { SearchKind } from './terms';
+import type { Kind } from '../records/collections';
 
-/** Sites and accounts are not results, but they are searched through the records that use them. */
-export type SearchedKind = SearchKind | 'sites' | 'accounts';
+/** The kinds that have a searchable list. */
+export const searchableKinds = [
+  'accounts',
+  'clients',
+  'leads',
+  'quotes',
+  'jobs',
+  'purchaseOrders',
+  'invoices',
+] as const;
+export type SearchableKind = (typeof searchableKinds)[number];
+
+export const isSearchableKind = (kind: Kind): kind is SearchableKind =>
+  (searchableKinds as readonly Kind[]).includes(kind);
+
+/** Sites and suppliers are searched only through the records that use them. */
+export type SearchedKind = SearchableKind | 'sites' | 'suppliers';
 
 interface SearchedFields {
   textFields: string[];
@@ -10,7 +25,10 @@ interface SearchedFields {
   references: Record<string, SearchedKind>;
 }
 
-/** What search reads of each kind, in the phone's local copy and in the server's SQL. */
+/**
+ * What search reads of each kind. The server stores the result in `search_texts`, so a change here
+ * needs a migration that empties that table.
+ */
 export const searchedFields: Record<SearchedKind, SearchedFields> = {
   clients: {
     textFields: ['name', 'contactName', 'email', 'address'],
@@ -19,6 +37,7 @@ export const searchedFields: Record<SearchedKind, SearchedFields> = {
   },
   accounts: { textFields: ['name', 'email', 'address'], hasPhone: true, references: {} },
   sites: { textFields: ['name', 'address'], references: {} },
+  suppliers: { textFields: ['name'], references: {} },
   leads: {
     textFields: ['title', 'contactName', 'email', 'address'],
     hasPhone: true,
@@ -29,5 +48,9 @@ export const searchedFields: Record<SearchedKind, SearchedFields> = {
     textFields: ['number', 'title'],
     references: { clientId: 'clients', siteId: 'sites', leadId: 'leads' },
   },
-  invoices: { textFields: ['number', 'reference'], references: { jobId: 'jobs' } },
+  purchaseOrders: {
+    textFields: ['number'],
+    references: { supplierId: 'suppliers', jobId: 'jobs' },
+  },
+  invoices: { textFields: ['number', 'reference', 'total'], references: { jobId: 'jobs' } },
 };

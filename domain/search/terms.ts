@@ -1,16 +1,15 @@
-import { compact } from 'es-toolkit';
+import { compact, deburr } from 'es-toolkit';
 
+/** The kinds that the app's search screen covers. */
 export const searchKinds = ['clients', 'jobs', 'leads', 'quotes', 'invoices'] as const;
 export type SearchKind = (typeof searchKinds)[number];
 
 export const MAX_SEARCH_LENGTH = 200;
 const MAX_TERM_COUNT = 12;
 
-/**
- * Punctuation and combining accents, without which "O’Brien" matches "obrien". The server passes
- * this character class to PostgreSQL, so it uses only syntax that both support.
- */
-export const IGNORED_CHARACTERS = /[\u0300-\u036f\u2010-\u2015'’.,#()+-]/g;
+/** Punctuation and currency signs, without which "O’Brien" matches "obrien". */
+const IGNORED_CHARACTERS = /[\u2010-\u2015'’.,#()$£€+-]/g;
+const ASCII = /^[ -~]*$/;
 
 const PHONE_WORD = /^[\d\u2010-\u2015.()+-]+$/;
 const COUNTRY_CODE = /^\+\d{1,3}(?=\D)/;
@@ -23,6 +22,13 @@ export interface SearchTerm {
   word: string;
   phoneDigits: string | null;
 }
+
+/** Converts `text` to lower case without accents. */
+export const normalizeText = (text: string) =>
+  (ASCII.test(text) ? text : deburr(text)).toLowerCase();
+
+export const normalizeSearchText = (text: string) =>
+  normalizeText(text).replace(IGNORED_CHARACTERS, '');
 
 export const getDigits = (text: string) => text.replace(/\D/g, '');
 
@@ -37,7 +43,7 @@ export function parseSearchTerms(searchText: string): SearchTerm[] {
   const phoneDigits = getSignificantDigits(words.filter(word => PHONE_WORD.test(word)).join(' '));
   return words
     .map(word => ({
-      word: word.replace(IGNORED_CHARACTERS, ''),
+      word: normalizeSearchText(word),
       phoneDigits: PHONE_WORD.test(word) ? phoneDigits : null,
     }))
     .filter(term => term.word !== '');

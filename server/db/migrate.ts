@@ -18,6 +18,7 @@ import * as repeatsAndSignatures from '../migrations/016_repeats_and_signatures'
 import * as quoteLinksAndFollowUps from '../migrations/017_quote_links_and_follow_ups';
 import * as kitsAndVariations from '../migrations/018_kits_and_variations';
 import * as refusedWrites from '../migrations/019_refused_writes';
+import * as searchTexts from '../migrations/020_search_texts';
 
 // Listed here, and not read from a folder, because the server is built into one file.
 const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
@@ -40,6 +41,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '017_quote_links_and_follow_ups': quoteLinksAndFollowUps,
   '018_kits_and_variations': kitsAndVariations,
   '019_refused_writes': refusedWrites,
+  '020_search_texts': searchTexts,
 };
 
 type Entry = [name: string, migration: Pick<Knex.Migration, 'up'>];

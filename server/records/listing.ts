@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import { present, sightOf } from '@jobwren/domain/access/present';
 import type { Actor } from '@jobwren/domain/access/roles';
@@ -17,18 +16,6 @@ export const listInput = z.looseObject({
   archived: z.stringbool().default(false),
 });
 
-const SEARCHED = [
-  'number',
-  'name',
-  'title',
-  'contactName',
-  'email',
-  'phone',
-  'address',
-  'code',
-  'description',
-  'text',
-];
 const WORDS: Record<string, unknown> = { true: true, false: false, null: null };
 
 /** A filter's text as a value of its field. A field that the role cannot see is no filter. */
@@ -43,12 +30,19 @@ function filterValue(actor: Actor, kind: Kind, name: string, given: unknown): un
   return value ? [value.data].flat()[0] : refuseField(name, 'common.field.invalid');
 }
 
-function readCursor(cursor: string, { field: orderedBy }: PageQuery['order']): PageQuery['after'] {
-  const value = orderedBy === 'position' ? z.coerce.number() : field.instant;
-  return (
-    z.tuple([value, field.id]).safeParse(cursor.split('_')).data ??
-    refuseField('cursor', 'common.field.invalid')
-  );
+const NEWEST_FIRST: PageQuery['order'] = { fields: ['createdAt', 'id'], direction: 'desc' };
+/** The order of `domain/records/order.ts`, which screens and documents use. */
+const BY_POSITION: PageQuery['order'] = {
+  fields: ['position', 'createdAt', 'id'],
+  direction: 'asc',
+};
+
+const newestFirstCursor = z.tuple([field.instant, field.id]);
+const positionCursor = z.tuple([z.coerce.number(), field.instant, field.id]);
+
+function parseCursor(cursor: string, order: PageQuery['order']): PageQuery['after'] {
+  const schema = order === BY_POSITION ? positionCursor : newestFirstCursor;
+  return schema.safeParse(cursor.split('_')).data ?? refuseField('cursor', 'common.field.invalid');
 }
 
 /** One page of what the actor may see: lines and tasks in their order, other records newest first. */
@@ -63,20 +57,14 @@ export async function listRecords(
   const asked = Object.fromEntries(
     Object.entries(filters).map(([name, text]) => [name, filterValue(actor, kind, name, text)]),
   );
-  const order: PageQuery['order'] =
-    'position' in shape
-      ? { field: 'position', direction: 'asc' }
-      : { field: 'createdAt', direction: 'desc' };
-  const placeOf = (row: Row): PageQuery['after'] => [
-    fieldOf(row, order.field) as string | number,
-    row.id,
-  ];
+  const order = 'position' in shape ? BY_POSITION : NEWEST_FIRST;
+  const getSortKey = (row: Row) => order.fields.map(name => fieldOf(row, name) as string | number);
   const query: PageQuery = {
     where: { ...asked, ...sightOf(actor, kind)?.where?.(actor) },
-    search: { words: compact(q.split(/\s+/)), fields: SEARCHED.filter(name => name in shape) },
+    searchText: q,
     archivedOnly: archived,
     order,
-    after: cursor ? readCursor(cursor, order) : undefined,
+    after: cursor ? parseCursor(cursor, order) : undefined,
     limit: limit + 1,
   };
 
@@ -96,13 +84,13 @@ export async function listRecords(
       ),
     );
     const last = rows[limit];
-    query.after = last && placeOf(last);
+    query.after = last && getSortKey(last);
   } while (query.after && found.length <= limit);
 
   const page = found.slice(0, limit);
   const last = found.length > limit && page.at(-1);
   return {
     items: page.map(({ item }) => item),
-    next: last ? placeOf(last.stored)?.join('_') : null,
+    next: last ? getSortKey(last.stored).join('_') : null,
   };
 }

@@ -1,52 +1,57 @@
+import { compact } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { collections, type Kind } from '@jobwren/domain/records/collections';
+import { isSearchableKind } from '@jobwren/domain/search/fields';
+import { parseSearchTerms } from '@jobwren/domain/search/terms';
 import { selectRows, sqlName } from '../db/tables';
+import { selectMatches } from '../search/searchTexts';
 import type { PageQuery } from '../sync/ledger';
 import { IS_ARCHIVED } from '../sync/workingSet';
 
-const SEARCHED_RELATIONS = [
-  ['clientId', 'clients'],
-  ['supplierId', 'suppliers'],
-] as const;
+/** What `searchText` is matched against in the kinds that have no `search_texts` rows. */
+const SCANNED_FIELDS = [
+  'name',
+  'title',
+  'email',
+  'phone',
+  'address',
+  'code',
+  'description',
+  'text',
+];
 
-/** Requires `word` in one of `fields`, or in the name of the row's client or supplier. */
-function addWordFilter(
-  query: Knex.QueryBuilder,
-  businessId: string,
-  kind: Kind,
-  fields: string[],
-  word: string,
-): void {
+function addScanFilter(query: Knex.QueryBuilder, kind: Kind, searchText: string): void {
+  const fields = SCANNED_FIELDS.filter(field => field in collections[kind].shape);
   const columns = fields.map(field => `"${sqlName(field)}"`).join(', ') || "''";
-  const relations = SEARCHED_RELATIONS.filter(([field]) => field in collections[kind].shape);
-  query.where(match => {
-    match.whereRaw(`strpos(lower(concat_ws(' ', ${columns})), lower(?)) > 0`, [word]);
-    for (const [field, table] of relations) {
-      match.orWhereRaw(
-        '?? in (select id from ?? where business_id = ? and strpos(lower(name), lower(?)) > 0)',
-        [sqlName(field), table, businessId, word],
-      );
-    }
-  });
+  for (const word of compact(searchText.split(/\s+/))) {
+    query.whereRaw(`strpos(lower(concat_ws(' ', ${columns})), lower(?)) > 0`, [word]);
+  }
 }
 
 export function selectPage(
   db: Knex,
   businessId: string,
   kind: Kind,
-  { where, search, archivedOnly, order, after, limit }: PageQuery,
+  { where, searchText, archivedOnly, order, after, limit }: PageQuery,
 ): Knex.QueryBuilder {
-  const orderColumn = sqlName(order.field);
   const query = selectRows(db, businessId, kind, where);
-  for (const word of search.words) {
-    addWordFilter(query, businessId, kind, search.fields, word);
+  let orderColumns = order.fields.map(field => sqlName(field));
+  if (searchText && isSearchableKind(kind)) {
+    const matches = selectMatches(db, businessId, kind, parseSearchTerms(searchText));
+    query.join(matches.as('matches'), 'record_id', 'id');
+    // The same order, by columns whose index lets a search for a common word stop at a full page.
+    orderColumns = ['record_created_at', 'record_id'];
+  } else {
+    addScanFilter(query, kind, searchText);
   }
   if (archivedOnly) {
     query.whereRaw(IS_ARCHIVED, [businessId]);
   }
   if (after) {
     const operator = order.direction === 'asc' ? '>' : '<';
-    query.whereRaw(`(??, id) ${operator} (?, ?)`, [orderColumn, ...after]);
+    query.whereRaw(`(${orderColumns.join()}) ${operator} (${after.map(() => '?').join()})`, after);
   }
-  return query.orderBy(orderColumn, order.direction).orderBy('id', order.direction).limit(limit);
+  return query
+    .orderBy(orderColumns.map(column => ({ column, order: order.direction })))
+    .limit(limit);
 }

@@ -51,10 +51,22 @@ async function readFamily(
   return [{ kind, id, row }, ...(await ledger.family(actor, rootOf(kind, row) ?? id, memberKinds))];
 }
 
+const listReaderRoles = (kind: Kind) => allRoles.filter(role => sights[role][kind]);
+
+export const createListRoute = (ledger: Ledger, kind: Kind, path: string) =>
+  route({
+    route: `GET ${path}`,
+    title: `List or search each ${nameOf(kind).thing}, filtered by any field`,
+    roles: listReaderRoles(kind),
+    input: listInput,
+    output: z.object({ items: z.array(collections[kind].schema), next: z.string().nullable() }),
+    handle: ({ actor, input }) => listRecords(ledger, actor, kind, input),
+  });
+
 function readRoutes(ledger: Ledger, kind: Kind): Route[] {
   const { path, schema: output } = collections[kind];
   const { thing } = nameOf(kind);
-  const roles = allRoles.filter(role => sights[role][kind]);
+  const roles = listReaderRoles(kind);
   const find = (actor: Actor, id: string) => findVisible(ledger.recordsOf(actor), actor, kind, id);
   if (kind === 'business') {
     return [
@@ -68,14 +80,7 @@ function readRoutes(ledger: Ledger, kind: Kind): Route[] {
     ];
   }
   return [
-    route({
-      route: `GET ${path}`,
-      title: `List each ${thing}, filtered by any field`,
-      roles,
-      input: listInput,
-      output: z.object({ items: z.array(output), next: z.string().nullable() }),
-      handle: ({ actor, input }) => listRecords(ledger, actor, kind, input),
-    }),
+    createListRoute(ledger, kind, path),
     route({
       route: `GET ${path}/:id`,
       title: `One ${thing}`,

@@ -1,14 +1,17 @@
 import { randomBytes } from 'node:crypto';
-import { groupBy, mapKeys, uniq } from 'es-toolkit';
+import { groupBy, mapKeys, memoize, uniq } from 'es-toolkit';
 import type { Knex } from 'knex';
 import type { Actor } from '@jobwren/domain/access/roles';
 import type { Change, Kind, Row } from '@jobwren/domain/records/collections';
 import type { Draft } from '@jobwren/domain/records/draft';
 import { isOpen, RECENT_DAYS, rootKinds, rootOf } from '@jobwren/domain/records/families';
+import { isSearchableKind } from '@jobwren/domain/search/fields';
 import type { Applied } from '@jobwren/domain/sync/protocol';
 import { jobsFor } from '../background/triggers';
 import { runPrepared } from '../db/prepared';
 import { listStoredFields, sqlName } from '../db/tables';
+import { listChangedSearchRows } from '../search/searchChanges';
+import { INSERT_SEARCH_ROWS } from '../search/searchTexts';
 import { NEWS_CHANNEL } from './news';
 import { buildTimeTotalsSql, listTimeDifferences } from './timeTotals';
 
@@ -22,19 +25,37 @@ export const toColumns = (kind: Kind, row: Row) => ({
   is_open: isOpen(kind, row),
 });
 
-function storeRows(kind: Kind, changes: Change[]): Step[] {
+const getUpsertSql = memoize((kind: Kind) => {
   const table = sqlName(kind);
   const columns = [...listStoredFields(kind), 'rootId', 'isOpen'].map(field => sqlName(field));
+  const assignments = columns.map(name => `"${name}" = excluded."${name}"`);
+  return `insert into ${table} select * from json_populate_recordset(null::${table}, :rows)
+    on conflict (business_id, id) do update set ${assignments.join(', ')}`;
+});
+
+function storeRows(kind: Kind, changes: Change[]): Step[] {
   return [
+    [getUpsertSql(kind), changes.flatMap(({ row }) => (row ? toColumns(kind, row) : []))],
     [
-      `insert into ${table} select * from json_populate_recordset(null::${table}, :rows)
-       on conflict (business_id, id) do update set ${columns.map(name => `"${name}" = excluded."${name}"`).join(', ')}`,
-      changes.flatMap(({ row }) => (row ? toColumns(kind, row) : [])),
-    ],
-    [
-      `delete from ${table} where business_id = :businessId
+      `delete from ${sqlName(kind)} where business_id = :businessId
        and id in (select id from json_to_recordset(:rows) as gone(id uuid))`,
       changes.filter(({ row }) => !row),
+    ],
+  ];
+}
+
+async function buildSearchSteps(draft: Draft, changes: Change[]): Promise<Step[]> {
+  const deletions = changes.filter(({ kind, row }) => !row && isSearchableKind(kind));
+  return [
+    [
+      `${INSERT_SEARCH_ROWS} on conflict (business_id, record_id, record_table)
+       do update set words = excluded.words, phone_digits = excluded.phone_digits`,
+      await listChangedSearchRows(draft),
+    ],
+    [
+      `delete from search_texts using json_to_recordset(:rows) as gone(id uuid, "table" text)
+       where business_id = :businessId and record_id = gone.id and record_table = gone."table"`,
+      deletions.map(({ kind, id }) => ({ id, table: sqlName(kind) })),
     ],
   ];
 }
@@ -84,6 +105,7 @@ export async function commit(
       storeRows(kind as Kind, group),
     ),
     touchFamilies(changes),
+    ...(await buildSearchSteps(draft, changes)),
     [
       buildTimeTotalsSql('json_populate_recordset(null::time_entries, :rows)'),
       await listTimeDifferences(draft),

@@ -6,13 +6,13 @@ import type { Applied, ChangePage, Outcome, Write } from '@jobwren/domain/sync/p
 
 export interface PageQuery {
   where: object;
-  /** Each word must appear in one of the fields. */
-  search: { words: string[]; fields: string[] };
+  searchText: string;
   /** Excludes the rows that are in the phones' working set. */
   archivedOnly?: boolean;
-  /** Rows come by this field, then by id. */
-  order: { field: string; direction: 'asc' | 'desc' };
-  after?: [value: string | number, id: string];
+  /** The last of `fields` is `id`, so the order is total. */
+  order: { fields: string[]; direction: 'asc' | 'desc' };
+  /** The values of `order.fields` in the last row of the previous page. */
+  after?: (string | number)[];
   limit: number;
 }
 

@@ -67,7 +67,7 @@ export class SqlLedger implements Ledger {
     return new SqlSource(this.db, businessId);
   }
 
-  async page(actor: Actor, kind: Kind, query: PageQuery): Promise<Row[]> {
+  page(actor: Actor, kind: Kind, query: PageQuery): Promise<Row[]> {
     return selectPage(this.db, actor.businessId, kind, query);
   }
 

@@ -1,13 +1,17 @@
 import type { Ref, Row } from '@jobwren/domain/records/collections';
 import { getContactKeys, type ContactDetails } from '@jobwren/domain/sales/contact';
 import { memoizeByRow } from '../utils/memoizeByRow';
-import { getContactNames } from './contactSearch';
 import { useLocal } from './local';
 
 export interface Duplicate extends Ref<'clients' | 'accounts' | 'leads'> {
   title: string;
   contactName: string;
 }
+
+const getContactNames = (row: Row<Duplicate['kind']>) => ({
+  title: 'title' in row ? row.title : row.name,
+  contactName: 'contactName' in row ? row.contactName : '',
+});
 
 const getCachedContactKeys = memoizeByRow<Row<Duplicate['kind']>, string[]>(getContactKeys);
 

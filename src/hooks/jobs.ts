@@ -4,21 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { isTaskDueOn } from '@jobwren/domain/jobs/dueTasks';
 import { isJobUnderWay } from '@jobwren/domain/jobs/statusPredicates';
 import type { Row } from '@jobwren/domain/records/collections';
-import { sortByKey } from '../utils/sort';
+import { sortByKey, sortNewestFirst } from '../utils/sort';
 import { useBusiness, useMe, useStaff } from './business';
 import { useLocal, useRecord, useRecords } from './local';
 import { useToday } from './time';
 
 /** Newest first, with invoiced jobs last. */
 export const useJobs = () =>
-  useLocal(['jobs'], records => {
-    const newestFirst = sortByKey(records.list('jobs'), job => -Date.parse(job.createdAt));
-    return sortByKey(newestFirst, job => Number(job.status === 'invoiced')).map(job => ({
-      job,
-      client: records.get('clients', job.clientId),
-      site: records.get('sites', job.siteId),
-    }));
-  });
+  useLocal(['jobs'], records =>
+    sortByKey(sortNewestFirst(records.list('jobs')), job => Number(job.status === 'invoiced')),
+  );
 
 /** The user's job tasks and events, by start time. `job` is missing until a taken task has synced. */
 function useAssignedTasks() {

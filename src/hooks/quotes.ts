@@ -1,8 +1,8 @@
-import { orderBy, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { getRecipient } from '@jobwren/domain/quotes/recipient';
 import type { Row } from '@jobwren/domain/records/collections';
 import type { Records } from '../services/recordStore';
-import { matchesWords } from '../utils/search';
+import { sortNewestFirst } from '../utils/sort';
 import { useLocal } from './local';
 
 type RecipientIds = Pick<Row<'quotes'>, 'clientId' | 'leadId'>;
@@ -13,22 +13,14 @@ function readRecipient(records: Records, { clientId, leadId }: RecipientIds) {
   return getRecipient({ client: records.get('clients', clientId), lead, account });
 }
 
-const listNewestFirst = (records: Records) =>
-  orderBy(records.list('quotes'), ['createdAt'], ['desc']);
+const listNewestFirst = (records: Records) => sortNewestFirst(records.list('quotes'));
 
 export const useRecipient = ({ clientId, leadId }: RecipientIds) =>
   useLocal(['quoteRecipient', clientId, leadId], records =>
     readRecipient(records, { clientId, leadId }),
   );
 
-/** The quotes on this phone whose number, title or recipient matches, newest first. */
-export const useQuotes = (searchText: string) =>
-  useLocal(['quotes', searchText], records => {
-    const matches = matchesWords(searchText);
-    return listNewestFirst(records).filter(quote =>
-      matches(quote.number, quote.title, readRecipient(records, quote).name),
-    );
-  });
+export const useQuotes = () => useLocal(['quotes'], listNewestFirst);
 
 const RECENT_QUOTE_COUNT = 30;
 

@@ -1,16 +1,9 @@
-import { compact, deburr } from 'es-toolkit';
-
-const ASCII = /^[ -~]*$/;
-
-/** Converts `text` to lower case without accents. */
-export const normalizeText = (text: string) =>
-  (ASCII.test(text) ? text : deburr(text)).toLowerCase();
-
-export const getSearchWords = (query: string) => compact(normalizeText(query).split(/\s+/));
+import { compact } from 'es-toolkit';
+import { normalizeText } from '@jobwren/domain/search/terms';
 
 /** Matches texts that hold every word of a query, in any order, whatever their case or accents. */
 export function matchesWords(query: string) {
-  const words = getSearchWords(query);
+  const words = compact(normalizeText(query).split(/\s+/));
   return (...texts: (string | null | undefined)[]) => {
     const all = words.length > 0 ? normalizeText(texts.join(' ')) : '';
     return words.every(word => all.includes(word));

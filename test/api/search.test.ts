@@ -1,8 +1,9 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { collections } from '@jobwren/domain/records/collections';
 import { searchedFields } from '@jobwren/domain/search/fields';
-import { buildSearchIndex, findMatches } from '../../src/screens/search/searchIndex';
+import { parseSearchTerms } from '@jobwren/domain/search/terms';
 import { RecordStore } from '../../src/services/recordStore';
+import { buildSearchIndex, filterMatches } from '../../src/services/searchIndex';
 import { hire, openJob, refusalOf, signUp } from '../support/firm';
 import { createIssuedInvoice } from '../support/invoices';
 import { setUpServerFixture } from '../support/serverFixture';
@@ -37,8 +38,9 @@ beforeAll(async () => {
 });
 
 const searchServer = (kind, text, user = admin) =>
-  user.list(`/search/${kind}?q=${encodeURIComponent(text)}`);
-const searchLocalCopy = (kind, text) => findMatches(buildSearchIndex(localCopy, kind), text);
+  user.list(`${collections[kind].path}?q=${encodeURIComponent(text)}`);
+const searchLocalCopy = (kind, text) =>
+  filterMatches(localCopy.list(kind), buildSearchIndex(localCopy, kind), parseSearchTerms(text));
 const getLabels = rows => rows.map(row => row.number ?? row.name ?? row.title);
 
 describe.each([
@@ -69,9 +71,72 @@ describe.each([
     ['invoices', 'inv1', ['INV-0001']],
     ['invoices', 'tj2291', ['INV-0001']],
     ['invoices', 'brien rewire', ['INV-0001']],
+    ['invoices', '$110.00', ['INV-0001']],
+    ['accounts', 'strata', ['Quayside Strata']],
   ])('searching %s for "%s" finds %j', async (kind, text, expected) => {
     expect(getLabels(await search(kind, text))).toEqual(expected);
   });
+});
+
+test('/search/jobs finds what /jobs finds', async () => {
+  expect(getLabels(await admin.list('/search/jobs?q=wharf'))).toEqual(['J-0001']);
+});
+
+describe('after a write', () => {
+  let owner, client, site;
+
+  beforeEach(async () => {
+    owner = await signUp(server);
+    client = await owner.post('/clients', { name: 'Abbott' });
+    site = await owner.post('/sites', { clientId: client.id, address: '9 Quarry Road' });
+    const job = await owner.post('/jobs', { clientId: client.id, title: 'Rewire' });
+    await createIssuedInvoice(owner, { jobId: job.id }, [{ sell: '100' }]);
+  });
+
+  test('an invoice is found by the new name of its client', async () => {
+    await owner.patch(`/clients/${client.id}`, { name: 'Zammit' });
+    expect(getLabels(await searchServer('invoices', 'zammit', owner))).toEqual(['INV-0001']);
+  });
+
+  test('an invoice is not found by the old name of its client', async () => {
+    await owner.patch(`/clients/${client.id}`, { name: 'Zammit' });
+    expect(await searchServer('invoices', 'abbott', owner)).toEqual([]);
+  });
+
+  test('a client is found by the new address of a site', async () => {
+    await owner.patch(`/sites/${site.id}`, { address: '1 Dock Lane' });
+    expect(getLabels(await searchServer('clients', 'dock', owner))).toEqual(['Abbott']);
+  });
+
+  test('a client is not found by a deleted site', async () => {
+    await owner.delete(`/sites/${site.id}`);
+    expect(await searchServer('clients', 'quarry', owner)).toEqual([]);
+  });
+
+  test('a deleted client leaves no stored text', async () => {
+    const { id } = await owner.post('/clients', { name: 'Doyle' });
+    await owner.delete(`/clients/${id}`);
+    expect(await server.services.db('search_texts').where({ record_id: id })).toEqual([]);
+  });
+});
+
+test('search results continue on the next page', async () => {
+  const owner = await signUp(server);
+  for (const title of ['Fan one', 'Other', 'Fan two', 'Fan three']) {
+    await owner.post('/leads', { title });
+  }
+  const firstPage = await owner.get('/leads?q=fan&limit=2');
+  const secondPage = await owner.list(`/leads?q=fan&cursor=${firstPage.next}`);
+  expect(getLabels([...firstPage.items, ...secondPage])).toEqual([
+    'Fan three',
+    'Fan two',
+    'Fan one',
+  ]);
+});
+
+test('records that were stored before the search index existed are found after a restart', async () => {
+  await server.restart(() => server.runSql('delete from search_texts'));
+  expect(getLabels(await searchServer('invoices', 'brien wharf'))).toEqual(['INV-0001']);
 });
 
 test('another business finds none of these records', async () => {

@@ -3,7 +3,9 @@ import { memoize, orderBy } from 'es-toolkit';
 import { present, sightOf } from '@jobwren/domain/access/present';
 import { applyBatch } from '@jobwren/domain/operations/apply';
 import { rootOf } from '@jobwren/domain/records/families';
+import { parseSearchTerms } from '@jobwren/domain/search/terms';
 import { RecordStore } from '../../src/services/recordStore';
+import { buildSearchIndex, filterMatches } from '../../src/services/searchIndex';
 
 /** The server's ledger, kept in the phone's record store. Its working set is everything. */
 export class MemoryLedger {
@@ -14,17 +16,13 @@ export class MemoryLedger {
 
   users = () => [...this.bookOf.cache.values()].flatMap(book => book.store.list('users'));
 
-  async page(actor, kind, { where, search, order, after, limit }) {
-    const text = row =>
-      search.fields
-        .map(field => row[field])
-        .join(' ')
-        .toLowerCase();
-    const found = this.recordsOf(actor)
-      .list(kind, where)
-      .filter(row => search.words.every(word => text(row).includes(word.toLowerCase())));
-    const rows = orderBy(found, [order.field, 'id'], [order.direction]);
-    return rows.slice(rows.findIndex(row => row.id === after?.[1]) + 1).slice(0, limit);
+  async page(actor, kind, { where, searchText, order, after, limit }) {
+    const records = this.recordsOf(actor);
+    const rows = orderBy(records.list(kind, where), order.fields, [order.direction]);
+    const matches = searchText
+      ? filterMatches(rows, buildSearchIndex(records, kind), parseSearchTerms(searchText))
+      : rows;
+    return matches.slice(matches.findIndex(row => row.id === after?.at(-1)) + 1).slice(0, limit);
   }
 
   commit(actor, changes) {

@@ -11,23 +11,24 @@ import { getInvoicePill } from './invoicePill';
 
 interface InvoiceRowProps {
   invoice: Row<'invoices'>;
-  /** Titles the row with this name, in a list that spans several clients. */
-  clientName?: string;
+  /** Titles the row with the client's name, in a list that spans several clients. */
+  showClient?: boolean;
   showJob?: boolean;
   card?: boolean;
 }
 
 /** An invoice or credit note in a list. A tap opens it. */
-export function InvoiceRow({ invoice, clientName, showJob = true, card }: InvoiceRowProps) {
+export function InvoiceRow({ invoice, showClient, showJob = true, card }: InvoiceRowProps) {
   const { t } = useTranslation();
   const go = useGo();
   const { money, date } = useFormats();
   const today = useToday();
   const job = useRecord('jobs', invoice.jobId);
+  const client = useRecord('clients', showClient ? invoice.clientId : null);
   const { id, number, type, dueDate } = invoice;
   const typeName = say(`invoices.types.${type}`);
   const isOwing = isUnpaid(invoice);
-  const title = clientName || number || typeName;
+  const title = client?.name || number || typeName;
   const details = dotted(
     title !== typeName && type !== 'standard' && typeName,
     isOwing && dueDate

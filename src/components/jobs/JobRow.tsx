@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import type { Row } from '@jobwren/domain/records/collections';
+import { useRecord } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { ItemRow } from '../common';
 import { jobPill, numberOf } from '../records/statuses';
@@ -7,12 +8,13 @@ import { Budget } from './Budget';
 
 interface JobRowProps {
   job: Row<'jobs'>;
-  client?: Row<'clients'>;
+  showClient?: boolean;
   card?: boolean;
 }
 
-export const JobRow = memo(({ job, client, card }: JobRowProps) => {
+export const JobRow = memo(({ job, showClient, card }: JobRowProps) => {
   const go = useGo();
+  const client = useRecord('clients', showClient ? job.clientId : null);
   return (
     <ItemRow
       card={card}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
 import { useFormats } from '../../hooks/business';
+import { useRecord } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { useSyncState } from '../../hooks/sync';
 import { ItemRow, type PillProps } from '../common';
@@ -22,19 +23,19 @@ export function useOrderPill(order: Row<'purchaseOrders'>): PillProps {
 
 interface PurchaseOrderRowProps {
   order: Row<'purchaseOrders'>;
-  jobTitle?: string;
   card?: boolean;
 }
 
-export function PurchaseOrderRow({ order, jobTitle, card }: PurchaseOrderRowProps) {
+export function PurchaseOrderRow({ order, card }: PurchaseOrderRowProps) {
   const navigation = useGo();
   const { money, date } = useFormats();
+  const job = useRecord('jobs', order.jobId);
   const dateText = date(order.issueDate ?? order.createdAt);
   return (
     <ItemRow
       card={card}
       title={order.parties?.to.name ?? ''}
-      meta={[numberOf(order), card ? jobTitle : dateText]}
+      meta={[numberOf(order), card ? job?.title : dateText]}
       note={card && dateText}
       pill={useOrderPill(order)}
       value={money(order.total)}

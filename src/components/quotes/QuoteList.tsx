@@ -6,6 +6,7 @@ import type { Row } from '@jobwren/domain/records/collections';
 import { useArchivedRecords } from '../../hooks/archivedRecords';
 import { useGo } from '../../hooks/navigation';
 import { useQuotes } from '../../hooks/quotes';
+import { useSearchMatches } from '../../hooks/search';
 import { useToday } from '../../hooks/time';
 import { ArchiveFooter, Chips, LongList } from '../common';
 import { QuoteRow } from './QuoteRow';
@@ -24,12 +25,13 @@ export function QuoteList() {
     where: isClosedStatus ? { status: filter } : undefined,
     enabled: isClosedStatus || filter === 'all',
   });
+  const localQuotes = useSearchMatches('quotes', useQuotes(), searchText);
   const matchesFilter = (quote: Row<'quotes'>) =>
     filter === 'all' || filter === (isExpired(quote, today) ? 'expired' : quote.status);
 
   return (
     <LongList
-      items={[...useQuotes(searchText).filter(matchesFilter), ...archive.rows]}
+      items={[...localQuotes.filter(matchesFilter), ...archive.rows]}
       keyOf={quote => quote.id}
       renderRow={quote => <QuoteRow card quote={quote} />}
       search={{ label: t('quotes.search'), value: searchText, onChange: setSearchText }}

@@ -2,18 +2,16 @@ import { groupBy, mapValues } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Upload from 'lucide-react-native/icons/upload';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { exact } from '@jobwren/domain/money/decimal';
-import type { Row } from '@jobwren/domain/records/collections';
 import { getBalanceOwing } from '@jobwren/domain/sales/clients';
 import { Chips, Initials, ItemRow, LongList } from '../../components/common';
 import { useFormats } from '../../hooks/business';
 import { useClients } from '../../hooks/clients';
-import { useContactSearch } from '../../hooks/contactSearch';
 import { useLocal } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
-import { normalizeText } from '../../utils/search';
+import { useSearchMatches } from '../../hooks/search';
 
 /** The balance of each client that owes money, by client id. */
 const useBalancesOwing = () =>
@@ -25,17 +23,6 @@ const useBalancesOwing = () =>
     );
     return new Map(balances.filter(([, balance]) => exact(balance).gt(0)));
   });
-
-/** Returns a function that gives the normalized names and addresses of a client's sites. */
-function useGetSiteText(isSearching: boolean) {
-  const textsByClientId = useLocal(['siteTextsByClientId', isSearching], records =>
-    mapValues(
-      groupBy(isSearching ? records.list('sites') : [], site => site.clientId),
-      sites => normalizeText(sites.map(site => `${site.name} ${site.address}`).join(' ')),
-    ),
-  );
-  return useCallback(({ id }: Row<'clients'>) => textsByClientId[id] ?? '', [textsByClientId]);
-}
 
 export function useClientImportAction() {
   const { t } = useTranslation();
@@ -53,7 +40,7 @@ export function ClientList() {
   const { money } = useFormats();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<'all' | 'owing'>('all');
-  const clients = useContactSearch(useClients(), searchText, useGetSiteText(!!searchText));
+  const clients = useSearchMatches('clients', useClients(), searchText);
   const balances = useBalancesOwing();
   const importAction = useClientImportAction();
   return (

@@ -19,9 +19,7 @@ function useBudgetRows() {
       [job => job.crewIds.includes(userId), getBudgetRatio, 'createdAt'],
       ['desc'],
     );
-    return jobs
-      .slice(0, MAX_JOB_COUNT)
-      .map(job => ({ job, client: records.get('clients', job.clientId) }));
+    return jobs.slice(0, MAX_JOB_COUNT);
   });
 }
 
@@ -40,8 +38,8 @@ export function JobBudgets() {
         }
       }
     >
-      {rows.map(row => (
-        <JobRow key={row.job.id} {...row} />
+      {rows.map(job => (
+        <JobRow key={job.id} showClient job={job} />
       ))}
     </Section>
   );

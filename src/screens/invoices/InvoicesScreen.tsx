@@ -17,27 +17,22 @@ import { InvoiceRow } from '../../components/invoices/InvoiceRow';
 import { useArchivedRecords } from '../../hooks/archivedRecords';
 import { useLocal } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
+import { useSearchMatches } from '../../hooks/search';
 import { useToday } from '../../hooks/time';
-import { matchesWords } from '../../utils/search';
+import { sortNewestFirst } from '../../utils/sort';
 import { filterNames, invoiceFilters, type FilterName } from './invoiceFilters';
 import { OwedBand } from './OwedBand';
 
 /** The phone's invoices that match a filter: unpaid ones by due date, others newest first. */
-function useInvoiceRows(filterName: FilterName) {
+function useInvoices(filterName: FilterName) {
   const today = useToday();
   return useLocal(['invoiceRows', filterName, today], records => {
     const invoices = records
       .list('invoices')
       .filter(invoice => invoiceFilters[filterName].matches(invoice, today));
-    const sorted =
-      filterName === 'overdue' || filterName === 'unpaid'
-        ? sortBy(invoices, ['dueDate'])
-        : orderBy(invoices, ['createdAt'], ['desc']);
-    return sorted.map(invoice => ({
-      invoice,
-      clientName: records.get('clients', invoice.clientId)?.name,
-      jobTitle: records.get('jobs', invoice.jobId)?.title,
-    }));
+    return filterName === 'overdue' || filterName === 'unpaid'
+      ? sortBy(invoices, ['dueDate'])
+      : sortNewestFirst(invoices);
   });
 }
 
@@ -74,13 +69,7 @@ export function InvoicesScreen() {
   const [isChoosingJob, setIsChoosingJob] = useState(false);
   const { where } = invoiceFilters[filterName];
   const archive = useArchivedRecords('invoices', { where, searchText, enabled: !!where });
-  const matches = matchesWords(searchText);
-  const rows = [
-    ...useInvoiceRows(filterName).filter(({ invoice, clientName, jobTitle }) =>
-      matches(invoice.number, clientName, jobTitle, invoice.reference, invoice.total),
-    ),
-    ...archive.rows.map(invoice => ({ invoice, clientName: invoice.parties?.to.name })),
-  ];
+  const localInvoices = useSearchMatches('invoices', useInvoices(filterName), searchText);
 
   return (
     <Page
@@ -105,11 +94,9 @@ export function InvoicesScreen() {
       }
     >
       <LongList
-        items={rows}
-        keyOf={({ invoice }) => invoice.id}
-        renderRow={({ invoice, clientName }) => (
-          <InvoiceRow card invoice={invoice} clientName={clientName} />
-        )}
+        items={[...localInvoices, ...archive.rows]}
+        keyOf={invoice => invoice.id}
+        renderRow={invoice => <InvoiceRow card showClient invoice={invoice} />}
         search={{ label: t('invoices.search'), value: searchText, onChange: setSearchText }}
         filters={
           <Chips

@@ -9,33 +9,22 @@ import { JobRow } from '../../components/jobs/JobRow';
 import { useArchivedRecords } from '../../hooks/archivedRecords';
 import { useIsOffice } from '../../hooks/business';
 import { useJobs } from '../../hooks/jobs';
-import { useRecords } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { useRemembered } from '../../hooks/remembered';
-import { matchesWords } from '../../utils/search';
+import { useSearchMatches } from '../../hooks/search';
 
 type StatusFilter = Row<'jobs'>['status'] | 'all';
 
 /** The matching jobs on the phone, followed by the matching archived jobs from the server. */
 function useJobSearch(searchText: string, status: StatusFilter) {
-  const localRows = useJobs();
-  const clients = useRecords('clients');
+  const localJobs = useSearchMatches('jobs', useJobs(), searchText);
   // Only invoiced jobs leave the working set.
   const archive = useArchivedRecords('jobs', {
     searchText,
     enabled: status === 'all' || status === 'invoiced',
   });
-  const matchesSearch = matchesWords(searchText);
-  const matchingRows = localRows.filter(
-    ({ job, client, site }) =>
-      (status === 'all' || status === job.status) &&
-      matchesSearch(job.number, job.title, client?.name, (site ?? client)?.address),
-  );
-  const archivedRows = archive.rows.map(job => ({
-    job,
-    client: clients.find(client => client.id === job.clientId),
-  }));
-  return { rows: [...matchingRows, ...archivedRows], archive };
+  const matchingJobs = localJobs.filter(job => status === 'all' || status === job.status);
+  return { rows: [...matchingJobs, ...archive.rows], archive };
 }
 
 export function JobsScreen() {
@@ -68,7 +57,7 @@ export function JobsScreen() {
     >
       <LongList
         items={rows}
-        keyOf={({ job }) => job.id}
+        keyOf={job => job.id}
         search={{ label: t('jobs.search'), value: searchText, onChange: setSearchText }}
         filters={
           <Chips
@@ -78,7 +67,7 @@ export function JobsScreen() {
           />
         }
         empty={{ icon: Briefcase, ...emptyText }}
-        renderRow={({ job, client }) => <JobRow card job={job} client={client} />}
+        renderRow={job => <JobRow card showClient job={job} />}
         footer={<ArchiveFooter archive={archive} />}
         add={isOffice && { label: t('jobs.newJob'), onPress: () => go.navigate('NewJob', {}) }}
       />

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ArchiveFooter, Chips, LongList, Page } from '../../components/common';
 import { PurchaseOrderRow } from '../../components/purchasing/PurchaseOrderRow';
 import { useArchivedRecords } from '../../hooks/archivedRecords';
-import { useLocal } from '../../hooks/local';
 import { usePurchaseOrders } from '../../hooks/purchaseOrders';
-import { matchesWords } from '../../utils/search';
+import { useSearchMatches } from '../../hooks/search';
 
 const FILTERS = ['all', 'send_failed', 'sent'] as const;
 
@@ -16,13 +15,7 @@ export function PurchaseOrdersScreen() {
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const where = filter === 'all' ? {} : { status: filter };
   const archive = useArchivedRecords('purchaseOrders', { where, searchText });
-  const jobTitles = useLocal(['jobTitlesById'], records =>
-    Object.fromEntries(records.list('jobs').map(job => [job.id, job.title])),
-  );
-  const matches = matchesWords(searchText);
-  const orders = usePurchaseOrders(where).filter(order =>
-    matches(order.number, order.parties?.to.name, jobTitles[order.jobId]),
-  );
+  const orders = useSearchMatches('purchaseOrders', usePurchaseOrders(where), searchText);
   const filterOptions = FILTERS.map(value => ({
     value,
     label: t(value === 'all' ? 'common.all' : `purchasing.statuses.${value}`),
@@ -33,9 +26,7 @@ export function PurchaseOrdersScreen() {
       <LongList
         items={[...orders, ...archive.rows]}
         keyOf={order => order.id}
-        renderRow={order => (
-          <PurchaseOrderRow card order={order} jobTitle={jobTitles[order.jobId]} />
-        )}
+        renderRow={order => <PurchaseOrderRow card order={order} />}
         search={{ label: t('purchasing.searchOrders'), value: searchText, onChange: setSearchText }}
         filters={<Chips options={filterOptions} value={filter} onChange={setFilter} />}
         empty={{

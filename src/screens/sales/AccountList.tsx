@@ -6,9 +6,9 @@ import { buildPipeline } from '@jobwren/domain/sales/pipeline';
 import { Glyph, ItemRow, LongList } from '../../components/common';
 import { useFormats } from '../../hooks/business';
 import { useAccounts } from '../../hooks/clients';
-import { useContactSearch } from '../../hooks/contactSearch';
 import { useRecords } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
+import { useSearchMatches } from '../../hooks/search';
 
 function AccountRow({ account }: { account: Row<'accounts'> }) {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function AccountList() {
   const { t } = useTranslation();
   const navigation = useGo();
   const [searchText, setSearchText] = useState('');
-  const accounts = useContactSearch(useAccounts(), searchText);
+  const accounts = useSearchMatches('accounts', useAccounts(), searchText);
   return (
     <LongList
       items={accounts}

@@ -1,5 +1,5 @@
 import type { Row } from '@jobwren/domain/records/collections';
-import { sortByKey, sortByText } from '../../utils/sort';
+import { sortByKey, sortByText, sortNewestFirst } from '../../utils/sort';
 
 type Leads = Row<'leads'>[];
 
@@ -16,6 +16,5 @@ const leadSorters: Record<LeadSort, (leads: Leads) => Leads> = {
 };
 
 export function sortLeads(leads: Leads, sort: LeadSort): Leads {
-  const newestFirst = sortByKey(leads, lead => -Date.parse(lead.createdAt));
-  return leadSorters[sort](newestFirst);
+  return leadSorters[sort](sortNewestFirst(leads));
 }

@@ -1,12 +1,11 @@
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { Row } from '@jobwren/domain/records/collections';
 import { matcher, type Where } from '@jobwren/domain/records/source';
 import { buildPipeline } from '@jobwren/domain/sales/pipeline';
 import { useArchivedRecords } from '../../hooks/archivedRecords';
 import { useMe } from '../../hooks/business';
-import { useContactSearch } from '../../hooks/contactSearch';
-import { useLocal, useRecords } from '../../hooks/local';
-import { normalizeText } from '../../utils/search';
+import { useRecords } from '../../hooks/local';
+import { useSearchMatches } from '../../hooks/search';
 import { sortLeads, type LeadSort } from './leadSorts';
 
 export const leadScopes = ['all', 'mine', 'shared'] as const;
@@ -14,19 +13,6 @@ export type LeadScope = (typeof leadScopes)[number];
 
 const getScopeFilter = (scope: LeadScope, userId: string): Where<'leads'> =>
   ({ all: {}, mine: { ownerId: userId }, shared: { sharedWith: userId } })[scope];
-
-/** Returns a function that gives the normalized names of a lead's account and client. */
-function useGetParentNames() {
-  const namesById = useLocal(['accountAndClientNames'], records => {
-    const rows = [...records.list('accounts'), ...records.list('clients')];
-    return new Map<string | null, string>(rows.map(({ id, name }) => [id, normalizeText(name)]));
-  });
-  return useCallback(
-    ({ accountId, clientId }: Row<'leads'>) =>
-      `${namesById.get(accountId) ?? ''} ${namesById.get(clientId) ?? ''}`,
-    [namesById],
-  );
-}
 
 /** The local and archived leads that match, in order, with their pipeline totals. */
 export function useLeadResults(searchText: string, scope: LeadScope, sort: LeadSort) {
@@ -40,7 +26,7 @@ export function useLeadResults(searchText: string, scope: LeadScope, sort: LeadS
     () => sortLeads(localLeads.filter(matcher(where)), sort),
     [localLeads, where, sort],
   );
-  const localMatches = useContactSearch(sortedLeads, searchText, useGetParentNames());
+  const localMatches = useSearchMatches('leads', sortedLeads, searchText);
   const leads = useMemo(
     () =>
       archive.rows.length > 0 ? sortLeads([...localMatches, ...archive.rows], sort) : localMatches,

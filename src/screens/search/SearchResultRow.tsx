@@ -38,11 +38,6 @@ function JobResult({ job }: { job: Row<'jobs'> }) {
   );
 }
 
-function InvoiceResult({ invoice }: { invoice: Row<'invoices'> }) {
-  const client = useRecord('clients', invoice.clientId);
-  return <InvoiceRow card invoice={invoice} clientName={client?.name} />;
-}
-
 export function SearchResultRow({ result }: { result: SearchResult }) {
   switch (result.kind) {
     case 'clients':
@@ -54,6 +49,6 @@ export function SearchResultRow({ result }: { result: SearchResult }) {
     case 'quotes':
       return <QuoteRow card quote={result.row} />;
     case 'invoices':
-      return <InvoiceResult invoice={result.row} />;
+      return <InvoiceRow card showClient invoice={result.row} />;
   }
 }

@@ -1,9 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_SEARCH_LENGTH, searchKinds, type SearchKind } from '@jobwren/domain/search/terms';
+import { searchKinds, type SearchKind } from '@jobwren/domain/search/terms';
 import {
   ActionButton,
   ArchiveFooter,
@@ -48,8 +48,7 @@ export function SearchScreen() {
   const [selectedFilter, setFilter] = useState<SearchKind | 'all'>('all');
   // A field worker has no client or sales screens, and finds a client through their job.
   const filter = isOffice ? selectedFilter : 'jobs';
-  // Deferred, so that a keystroke renders before the results do.
-  const query = useDeferredValue(searchText.trim().slice(0, MAX_SEARCH_LENGTH));
+  const query = searchText.trim();
   const groups = useSearchResults(query, filter === 'all' ? [...searchKinds] : [filter]);
   const archive = mergeArchives(groups);
   const filterOptions = [

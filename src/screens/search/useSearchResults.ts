@@ -1,9 +1,9 @@
-import { useMemo } from 'react';
 import type { Row } from '@jobwren/domain/records/collections';
 import { parseSearchTerms, type SearchKind } from '@jobwren/domain/search/terms';
 import { useArchivedRecords, type ArchiveResult } from '../../hooks/archivedRecords';
 import { useLocal } from '../../hooks/local';
-import { buildSearchIndex, findMatches } from './searchIndex';
+import { useSearchMatches } from '../../hooks/search';
+import { sortNewestFirst } from '../../utils/sort';
 
 export type SearchResult<Kinds extends SearchKind = SearchKind> = {
   [K in Kinds]: { kind: K; row: Row<K> };
@@ -16,13 +16,15 @@ export interface ResultGroup<K extends SearchKind = SearchKind> {
 }
 
 function useResultGroup<K extends SearchKind>(kind: K, searchText: string, kinds: SearchKind[]) {
-  const index = useLocal(['searchIndex', kind], records => buildSearchIndex(records, kind));
-  const localRows = useMemo(() => findMatches(index, searchText), [index, searchText]);
+  const isSearching = kinds.includes(kind) && parseSearchTerms(searchText).length > 0;
+  const candidates = useLocal(['searchCandidates', kind, isSearching], records =>
+    isSearching ? sortNewestFirst(records.list(kind)) : [],
+  );
+  const localRows = useSearchMatches(kind, candidates, searchText);
+  // Every client is in the local copy.
   const archive = useArchivedRecords(kind, {
-    path: `/search/${kind}`,
     searchText,
-    // Every client is in the local copy.
-    enabled: kind !== 'clients' && kinds.includes(kind) && parseSearchTerms(searchText).length > 0,
+    enabled: isSearching && kind !== 'clients',
   });
   const results = [...localRows, ...archive.rows].map(row => ({ kind, row }));
   return { kind, results, archive };
