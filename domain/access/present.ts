@@ -19,7 +19,9 @@ export async function present<K extends Kind>(
     return null;
   }
   if (!sight.when || (await sight.when(row, me, records))) {
-    return omit(row, ['stamps', ...(sight.hide ?? [])]) as unknown as Row<K>;
+    // `omit` deletes keys, which makes an object slower to serialize, so most rows avoid it.
+    const { stamps: _stamps, ...fields } = row;
+    return (sight.hide ? omit(fields as Row<K>, sight.hide) : fields) as Row<K>;
   }
   const glimpse = await sight.glimpse?.(row, records);
   const identity = pick(row, ['id', 'businessId', 'version', 'createdAt', 'updatedAt']);

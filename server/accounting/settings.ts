@@ -27,18 +27,22 @@ export async function loadExportSettings(
   return resolveExportSettings(format, business, rates, stored);
 }
 
+/** Steps through the index from each rate to the next, where `distinct` would read every row. */
+const selectDistinctRates = (rows: string) => `(
+  with recursive rates (rate) as (
+    select min(tax_rate) from ${rows} and tax_rate is not null
+    union all
+    select (select min(tax_rate) from ${rows} and tax_rate > rate) from rates where rate is not null
+  )
+  select rate from rates where rate is not null)`;
+
 /** Returns the business's rate, 0 and every other rate on an invoice, highest first. */
 async function loadTaxRates(db: Knex, business: Row<'business'>): Promise<string[]> {
-  const where = { business_id: business.id };
-  const rows: { rate: string }[] = await db('invoices')
-    .select({ rate: 'tax_rate' })
-    .where(where)
-    .union(
-      db('line_items')
-        .select('tax_rate')
-        .where({ ...where, parent_type: 'invoice' })
-        .whereNotNull('tax_rate'),
-    );
+  const { rows } = await db.raw<{ rows: { rate: string }[] }>(
+    `${selectDistinctRates('invoices where business_id = :businessId')} union
+     ${selectDistinctRates("line_items where business_id = :businessId and parent_type = 'invoice'")}`,
+    { businessId: business.id },
+  );
   const rates = uniq([business.taxRate, '0', ...rows.map(row => row.rate)]);
   return rates.sort((first, second) => Number(second) - Number(first));
 }

@@ -2,10 +2,16 @@ import knex, { type Knex } from 'knex';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+/** Converts "2027-01-09 06:30:15.5+00" to ISO 8601. Every connection's time zone is UTC. */
+function parseInstant(text: string): string {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 // Columns arrive in the form that records have: dates and instants as text, versions as numbers.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (text: string) => text);
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseInstant);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
 export function connect(connectionString: string, log: Logger): Knex {

@@ -5,6 +5,7 @@ import type { Actor } from '@jobwren/domain/access/roles';
 import * as field from '@jobwren/domain/core/fields';
 import { parseCodePrefix, parseSearchWords } from '@jobwren/domain/purchasing/priceItems';
 import type { PriceItem } from '@jobwren/domain/purchasing/records';
+import { buildContainsPattern, escapeLikePattern } from '../db/likePattern';
 import { SqlSource } from '../db/sqlSource';
 import { PRICE_ITEM_COLUMNS } from './prices';
 
@@ -18,7 +19,22 @@ export const priceSearchInput = z.strictObject({
   cursor: field.optional(field.whole(0, 100_000_000)),
 });
 
-const escapeLikePattern = (text: string) => text.replace(/[\\%_]/g, '\\$&');
+const TRIGRAM_LENGTH = 3;
+
+/**
+ * Looks a long word up by its first and last trigrams. The others would exclude few more items,
+ * and each costs a read of its whole index entry. `is true` keeps a condition out of the index scan.
+ */
+function addWordFilter(query: Knex.QueryBuilder, word: string): void {
+  if (/^[a-z0-9]{6,}$/.test(word)) {
+    query.whereRaw('search_text like ? and (search_text like ?) is true', [
+      buildContainsPattern(word.slice(0, TRIGRAM_LENGTH), word.slice(-TRIGRAM_LENGTH)),
+      buildContainsPattern(word),
+    ]);
+  } else {
+    query.where('search_text', 'like', buildContainsPattern(word));
+  }
+}
 
 /** One page of the current price items that contain every word of `q`, code matches first. */
 export async function searchPriceItems(
@@ -35,13 +51,14 @@ export async function searchPriceItems(
     .where({ business_id: actor.businessId, ...(id && { id }), ...(code && { code }) })
     .whereIn('edition_id', compact(suppliers.map(supplier => supplier.editionId)));
   for (const word of parseSearchWords(q)) {
-    query.where('search_text', 'like', `%${escapeLikePattern(word)}%`);
+    addWordFilter(query, word);
   }
   if (q) {
-    const prefix = parseCodePrefix(q);
+    const prefix = escapeLikePattern(parseCodePrefix(q));
     query.orderByRaw(
-      'starts_with(search_text, ?) desc, starts_with(search_text, ?) desc, octet_length(search_text)',
-      [`${prefix} `, prefix],
+      `case when search_text not like ? then 2 when search_text not like ? then 1 else 0 end,
+       octet_length(search_text)`,
+      [`${prefix}%`, `${prefix} %`],
     );
   }
   const rows: PriceItem[] = await query

@@ -11,8 +11,10 @@ const LABOUR_BY_USER_AND_JOB = `
 
 export const staffQuery: ReportQuery = {
   sources: {
+    // `array_agg(distinct)` would make PostgreSQL sort every row, where it can now hash them.
     user_totals: `
-      select user_id, max(day) as day, array_remove(array_agg(distinct job_id), null) as job_ids,
+      select user_id, max(day) as day,
+        array(select distinct unnest(array_agg(job_id) filter (where job_id is not null))) as job_ids,
         coalesce(sum(minutes) filter (where job_id is not null), 0) as job_minutes,
         coalesce(sum(minutes) filter (where job_id is null), 0) as other_minutes,
         coalesce(sum(charge_cents) filter (where job_id is not null), 0) * 0.01 as charge_value,

@@ -1,13 +1,13 @@
 import { isString, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { Actor } from '@jobwren/domain/access/roles';
-import { date } from '@jobwren/domain/core/fields';
+import { instant } from '@jobwren/domain/core/fields';
 import { operationAt } from '@jobwren/domain/operations/catalogue';
 import { referencedKind } from '@jobwren/domain/operations/references';
 import type { Kind, Ref } from '@jobwren/domain/records/collections';
 import type { Source } from '@jobwren/domain/records/source';
 import type { Write } from '@jobwren/domain/sync/protocol';
-import { addDays } from '@jobwren/domain/time/zone';
+import { addMinutes } from '@jobwren/domain/time/zone';
 
 // Inputs have not been validated yet.
 const isId = (value: unknown): value is string =>
@@ -32,15 +32,19 @@ const listTimedJobIds = (writes: Write[]) =>
     .map(({ input }) => input.jobId)
     .filter(isId);
 
+/** Reaches the previous day at UTC−12 and the same day at UTC+14, in steps of at most a day. */
+const NEARBY_HOURS = [-36, -12, 12, 14];
+
 /** The days that the overlap checks of `writes` read, whatever the business's time zone. */
 function listNearbyDays(writes: Write[]): string[] {
-  const utcDays = writes
+  const utcHours = writes
     .map(({ input }) => input.clockIn ?? input.at)
     .filter(isString)
-    .map(instant => instant.slice(0, 10));
-  return uniq(utcDays)
-    .filter(day => date.safeParse(day).success)
-    .flatMap(day => [-2, -1, 0, 1].map(offset => addDays(day, offset)));
+    .map(text => `${text.slice(0, 13)}:00:00Z`);
+  const days = uniq(utcHours)
+    .filter(hour => instant.safeParse(hour).success)
+    .flatMap(hour => NEARBY_HOURS.map(offset => addMinutes(hour, offset * 60).slice(0, 10)));
+  return uniq(days);
 }
 
 /**
@@ -57,14 +61,12 @@ export async function prefetchRecords(
     { kind: 'users', id: actor.id },
     ...writes.flatMap(listNamedRecords),
   ];
-  // One write reads its own days more cheaply than this guess would.
-  const days = writes.length > 1 ? listNearbyDays(writes) : [];
   await Promise.all([
     ...refs.map(({ kind, id }) => source.get(kind, id)),
     ...listTimedJobIds(writes).flatMap(jobId => [
       source.list('timeEntries', { jobId, userId: actor.id }),
       source.list('workRecords', { jobId, userId: actor.id }),
     ]),
-    ...days.map(day => source.list('timeEntries', { day, userId: actor.id })),
+    ...listNearbyDays(writes).map(day => source.list('timeEntries', { day, userId: actor.id })),
   ]);
 }

@@ -15,8 +15,12 @@ const IS_ACTIVE_ROW = `(is_open or (root_id is null and updated_at > ${RECENT_CU
 const ACTIVE_FAMILY_IDS = `select id from families
   where business_id = ? and (is_open or changed_at > ${RECENT_CUTOFF})`;
 
-/** The row is outside the working set. Binds the business id. */
-export const IS_ARCHIVED = `not ${IS_ACTIVE_ROW} and (${ACTIVE_FAMILY_IDS} and id = root_id) is null`;
+/**
+ * The row is outside the working set. Binds the business id. With `is null` or `not exists`,
+ * PostgreSQL can expect few matches, and sort the whole table instead of stopping at a full page.
+ */
+export const IS_ARCHIVED = `not ${IS_ACTIVE_ROW}
+  and (select true from (${ACTIVE_FAMILY_IDS} and id = root_id) family) is not true`;
 
 /** The first `limit` rows of the working set after `afterId`, found without scanning the history. */
 function buildPageCondition(
