@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, partition, sortBy } from 'es-toolkit';
 import { cents, exact, sum } from './decimal';
 
 export interface TaxedLine {
@@ -61,8 +61,14 @@ export function sumByRate(amounts: TaxedAmount[]): TaxedAmount[] {
 }
 
 /** Tax is rounded once for each rate, never line by line. */
-export const taxByRate = (lines: TaxedLine[], documentRate: string) =>
-  sumByRate(allocateTax(lines, documentRate));
+export function taxByRate(lines: TaxedLine[], documentRate: string): TaxedAmount[] {
+  const [fixedLines, otherLines] = partition(lines, line => !!line.fixedTax);
+  // A rate's total is the same however its lines share it, so they are allocated as one line.
+  const mergedLines = Object.entries(groupBy(otherLines, line => line.taxRate ?? documentRate)).map(
+    ([taxRate, group]) => ({ taxRate, amount: sum(group.map(line => line.amount)).toFixed() }),
+  );
+  return sumByRate(allocateTax([...fixedLines, ...mergedLines], documentRate));
+}
 
 export function totalsOf(lines: TaxedLine[], documentRate: string): Totals {
   const subtotal = cents(sum(lines.map(line => line.amount)));

@@ -1,6 +1,5 @@
-import { pick } from 'es-toolkit';
 import { fieldOf, type Row } from './collections';
-import { matcher } from './source';
+import { hasValue, matcher } from './source';
 
 interface Index {
   rowsByKey: Map<unknown, Set<Row>>;
@@ -49,7 +48,9 @@ export class IndexedRows {
     }
     const key = fieldOf(where, field);
     const candidates = this.getIndex(field, key).rowsByKey.get(key) ?? [];
-    return [...candidates].filter(matcher(pick(where as Record<string, unknown>, otherFields)));
+    return [...candidates].filter(row =>
+      otherFields.every(name => hasValue(row, name, fieldOf(where, name))),
+    );
   }
 
   /** A null `row` removes `id`. */
@@ -78,7 +79,7 @@ export class IndexedRows {
     }
     this.indexes.set(field, index);
     if (index.rowsByKey.size < MAX_SCANNED_KEYS) {
-      const rows = this.list().filter(row => listIndexKeys(row, field).includes(key));
+      const rows = this.list().filter(row => hasValue(row, field, key));
       index.rowsByKey.set(key, new Set(rows));
     } else {
       index.isComplete = true;

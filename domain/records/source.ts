@@ -11,11 +11,13 @@ export interface Source {
   list<K extends Kind>(kind: K, where?: Where<K>): Row<K>[] | Promise<Row<K>[]>;
 }
 
+/** Whether `field` of `row` equals `value` or, if it is a list, includes it. */
+export function hasValue(row: object, field: string, value: unknown): boolean {
+  const fieldValue = fieldOf(row, field);
+  return Array.isArray(fieldValue) ? fieldValue.includes(value) : fieldValue === value;
+}
+
 export function matcher(where: object = {}) {
-  const wanted = Object.entries(where);
-  return (row: object) =>
-    wanted.every(([field, value]) => {
-      const held = fieldOf(row, field);
-      return Array.isArray(held) ? held.includes(value) : held === value;
-    });
+  const conditions = Object.entries(where);
+  return (row: object) => conditions.every(([field, value]) => hasValue(row, field, value));
 }

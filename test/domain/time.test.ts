@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { minutesBetween, roundMinutes } from '@jobwren/domain/time/rounding';
 import { usageOf } from '@jobwren/domain/time/usage';
-import { dayOf, instantAt } from '@jobwren/domain/time/zone';
+import { dayOf, instantAt, wallTimeOf } from '@jobwren/domain/time/zone';
 
 test('52, 51, 60 and 6 minutes at 15 are 60, 45, 60 and 0', () => {
   expect([52, 51, 60, 6].map(minutes => roundMinutes(minutes, 15))).toEqual([60, 45, 60, 0]);
@@ -25,6 +25,22 @@ test('a Sydney night shift over the clock change is 9 hours, on the day it began
   const start = instantAt('2026-04-04', '22:00', zone);
   expect(minutesBetween(start, instantAt('2026-04-05', '06:00', zone))).toBe(9 * 60);
   expect(dayOf(start, zone)).toBe('2026-04-04');
+});
+
+test('the day and the wall time agree with Intl', () => {
+  const zones = ['Australia/Lord_Howe', 'America/St_Johns', 'Asia/Kathmandu', 'Pacific/Apia'];
+  const dates = fc.date({
+    min: new Date('2005-01-01'),
+    max: new Date('2024-01-01'),
+    noInvalidDate: true,
+  });
+  fc.assert(
+    fc.property(dates, fc.constantFrom(...zones), (date, timeZone) => {
+      const instant = date.toISOString();
+      const expected = date.toLocaleString('sv', { timeZone }).slice(0, 16);
+      expect(`${dayOf(instant, timeZone)} ${wallTimeOf(instant, timeZone)}`).toBe(expected);
+    }),
+  );
 });
 
 test('a work record adds only the minutes that the clock does not cover', () => {
