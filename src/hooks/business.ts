@@ -1,20 +1,14 @@
 import { sortBy } from 'es-toolkit';
 import { formatsFor } from '@jobwren/domain/text/format';
-import { useWorkspace } from './contexts';
-import { useLocal, useRecord } from './local';
+import { CurrentAccountContext, useProvided } from './contexts';
+import { useLocal } from './local';
 
-export function useMe() {
-  const { user } = useWorkspace().account;
-  return useRecord('users', user.id) ?? user;
-}
+export const useMe = () => useProvided(CurrentAccountContext).user;
 
 /** Whether the user sees sales and money. */
 export const useIsOffice = () => useMe().role !== 'field';
 
-export function useBusiness() {
-  const { business } = useWorkspace().account;
-  return useRecord('business', business.id) ?? business;
-}
+export const useBusiness = () => useProvided(CurrentAccountContext).business;
 
 export const useFormats = () => formatsFor(useBusiness());
 

@@ -1,6 +1,6 @@
 import { createContext, useContext, type Context } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import type { Backend } from '../api/api';
+import type { Account, Backend } from '../api/api';
 import type { Device } from '../device/device';
 import type { Workspace } from '../services/workspace';
 import type { AppState, AppStore } from '../store/store';
@@ -9,6 +9,7 @@ import { tones } from '../theme';
 export const DeviceContext = createContext<Device | null>(null);
 export const BackendContext = createContext<(Backend & { serverUrl: string }) | null>(null);
 export const WorkspaceContext = createContext<Workspace | null>(null);
+export const CurrentAccountContext = createContext<(Account & { today: string }) | null>(null);
 export const AccentContext = createContext<{ strong: string; tint: string }>(tones.teal);
 
 export function useProvided<T>(context: Context<T | null>): T {

@@ -44,6 +44,7 @@ export function useEntryForm<Values extends FieldValues>({
   const [failure, setFailure] = useState<string>();
   // Set from the tap on Save until something is changed, so that a second tap saves nothing.
   const spent = useRef(false);
+  const hasFailed = useRef(false);
 
   useEffect(
     () =>
@@ -109,14 +110,18 @@ export function useEntryForm<Values extends FieldValues>({
         return;
       }
       spent.current = true;
-      form.clearErrors();
-      setFailure(undefined);
+      // Clearing re-renders every field, which would delay an ordinary save.
+      if (hasFailed.current) {
+        form.clearErrors();
+        setFailure(undefined);
+      }
       const values = form.getValues() as Values;
       try {
         await submit(values, changesFrom(opened, values) as Partial<Values>);
         forgetDraft();
       } catch (error) {
         spent.current = false;
+        hasFailed.current = true;
         showFailure(error);
       }
     },

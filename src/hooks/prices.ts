@@ -44,12 +44,14 @@ export function usePricePreload() {
   }, [priceEditions]);
 }
 
-export function usePriceSearch(searchText: string, supplierId?: string) {
+/** A null `searchText` only preloads the lists, and has no results. */
+export function usePriceSearch(searchText: string | null, supplierId?: string) {
   const { priceEditions } = useWorkspace();
   usePricePreload();
   return useQuery({
     queryKey: ['priceSearch', searchText, supplierId, useCompleteEditions()],
-    queryFn: ({ signal }) => searchPrices(priceEditions, searchText, { supplierId, signal }),
+    queryFn: ({ signal }) =>
+      searchText === null ? [] : searchPrices(priceEditions, searchText, { supplierId, signal }),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: 30_000,

@@ -25,9 +25,9 @@ export const useQuotes = () => useLocal(['quotes'], listNewestFirst);
 const RECENT_QUOTE_COUNT = 30;
 
 /** Distinct lines of recent quotes. Price list items are excluded, as their cost may be stale. */
-export const useRecentTypedLines = () =>
-  useLocal(['recentTypedLines'], records => {
-    const lines = listNewestFirst(records)
+export const useRecentTypedLines = (enabled: boolean) =>
+  useLocal(['recentTypedLines', enabled], records => {
+    const lines = (enabled ? listNewestFirst(records) : [])
       .slice(0, RECENT_QUOTE_COUNT)
       .flatMap(quote => records.list('lineItems', { parentId: quote.id, priceItemId: null }));
     return uniqBy(lines, line => `${line.kind} ${line.description}`);

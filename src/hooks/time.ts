@@ -1,7 +1,7 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { dayOf } from '@jobwren/domain/time/zone';
-import { useBusiness } from './business';
+import { CurrentAccountContext, useProvided } from './contexts';
 
 /** Timers pause in the background, so `onTick` also runs when the app state changes. */
 function subscribeToTicks(onTick: () => void, intervalSeconds = 60): () => void {
@@ -23,8 +23,9 @@ export function useNow(intervalSeconds = 60): string {
   return now;
 }
 
-/** Today's date in the business's time zone. Re-renders only when the date changes. */
-export function useToday(): string {
-  const { timeZone } = useBusiness();
-  return useSyncExternalStore(subscribeToTicks, () => dayOf(new Date().toISOString(), timeZone));
-}
+/** Today's date in `timeZone`. Re-renders only when the date changes. */
+export const useCurrentDay = (timeZone: string) =>
+  useSyncExternalStore(subscribeToTicks, () => dayOf(new Date().toISOString(), timeZone));
+
+/** Today's date in the business's time zone. */
+export const useToday = () => useProvided(CurrentAccountContext).today;

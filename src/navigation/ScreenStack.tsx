@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
+import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../theme';
@@ -10,20 +10,20 @@ import { Mishap } from './Mishap';
 const Stack = createNativeStackNavigator();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
-const renderScreenLayout = ({
-  route,
-  children,
-}: {
-  route: { name: string };
-  children: ReactNode;
-}) => (
-  <View testID={`screen-${route.name}`} style={styles.screen}>
-    {children}
-  </View>
-);
+interface ScreenStackProps {
+  screens: Screens;
+  /** Wraps each screen. */
+  Scope?: ComponentType<{ children: ReactNode }>;
+  children?: ReactNode;
+}
 
 /** A stack that opens at the first of its screens. Its children can navigate too. */
-export function ScreenStack({ screens, children }: { screens: Screens; children?: ReactNode }) {
+export function ScreenStack({ screens, Scope = Fragment, children }: ScreenStackProps) {
+  const renderScreenLayout = (screen: { route: { name: string }; children: ReactNode }) => (
+    <View testID={`screen-${screen.route.name}`} style={styles.screen}>
+      <Scope>{screen.children}</Scope>
+    </View>
+  );
   return (
     <ErrorBoundary FallbackComponent={Mishap}>
       <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>

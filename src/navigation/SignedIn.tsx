@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ConfirmProvider } from '../components/common/Confirm';
 import {
@@ -15,19 +15,24 @@ import type { Workspace } from '../services/workspace';
 import { session } from '../store/session';
 import { keepSlice } from '../store/store';
 import { accents } from '../theme';
+import { CurrentAccountProvider } from './CurrentAccountProvider';
 import { PushListener } from './PushListener';
 import { signedInScreens } from './screens';
+import { ScreenScope } from './ScreenScope';
 import { ScreenStack } from './ScreenStack';
 
 // Our own calls find out whether the server can be reached, and the screen offers the retry.
 const defaultOptions = { queries: { networkMode: 'always', retry: false } } as const;
+
+// With the default timer, a screen that comes back into view would show one outdated frame.
+notifyManager.setScheduler(queueMicrotask);
 
 function ScreensOfRole() {
   const { role } = useMe();
   return (
     <AccentContext value={accents[role]}>
       <ConfirmProvider>
-        <ScreenStack key={role} screens={signedInScreens}>
+        <ScreenStack key={role} screens={signedInScreens} Scope={ScreenScope}>
           <PushListener />
           <LocationConsentPrompt />
         </ScreenStack>
@@ -73,9 +78,11 @@ export function SignedIn({ workspace }: { workspace: Workspace }) {
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={client}>
-        <LocationSharingProvider>
-          <ScreensOfRole />
-        </LocationSharingProvider>
+        <CurrentAccountProvider>
+          <LocationSharingProvider>
+            <ScreensOfRole />
+          </LocationSharingProvider>
+        </CurrentAccountProvider>
       </QueryClientProvider>
     </WorkspaceContext>
   );

@@ -17,7 +17,7 @@ import { MapScreen } from '../screens/map/MapScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { SalesScreen, type SalesTabRoute } from '../screens/sales/SalesScreen';
 import { colors, type } from '../theme';
-import { TabScope } from './TabScope';
+import { ScreenScope } from './ScreenScope';
 
 type TabRoutes = Record<'Dashboard' | 'Jobs' | 'Map' | 'More', undefined> & SalesTabRoute;
 
@@ -43,7 +43,9 @@ const tabs = [
   { name: 'More', component: MoreScreen, icon: iconOf(Menu) },
 ] as const;
 
-const renderTabScope = ({ children }: { children: ReactNode }) => <TabScope>{children}</TabScope>;
+const renderScope = ({ children }: { children: ReactNode }) => (
+  <ScreenScope>{children}</ScreenScope>
+);
 
 export function Tabs() {
   const { t } = useTranslation();
@@ -51,7 +53,7 @@ export function Tabs() {
   return (
     <Tab.Navigator
       detachInactiveScreens
-      screenLayout={renderTabScope}
+      screenLayout={renderScope}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import type { ReactNode } from 'react';
 import { size, space } from '../../theme';
@@ -16,7 +17,7 @@ export function useIsNarrow(): boolean {
 }
 
 export function Stack({ gap = 'md', grow, style, ...props }: LayoutProps) {
-  return <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...props} />;
+  return <View style={[gapStyles[gap], grow && styles.grow, style]} {...props} />;
 }
 
 export function Inline({
@@ -49,6 +50,8 @@ export function TwoColumns({ first, second }: { first: ReactNode; second: ReactN
     </>
   );
 }
+
+const gapStyles = StyleSheet.create(mapValues(space, gap => ({ gap })));
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

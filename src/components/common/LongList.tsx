@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSyncState } from '../../hooks/sync';
@@ -32,6 +32,11 @@ interface LongListProps<Item> {
   singleColumn?: boolean;
 }
 
+/** FlashList lays out every item that it is given, so it gets more only as the user scrolls. */
+const INITIAL_ITEM_LIMIT = 100;
+/** Fills a screen in one layout pass. The default draws two rows in each. */
+const FIRST_PASS = { initialDrawBatchSize: 8 };
+
 function NoRows({ empty, searching }: { empty: BlankProps; searching: boolean }) {
   const { t } = useTranslation();
   const { loaded, online } = useSyncState();
@@ -60,20 +65,28 @@ export function LongList<Item>({
 }: LongListProps<Item>) {
   const columns = useIsWide() && !singleColumn ? 2 : 1;
   const refresh = usePullToRefresh();
+  const [itemLimit, setItemLimit] = useState(INITIAL_ITEM_LIMIT);
+  const loadedItems = useMemo(() => items.slice(0, itemLimit), [items, itemLimit]);
+  const hasMoreItems = items.length > itemLimit;
   return (
     <View style={[styles.frame, singleColumn && styles.narrow]}>
       {(search || filters) && <ListControls search={search} filters={filters} />}
       <PauseWhenCovered>
         <FlashList
           key={columns}
-          data={items}
+          data={loadedItems}
+          onEndReached={() => hasMoreItems && setItemLimit(itemLimit * 4)}
+          onEndReachedThreshold={3}
+          overrideProps={FIRST_PASS}
           numColumns={columns}
           keyExtractor={keyOf}
           CellRendererComponent={ListCell}
           renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
           ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
           ListEmptyComponent={<NoRows empty={empty} searching={!!search?.value.trim()} />}
-          ListFooterComponent={footer && <View style={styles.cell}>{footer}</View>}
+          ListFooterComponent={
+            footer && !hasMoreItems ? <View style={styles.cell}>{footer}</View> : null
+          }
           contentContainerStyle={styles.rows}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

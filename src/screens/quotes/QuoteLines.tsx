@@ -2,7 +2,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Percent from 'lucide-react-native/icons/percent';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { exact } from '@jobwren/domain/money/decimal';
 import { isCostedMaterial } from '@jobwren/domain/quotes/lineOperations';
@@ -24,6 +24,20 @@ function getWarningPill({ sell, marginPct }: Line): PillProps | false {
   return exact(sell).isZero() && { label: i18n.t('quotes.noCharge'), tone: 'warning' };
 }
 
+const QuoteLineRow = memo(({ line, editable }: { line: Line; editable: boolean }) => {
+  const go = useGo();
+  const { id, parentType, parentId } = line;
+  const openLineForm = () => go.navigate('LineForm', { id, parentType, parentId });
+  return (
+    <LineRow
+      card
+      line={line}
+      pill={getWarningPill(line)}
+      onPress={editable ? openLineForm : undefined}
+    />
+  );
+});
+
 interface QuoteLinesProps {
   quote: Row<'quotes'>;
   lines: Line[];
@@ -36,8 +50,7 @@ export function QuoteLines({ quote, lines, editable }: QuoteLinesProps) {
   const hasKits = useHasKits();
   const hasSeveralLines = lines.length > 1;
   const [isMarginOpen, setMarginOpen] = useState(false);
-  const openLineForm = (id?: string) =>
-    go.navigate('LineForm', { parentType: 'quote', parentId: quote.id, id });
+  const openLineForm = () => go.navigate('LineForm', { parentType: 'quote', parentId: quote.id });
 
   const header = (
     <Stack gap="sm">
@@ -83,16 +96,9 @@ export function QuoteLines({ quote, lines, editable }: QuoteLinesProps) {
         header={header}
         items={lines}
         keyOf={line => line.id}
-        renderRow={line => (
-          <LineRow
-            card
-            line={line}
-            pill={getWarningPill(line)}
-            onPress={editable ? () => openLineForm(line.id) : undefined}
-          />
-        )}
+        renderRow={line => <QuoteLineRow line={line} editable={editable} />}
         empty={{ icon: ListPlus, title: t('quotes.noLines'), hint: t('quotes.noLinesHint') }}
-        add={editable && { label: t('documents.addLine'), onPress: () => openLineForm() }}
+        add={editable && { label: t('documents.addLine'), onPress: openLineForm }}
       />
       {isMarginOpen && (
         <MarginSheet quote={quote} lines={lines} onClose={() => setMarginOpen(false)} />

@@ -1,10 +1,10 @@
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Row } from '@jobwren/domain/records/collections';
 import { leadWrites } from '@jobwren/domain/sales/leads';
-import type { PipelineColumn } from '@jobwren/domain/sales/pipeline';
+import { buildPipeline, type PipelineColumn } from '@jobwren/domain/sales/pipeline';
 import { isOpenStage, leadStages, type LeadStage } from '@jobwren/domain/sales/records';
 import {
   ArchiveFooter,
@@ -73,7 +73,8 @@ function StageColumn({ column, formattedCount, archive }: StageColumnProps) {
 }
 
 /** A wide screen shows every stage as a column. A phone shows a tile for each stage, and one column. */
-export function LeadPipeline({ results: { pipeline, archive } }: { results: LeadResults }) {
+export function LeadPipeline({ results: { leads, archive } }: { results: LeadResults }) {
+  const pipeline = useMemo(() => buildPipeline(leads), [leads]);
   const formats = useFormats();
   const isWide = useIsWide();
   const [selectedStage, setSelectedStage] = useRemembered<LeadStage>('leads/stage', 'new');

@@ -4,7 +4,7 @@ import {
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildPipeline } from '@jobwren/domain/sales/pipeline';
 import { Page, RoundButton } from '../../components/common';
@@ -21,7 +21,7 @@ import { SectionSwitch, type SalesSection } from './SectionSwitch';
 function usePipelineSummary(): string {
   const { t } = useTranslation();
   const formats = useFormats();
-  const leads = useDeferredValue(useRecords('leads'));
+  const leads = useRecords('leads');
   const { openCount, openValue } = useMemo(() => buildPipeline(leads), [leads]);
   return t('sales.pipelineSummary', {
     count: openCount,

@@ -1,7 +1,6 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Row } from '@jobwren/domain/records/collections';
 import { matcher, type Where } from '@jobwren/domain/records/source';
-import { buildPipeline } from '@jobwren/domain/sales/pipeline';
 import { useArchivedRecords } from '../../hooks/archivedRecords';
 import { useMe } from '../../hooks/business';
 import { useRecords } from '../../hooks/local';
@@ -14,13 +13,12 @@ export type LeadScope = (typeof leadScopes)[number];
 const getScopeFilter = (scope: LeadScope, userId: string): Where<'leads'> =>
   ({ all: {}, mine: { ownerId: userId }, shared: { sharedWith: userId } })[scope];
 
-/** The local and archived leads that match, in order, with their pipeline totals. */
+/** The local and archived leads that match, in order. */
 export function useLeadResults(searchText: string, scope: LeadScope, sort: LeadSort) {
   const userId = useMe().id;
   const where = useMemo(() => getScopeFilter(scope, userId), [scope, userId]);
   const archive = useArchivedRecords('leads', { where, searchText });
-  // Deferred, so that a saved lead's own screen renders before a long list is sorted again.
-  const localLeads = useDeferredValue(useRecords('leads'));
+  const localLeads = useRecords('leads');
 
   const sortedLeads = useMemo(
     () => sortLeads(localLeads.filter(matcher(where)), sort),
@@ -32,9 +30,7 @@ export function useLeadResults(searchText: string, scope: LeadScope, sort: LeadS
       archive.rows.length > 0 ? sortLeads([...localMatches, ...archive.rows], sort) : localMatches,
     [localMatches, archive.rows, sort],
   );
-  const pipeline = useMemo(() => buildPipeline(leads), [leads]);
-
-  return { leads, pipeline, archive };
+  return { leads, archive };
 }
 
 export type LeadResults = ReturnType<typeof useLeadResults>;

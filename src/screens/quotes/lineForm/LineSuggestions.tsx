@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemRow, Section } from '../../../components/common';
 import { useFormats } from '../../../hooks/business';
@@ -21,16 +22,16 @@ export function LineSuggestions({ form, includePriceItems, onApplied }: LineSugg
   const { unitPrice } = useFormats();
   const suppliers = useSuppliers();
   const kind = useLineValue(form, 'kind');
-  const description = useLineValue(form, 'description').trim();
+  const description = useDeferredValue(useLineValue(form, 'description').trim());
   const hasSearchText = description.length >= MIN_SEARCH_LENGTH;
   const searchesPrices = includePriceItems && hasSearchText;
-  const { data: priceItems = [] } = usePriceSearch(searchesPrices ? description : '');
+  const { data: priceItems = [] } = usePriceSearch(searchesPrices ? description : null);
 
   // Labour and sundries repeat from quote to quote, so they are offered before any typing.
   const offersRecent = hasSearchText || kind !== 'material';
   const matches = matchesWords(description);
-  const recentRows = useRecentTypedLines()
-    .filter(line => offersRecent && line.kind === kind && matches(line.description))
+  const recentRows = useRecentTypedLines(offersRecent)
+    .filter(line => line.kind === kind && matches(line.description))
     .slice(0, MAX_SUGGESTIONS)
     .map(line => (
       <ItemRow
