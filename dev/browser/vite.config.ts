@@ -13,7 +13,7 @@ export default defineConfig({
     extensions: [...extensions.map(extension => `.web${extension}`), ...extensions],
   },
   build: {
-    minify: false,
+    sourcemap: true,
     reportCompressedSize: false,
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
@@ -22,6 +22,8 @@ export default defineConfig({
         entryFileNames: '[name].js',
         assetFileNames: '[name][extname]',
         codeSplitting: false,
+        // Names stay, for stack traces and profiles.
+        minify: { compress: true, mangle: false },
       },
     },
   },
