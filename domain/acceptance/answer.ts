@@ -1,16 +1,18 @@
 import { compact } from 'es-toolkit';
 import { officeStaff } from '../access/roles';
-import { addHistory } from '../messages/history';
+import { addHistory, markHistoryAutomatic } from '../messages/history';
 import { queueMail } from '../messages/mail';
 import { addNotice } from '../messages/notices';
 import type { Context } from '../operations/context';
 import { isExpired, isUndecided } from '../quotes/expiry';
+import { getQuoteNoun } from '../quotes/noun';
 import { acceptQuote, declineQuote } from '../quotes/quotes';
 import type { Row } from '../records/collections';
 import type { Source } from '../records/source';
 import { formatsFor } from '../text/format';
 import { say } from '../text/say';
 import { dayOf } from '../time/zone';
+import { settleVariations } from '../variations/variations';
 import type { AnswerInput } from './fields';
 import { loadQuoteFingerprint } from './fingerprint';
 
@@ -69,6 +71,7 @@ async function notifyOffice(ctx: Context, quote: Quote, title: string, body: str
 export const getAnswerTitle = (quote: Quote, status: OnlineAnswer['status']) =>
   say(`acceptance.titles.${status}`, {
     client: quote.parties?.to.name ?? '',
+    noun: getQuoteNoun(quote),
     number: quote.number ?? '',
   });
 
@@ -91,5 +94,8 @@ export async function answerQuoteOnline(
 
   const text = describeOnlineAnswer(onlineAnswer, business);
   addHistory(ctx, { parentType: 'quote', parentId: id, kind: 'quote', text });
+  // Settled early, because adding a variation to its job writes history too.
+  await settleVariations(ctx);
+  await markHistoryAutomatic(ctx);
   await notifyOffice(ctx, quote, getAnswerTitle(quote, input.status), text);
 }

@@ -49,6 +49,18 @@ export const { update: updateStaff } = recordOperations('users', {
 const sendInvitation = (ctx: Context, user: Row<'users'>) =>
   queueMail(ctx, { kind: 'invite', parentKind: 'users', parentId: user.id, to: user.email });
 
+async function checkEmailUnused(ctx: Context, email: string): Promise<void> {
+  if (await ctx.server?.hasAccount(email)) {
+    refuseField('email', 'auth.emailTaken', {}, 409);
+  }
+}
+
+async function changeEmail(ctx: Context, user: Row<'users'>, email: string) {
+  await checkEmailUnused(ctx, email);
+  // A user who was invited without a name is named by their address.
+  return ctx.update('users', user, { email, name: user.name === user.email ? email : user.name });
+}
+
 export const inviteStaff = operation({
   route: 'POST /staff/invite',
   title: say('auth.invite'),
@@ -62,9 +74,7 @@ export const inviteStaff = operation({
     id: field.id.optional(),
   }),
   async run(ctx, input) {
-    if (await ctx.server?.hasAccount(input.email)) {
-      refuseField('email', 'auth.emailTaken', {}, 409);
-    }
+    await checkEmailUnused(ctx, input.email);
     const id = await ctx.unusedId('users', input.id);
     await sendInvitation(
       ctx,
@@ -79,13 +89,15 @@ export const inviteAgain = operation({
   title: say('auth.inviteAgain'),
   kind: 'users',
   roles: adminOnly,
-  input: byId,
-  async run(ctx, { id }) {
+  /** `email` corrects the address. Codes that went to the old one stop working. */
+  input: byId.extend({ email: field.email.optional() }),
+  async run(ctx, { id, email }) {
     const user = await ctx.find('users', id);
     if (user.joinedAt) {
       refuse(409, 'auth.alreadyJoined');
     }
-    await sendInvitation(ctx, user);
+    const isNewAddress = email && email !== user.email;
+    await sendInvitation(ctx, isNewAddress ? await changeEmail(ctx, user, email) : user);
     return id;
   },
 });

@@ -1,6 +1,6 @@
 import { orderBy } from 'es-toolkit';
 import { addInvoiceHistory } from '../invoices/status';
-import { addHistory } from '../messages/history';
+import { addHistory, markHistoryAutomatic } from '../messages/history';
 import { queueMail } from '../messages/mail';
 import { derivedId, type Context } from '../operations/context';
 import type { Row } from '../records/collections';
@@ -67,6 +67,7 @@ export async function recordQuoteFollowUp(ctx: Context, mail: Mail): Promise<voi
     const { id, number } = await ctx.related('quotes', mail.parentId);
     const text = say('followUps.quote.history', { number: number ?? '', to: mail.to });
     addHistory(ctx, { parentType: 'quote', parentId: id, kind: 'quote', text });
+    await markHistoryAutomatic(ctx);
   }
 }
 
@@ -74,5 +75,6 @@ export async function recordInvoiceFollowUp(ctx: Context, mail: Mail): Promise<v
   if (mail.status === 'sent') {
     const invoice = await ctx.related('invoices', mail.parentId);
     addInvoiceHistory(ctx, invoice, 'followUps.invoice.history', { to: mail.to });
+    await markHistoryAutomatic(ctx);
   }
 }

@@ -4,38 +4,39 @@ import { derivedId, type Context } from '../operations/context';
 import type { Row } from '../records/collections';
 import { formatsFor } from '../text/format';
 import { say } from '../text/say';
+import { isJobFinished } from './statusPredicates';
 
 type Task = Row<'tasks'>;
 
 /** One notice per task and user, so repeated rescheduling replaces it instead of filling the inbox. */
 const getNoticeId = (taskId: string, userId: string) => derivedId(taskId, userId, 'notice');
 
-function getNoticeTitle(userId: string, before: Task | undefined, after: Task): string | null {
+function getNoticeKind(userId: string, before: Task | undefined, after: Task, job?: Row<'jobs'>) {
   if (!before?.assigneeIds.includes(userId)) {
-    return say('jobs.notices.assigned', { name: after.name });
+    return 'assigned';
   }
-  return before.start === after.start
-    ? null
-    : say('jobs.notices.rescheduled', { name: after.name });
-}
-
-async function buildNoticeBody(ctx: Context, { jobId, start, end }: Task): Promise<string> {
-  const job = await ctx.records.get('jobs', jobId);
-  const { span } = formatsFor(await ctx.business());
-  return compact([job?.title, start ? span(start, end) : say('jobs.notices.noDate')]).join(' · ');
+  if (before.start === after.start) {
+    return null;
+  }
+  return !after.start && job && isJobFinished(job) ? 'cancelled' : 'rescheduled';
 }
 
 async function notifyAssignees(ctx: Context, before: Task | undefined, after: Task): Promise<void> {
   for (const userId of difference(after.assigneeIds, [ctx.actor.id])) {
-    const title = getNoticeTitle(userId, before, after);
-    if (title) {
+    const job = await ctx.records.get('jobs', after.jobId);
+    const kind = getNoticeKind(userId, before, after, job);
+    if (kind) {
+      const { span } = formatsFor(await ctx.business());
+      const { start, end } = kind === 'cancelled' && before ? before : after;
       addNotice(ctx, {
         id: getNoticeId(after.id, userId),
         userId,
         parentKind: 'tasks',
         parentId: after.id,
-        title,
-        body: await buildNoticeBody(ctx, after),
+        title: say(`jobs.notices.${kind}`, { name: after.name }),
+        body: compact([job?.title, start ? span(start, end) : say('jobs.notices.noDate')]).join(
+          ' · ',
+        ),
       });
     }
   }

@@ -3,7 +3,7 @@ import { takeTask } from './assignment';
 import { bookJob } from './booking';
 import { jobWrites } from './jobs';
 import { markMaterialUnused, markMaterialUsed } from './materials';
-import { completeJob, holdJob, reopenJob } from './status';
+import { cancelJob, completeJob, holdJob, reopenJob } from './status';
 import { sendStatusUpdate } from './statusUpdates';
 import { setTaskStatus, taskWrites } from './tasks';
 
@@ -12,6 +12,7 @@ export const jobOperations = [
   bookJob,
   holdJob,
   completeJob,
+  cancelJob,
   reopenJob,
   sendStatusUpdate,
   dismissFailedMail,

@@ -1,6 +1,7 @@
 import { officeStaff } from '../access/roles';
 import { refuse } from '../core/refusal';
-import type { Context } from '../operations/context';
+import { loadJobBilling } from '../invoices/jobBilling';
+import { derivedId, type Context } from '../operations/context';
 import { byId, operation } from '../operations/operation';
 import type { Row } from '../records/collections';
 import { say } from '../text/say';
@@ -9,7 +10,7 @@ import { isJobFinished, isJobUnderWay } from './statusPredicates';
 
 type Job = Row<'jobs'>;
 
-// Each transition is idempotent, so two phones that make the same one both succeed.
+// Holding, completing and reopening are idempotent, so two phones that do the same both succeed.
 const transition = { kind: 'jobs', roles: officeStaff, input: byId } as const;
 
 function changeStatus(ctx: Context, job: Job, status: Job['status'], historyText: string): void {
@@ -52,6 +53,29 @@ export const completeJob = operation({
   },
 });
 
+const getCancellationId = (jobId: string) => derivedId(jobId, 'cancellation');
+
+/** Completes the job, writes off its quotes and unbooks its unstarted tasks. Actual work stays billable. */
+export const cancelJob = operation({
+  ...transition,
+  route: 'POST /jobs/:id/cancel',
+  title: say('jobs.cancelJob'),
+  async run(ctx, { id }) {
+    const job = await ctx.find('jobs', id);
+    if (isJobFinished(job)) {
+      refuse(409, 'jobs.jobFinished');
+    }
+    const { openQuotes } = await loadJobBilling(ctx.records, job);
+    const itemIds = openQuotes.map(({ quote }) => quote.id);
+    ctx.insert('writeOffs', { id: getCancellationId(id), jobId: id, itemIds });
+    for (const task of await ctx.records.list('tasks', { jobId: id, status: 'todo' })) {
+      ctx.update('tasks', task, { start: null, end: null });
+    }
+    changeStatus(ctx, job, 'complete', say('jobs.history.cancelled'));
+    return id;
+  },
+});
+
 export const reopenJob = operation({
   ...transition,
   route: 'POST /jobs/:id/reopen',
@@ -61,6 +85,10 @@ export const reopenJob = operation({
     if (!isJobUnderWay(job)) {
       const status = (await hasRecordedTime(ctx, id)) ? 'active' : 'scheduled';
       changeStatus(ctx, job, status, say('jobs.history.reopened'));
+    }
+    // The quote of a job that goes ahead after all must be billed again.
+    if (await ctx.records.get('writeOffs', getCancellationId(id))) {
+      ctx.records.remove('writeOffs', getCancellationId(id));
     }
     return id;
   },

@@ -7,3 +7,12 @@ export type Note = Pick<Row<'history'>, 'parentType' | 'parentId' | 'kind' | 'te
 
 export const addHistory = (ctx: Context, note: Note) =>
   ctx.insert('history', { ...note, userId: ctx.actor.id, at: ctx.at });
+
+/** Marks the history entries that this write has added so far as nobody's own doing. */
+export async function markHistoryAutomatic({ records }: Context): Promise<void> {
+  for (const { before, after } of await records.changesOf('history')) {
+    if (after && !before) {
+      records.derive('history', after, { isAutomatic: true });
+    }
+  }
+}

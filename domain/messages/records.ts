@@ -13,7 +13,12 @@ export const history = collection({
     text: field.requiredText(field.LONG_TEXT),
   },
   editable: {},
-  managed: { userId: field.id, at: field.instant },
+  managed: {
+    userId: field.id,
+    /** No member of staff did it. `userId` is only the user whose rights the server acted with. */
+    isAutomatic: field.flag(),
+    at: field.instant,
+  },
 });
 
 /** The record that a notice or a mail is about. */

@@ -1,7 +1,7 @@
 export const followUps = {
   quote: {
-    subject: 'Following up on quote {{number}} from {{business}}',
-    body: 'We sent you our quote {{number}} for {{total}} on {{date}}, and wondered whether you would like to go ahead. A copy is attached.',
+    subject: 'Following up on {{noun}} {{number}} from {{business}}',
+    body: 'We sent you our {{noun}} {{number}} for {{total}} on {{date}}, and wondered whether you would like to go ahead. A copy is attached.',
     history: 'Follow-up on quote {{number}} emailed automatically to {{to}}',
     changed: 'The quote was changed before its follow-up went out.',
   },

@@ -7,6 +7,7 @@ export const jobs = {
   bookJob: 'Book job',
   holdJob: 'Put on hold',
   completeJob: 'Complete job',
+  cancelJob: 'Call off job',
   reopenJob: 'Reopen job',
   markMaterialUsed: 'Mark as used',
   markMaterialUnused: 'Mark as not used',
@@ -41,6 +42,7 @@ export const jobs = {
     created: 'Job created',
     held: 'Job put on hold',
     completed: 'Job completed',
+    cancelled: 'Job called off',
     reopened: 'Job reopened',
     taskTaken: 'Task taken: {{name}}',
     taskDone: 'Task done: {{name}}',
@@ -49,6 +51,7 @@ export const jobs = {
   notices: {
     assigned: 'Assigned to you: {{name}}',
     rescheduled: 'Rescheduled: {{name}}',
+    cancelled: 'Called off: {{name}}',
     noDate: 'No date yet',
   },
   statusUpdate: {

@@ -1,4 +1,5 @@
 export const quotes = {
+  noun: 'quote',
   accept: 'Accept quote',
   decline: 'Decline quote',
   convert: 'Convert quote to job',
@@ -28,7 +29,7 @@ export const quotes = {
     'The quote and its files come to over {{limit}} MB, which is too much to email. Remove a file.',
   mail: {
     subject: '{{title}} {{number}} from {{business}}',
-    body: 'Our quote {{number}} for {{total}} is attached.',
+    body: 'Our {{noun}} {{number}} for {{total}} is attached.',
     validUntil: 'It is valid until {{date}}.',
     howToAccept: 'To go ahead, or to ask anything, just reply to this email.',
   },

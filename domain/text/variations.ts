@@ -1,4 +1,5 @@
 export const variations = {
+  noun: 'variation',
   create: 'Add variation',
   jobFinished: 'This job is finished. Reopen it to add a variation.',
   recipientFixed: 'A variation goes to its job’s client.',

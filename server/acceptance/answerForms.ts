@@ -6,10 +6,10 @@ import { say } from '@jobwren/domain/text/say';
  * Both forms post to the page's own URL. Their action replaces its "#answer" fragment, so that the
  * result opens at the top. `isInvalid` shows the error of the name field, and focuses it.
  */
-export const renderAnswerForms = (total: string, isInvalid: boolean) =>
+export const renderAnswerForms = (noun: string, total: string, isInvalid: boolean) =>
   html`<section id="answer">
     <h2>${say('acceptance.page.acceptTitle')}</h2>
-    <p>${say('acceptance.page.acceptText', { total })}</p>
+    <p>${say('acceptance.page.acceptText', { noun, total })}</p>
     <form method="post" action="?">
       <input type="hidden" name="status" value="accepted" />
       <label>
@@ -25,7 +25,7 @@ export const renderAnswerForms = (total: string, isInvalid: boolean) =>
         />
       </label>
       ${isInvalid && html`<p role="alert">${say('acceptance.page.nameRequired')}</p>`}
-      <button class="button primary">${say('acceptance.page.accept')}</button>
+      <button class="button primary">${say('acceptance.page.accept', { noun })}</button>
     </form>
     <details>
       <summary>${say('acceptance.page.showDecline')}</summary>
@@ -35,7 +35,7 @@ export const renderAnswerForms = (total: string, isInvalid: boolean) =>
           ${say('acceptance.page.reason')}
           <textarea name="reason" rows="3" maxlength="${MAX_REASON_LENGTH}"></textarea>
         </label>
-        <button class="button">${say('acceptance.page.decline')}</button>
+        <button class="button">${say('acceptance.page.decline', { noun })}</button>
       </form>
     </details>
   </section>`;

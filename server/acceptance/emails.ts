@@ -1,5 +1,6 @@
 import { getAnswerTitle } from '@jobwren/domain/acceptance/answer';
 import { isUndecided } from '@jobwren/domain/quotes/expiry';
+import { getQuoteNoun } from '@jobwren/domain/quotes/noun';
 import { say } from '@jobwren/domain/text/say';
 import type { Content } from '../mail/layout';
 import { needed, type Letter } from '../mail/letter';
@@ -20,7 +21,7 @@ export async function createAnswerPrompt(
   }
   return {
     text: say('acceptance.mail.howToAnswer'),
-    link: { label: say('acceptance.mail.linkLabel'), url },
+    link: { label: say('acceptance.mail.linkLabel', { noun: getQuoteNoun(offer.quote) }), url },
   };
 }
 

@@ -20,7 +20,7 @@ export interface QuoteLink {
   fileIds: string[];
 }
 
-const hashToken = (token: string) => hash('sha256', token);
+export const hashToken = (token: string) => hash('sha256', token);
 
 /** Loads a quote's document with its fingerprint. `records` must be one consistent read. */
 export async function loadOffer(records: Source, quoteId: string) {

@@ -6,6 +6,7 @@ import {
 } from '@jobwren/domain/acceptance/answer';
 import { html, type Markup } from '@jobwren/domain/documents/html';
 import type { Paper, PaperLine } from '@jobwren/domain/documents/paper';
+import { getQuoteNoun } from '@jobwren/domain/quotes/noun';
 import type { Row } from '@jobwren/domain/records/collections';
 import { buildEmailUrl, buildPhoneUrl } from '@jobwren/domain/sales/contact';
 import { formatsFor } from '@jobwren/domain/text/format';
@@ -84,9 +85,10 @@ function renderStatus({ status, quote, paper }: QuotePage) {
   const business = paper.parties.from;
   // The answer to a later version would disclose that version's total.
   const answer = status !== 'changed' && getCurrentOnlineAnswer(quote);
+  const values = { business: business.name, title: paper.title, noun: getQuoteNoun(quote) };
   return html`<section role="status" class="status ${status}">
-    <h2>${say(`acceptance.page.${status}.title`)}</h2>
-    <p>${say(`acceptance.page.${status}.text`, { business: business.name })}</p>
+    <h2>${say(`acceptance.page.${status}.title`, values)}</h2>
+    <p>${say(`acceptance.page.${status}.text`, values)}</p>
     ${answer && html`<p class="muted">${describeOnlineAnswer(answer, business)}</p>`}
   </section>`;
 }
@@ -126,7 +128,7 @@ export function renderQuotePage(page: QuotePage): Markup {
     html`${renderStatus(page)} ${renderSummary(page)} ${renderTextSections(paper.opening)}
       <section>${lines.length > 0 && html`<dl>${lines}</dl>`} ${renderRows(paper.sums)}</section>
       ${renderTextSections(paper.closing)}
-      ${status === 'open' && renderAnswerForms(getTotal(paper), isInvalid)}
+      ${status === 'open' && renderAnswerForms(getQuoteNoun(page.quote), getTotal(paper), isInvalid)}
       ${renderContact(business)}`,
   );
 }

@@ -10,13 +10,13 @@ import type { Services } from '../services';
 import { spendCode } from './codes';
 import { ofUser } from './sessions';
 
-type Account = Actor & { active: boolean; hash: string | null };
+type Account = Actor & { email: string; active: boolean; hash: string | null };
 
 const findAccount = (db: Knex, email: string): Promise<Account | undefined> =>
   db('users')
     .leftJoin('passwords', { 'passwords.business_id': 'users.business_id', user_id: 'id' })
     .where({ email })
-    .first('id', 'users.business_id as businessId', 'role', 'active', 'hash');
+    .first('id', 'users.business_id as businessId', 'role', 'email', 'active', 'hash');
 
 const storePassword = (trx: Knex, user: Actor, hash: string) =>
   trx('passwords')

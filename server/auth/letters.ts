@@ -5,7 +5,7 @@ import { issueCode } from './codes';
 // A code is made as its letter is written, so that it never rests in a queue or a record.
 async function codeFor({ mail, records, services }: Writing, life: string) {
   const user = await needed(records, 'users', mail.parentId);
-  return issueCode(services.db, services.settings.JWT_SECRET, user, life);
+  return issueCode(services.db, services.settings.JWT_SECRET, { ...user, email: mail.to }, life);
 }
 
 export const inviteLetter: Letter = {

@@ -19,6 +19,7 @@ import * as quoteLinksAndFollowUps from '../migrations/017_quote_links_and_follo
 import * as kitsAndVariations from '../migrations/018_kits_and_variations';
 import * as refusedWrites from '../migrations/019_refused_writes';
 import * as searchTexts from '../migrations/020_search_texts';
+import * as codeAddresses from '../migrations/021_code_addresses_and_automatic_history';
 
 // Listed here, and not read from a folder, because the server is built into one file.
 const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
@@ -42,11 +43,12 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '018_kits_and_variations': kitsAndVariations,
   '019_refused_writes': refusedWrites,
   '020_search_texts': searchTexts,
+  '021_code_addresses_and_automatic_history': codeAddresses,
 };
 
 type Entry = [name: string, migration: Pick<Knex.Migration, 'up'>];
 
-const migrationSource: Knex.MigrationSource<Entry> = {
+export const migrationSource: Knex.MigrationSource<Entry> = {
   getMigrations: async () => Object.entries(migrations),
   getMigrationName: ([name]) => name,
   getMigration: async ([, { up }]) => ({

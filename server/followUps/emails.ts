@@ -4,6 +4,7 @@ import { recordInvoiceFollowUp, recordQuoteFollowUp } from '@jobwren/domain/foll
 import { loadInvoiceContent } from '@jobwren/domain/invoices/content';
 import { renderInvoice } from '@jobwren/domain/invoices/document';
 import { balanceOf, getInvoiceName } from '@jobwren/domain/invoices/status';
+import { getQuoteNoun } from '@jobwren/domain/quotes/noun';
 import { formatsFor } from '@jobwren/domain/text/format';
 import { say } from '@jobwren/domain/text/say';
 import { createAnswerPrompt } from '../acceptance/emails';
@@ -23,14 +24,15 @@ export const quoteFollowUpEmail: Letter = {
     }
     const { money, date } = formatsFor(paper.parties.from);
     const number = quote.number ?? '';
+    const noun = getQuoteNoun(quote);
     const sentDate = date(quote.sentAt ?? quote.createdAt);
     const summary = compact([
-      say('followUps.quote.body', { number, total: money(quote.total), date: sentDate }),
+      say('followUps.quote.body', { noun, number, total: money(quote.total), date: sentDate }),
       quote.expiryDate && say('quotes.mail.validUntil', { date: date(quote.expiryDate) }),
     ]);
     const answerPrompt = await createAnswerPrompt(services, offer);
     return {
-      subject: say('followUps.quote.subject', { number, business: business.name }),
+      subject: say('followUps.quote.subject', { noun, number, business: business.name }),
       paragraphs: [
         say('common.document.greeting', { name: paper.parties.to.name }),
         summary.join(' '),

@@ -3,6 +3,7 @@ import { refuse } from '@jobwren/domain/core/refusal';
 import { getDownloadName } from '@jobwren/domain/files/fileTypes';
 import type { QuoteDocument } from '@jobwren/domain/quotes/document';
 import { isUndecided } from '@jobwren/domain/quotes/expiry';
+import { getQuoteNoun } from '@jobwren/domain/quotes/noun';
 import { recordQuoteMail } from '@jobwren/domain/quotes/send';
 import { formatsFor } from '@jobwren/domain/text/format';
 import { say } from '@jobwren/domain/text/say';
@@ -42,7 +43,7 @@ export const quoteEmail: Letter = {
     }
     const number = quote.number ?? '';
     const summary = compact([
-      say('quotes.mail.body', { number, total: money(quote.total) }),
+      say('quotes.mail.body', { noun: getQuoteNoun(quote), number, total: money(quote.total) }),
       isUndecided(quote) &&
         quote.expiryDate &&
         say('quotes.mail.validUntil', { date: date(quote.expiryDate) }),

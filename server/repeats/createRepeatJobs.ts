@@ -1,3 +1,4 @@
+import { markHistoryAutomatic } from '@jobwren/domain/messages/history';
 import { createDueJobs } from '@jobwren/domain/repeats/occurrences';
 import type { Subject } from '../background/task';
 import type { Services } from '../services';
@@ -8,7 +9,10 @@ export async function createRepeatJobs({ ledger }: Services, subject: Subject): 
   const repeat = await records.get('repeatJobs', subject.id);
   const creator = await records.get('users', repeat?.createdBy ?? null);
   if (creator) {
-    await ledger.write(creator, ctx => createDueJobs(ctx, subject.id));
+    await ledger.write(creator, async ctx => {
+      await createDueJobs(ctx, subject.id);
+      await markHistoryAutomatic(ctx);
+    });
   }
 }
 

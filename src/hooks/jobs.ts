@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isTaskDueOn } from '@jobwren/domain/jobs/dueTasks';
 import { isJobUnderWay } from '@jobwren/domain/jobs/statusPredicates';
 import type { Row } from '@jobwren/domain/records/collections';
+import type { Records } from '../services/recordStore';
 import { sortByKey, sortNewestFirst } from '../utils/sort';
 import { useBusiness, useMe, useStaff } from './business';
 import { useLocal, useRecord, useRecords } from './local';
@@ -15,21 +16,33 @@ export const useJobs = () =>
     sortByKey(sortNewestFirst(records.list('jobs')), job => Number(job.status === 'invoiced')),
   );
 
-/** The user's job tasks and events, by start time. `job` is missing until a taken task has synced. */
+/** Pairs `tasks` with their jobs, by start time. It omits the tasks of jobs that are not under way. */
+function listCurrentTasks(records: Records, tasks: Row<'tasks'>[]) {
+  const rows = tasks
+    .map(task => ({ task, job: records.get('jobs', task.jobId) }))
+    .filter(({ job }) => !job || isJobUnderWay(job));
+  return sortBy(rows, [
+    ({ task }) => task.start === null,
+    ({ task }) => task.start ?? '',
+    ({ task }) => task.position,
+  ]);
+}
+
+/** The user's job tasks and events. `job` is missing until a taken task has synced. */
 function useAssignedTasks() {
   const userId = useMe().id;
-  return useLocal(['assignedTasks', userId], records => {
-    const rows = records
-      .list('tasks', { assigneeIds: userId, quoteId: null })
-      .map(task => ({ task, job: records.get('jobs', task.jobId) }))
-      .filter(({ job }) => !job || isJobUnderWay(job));
-    return sortBy(rows, [
-      ({ task }) => task.start === null,
-      ({ task }) => task.start ?? '',
-      ({ task }) => task.position,
-    ]);
-  });
+  return useLocal(['assignedTasks', userId], records =>
+    listCurrentTasks(records, records.list('tasks', { assigneeIds: userId, quoteId: null })),
+  );
 }
+
+const isTakeable = (task: Row<'tasks'>) =>
+  !!task.jobId && task.assigneeIds.length === 0 && task.status !== 'done';
+
+export const useUnassignedTasks = () =>
+  useLocal(['unassignedTasks'], records =>
+    listCurrentTasks(records, records.list('tasks').filter(isTakeable)),
+  );
 
 /** The tasks that the user can clock in on. */
 export const useStartableTasks = () =>

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { caller, enter } from '../../dev/caller';
 import { hire, newEmail, PASSWORD, refusalOf, signUp } from '../support/firm';
 import { startRealServer } from '../support/realServer';
@@ -44,6 +44,35 @@ test('a reset code works once, and ends other sessions', async () => {
   expect(await refusalOf(admin.get('/business'))).toMatchObject({ status: 401 });
   expect(await refusalOf(signIn(email))).toMatchObject({ status: 401 });
   expect((await signIn(email, reset.password)).id).toBe(admin.id);
+});
+
+describe('correcting an invitation’s address', () => {
+  async function correctInvitation() {
+    const [admin, mistypedEmail, email] = [await signUp(server), newEmail(), newEmail()];
+    const user = await admin.post('/staff/invite', { email: mistypedEmail });
+    const oldCode = await server.codeFor(mistypedEmail);
+    await admin.post(`/staff/${user.id}/invite`, { email });
+    return { admin, user, email, oldCode };
+  }
+
+  test('lets the person join with the new address', async () => {
+    const { user, email } = await correctInvitation();
+    const code = await server.codeFor(email);
+    const session = await post('/auth/redeem', { email, code, password: PASSWORD });
+    expect(session.user).toMatchObject({ id: user.id, email });
+  });
+
+  test('revokes the code that went to the old address', async () => {
+    const { email, oldCode } = await correctInvitation();
+    const redemption = post('/auth/redeem', { email, code: oldCode, password: PASSWORD });
+    expect(await refusalOf(redemption)).toMatchObject({ code: 'auth.wrongCode' });
+  });
+
+  test('refuses an address that has an account', async () => {
+    const { admin, user } = await correctInvitation();
+    const correction = admin.post(`/staff/${user.id}/invite`, { email: admin.user.email });
+    expect(await refusalOf(correction)).toMatchObject({ code: 'auth.emailTaken' });
+  });
 });
 
 test('an expired invitation is refused', async () => {

@@ -17,6 +17,15 @@ async function createEmailedQuote(fields) {
   return { admin, quote, link, fetchQuote: () => admin.get(`/quotes/${quote.id}`) };
 }
 
+async function createEmailedVariation() {
+  const admin = await signUp(server);
+  const { client, job } = await openJob(admin);
+  const variation = await admin.post('/variations', { jobId: job.id, title: 'Extra socket' });
+  await addLine(admin, variation, { description: 'Socket', cost: '20' });
+  const link = await emailQuote(server, admin, { ...variation, clientEmail: client.email });
+  return { admin, job, link };
+}
+
 const fetchPage = async link => (await fetch(link)).text();
 const fetchPdfText = async link =>
   pdfText(Buffer.from(await (await fetch(`${link}/pdf`)).arrayBuffer()));
@@ -36,12 +45,21 @@ describe('answering', () => {
     });
   });
 
+  test('the history of an answer is marked as automatic', async () => {
+    const { admin, link } = await createEmailedVariation();
+    const earlierIds = (await admin.list('/history')).map(entry => entry.id);
+    await acceptOnline(link);
+    const newEntries = (await admin.list('/history')).filter(({ id }) => !earlierIds.includes(id));
+    expect(new Set(newEntries.map(entry => entry.isAutomatic))).toEqual(new Set([true]));
+  });
+
+  test('a variation’s page calls it a variation', async () => {
+    const { link } = await createEmailedVariation();
+    expect(await fetchPage(link)).toContain('Accept variation');
+  });
+
   test('accepting a variation adds its lines to the job', async () => {
-    const admin = await signUp(server);
-    const { client, job } = await openJob(admin);
-    const variation = await admin.post('/variations', { jobId: job.id, title: 'Extra socket' });
-    await addLine(admin, variation, { description: 'Socket', cost: '20' });
-    const link = await emailQuote(server, admin, { ...variation, clientEmail: client.email });
+    const { admin, job, link } = await createEmailedVariation();
     expect(await (await acceptOnline(link)).text()).toContain('Accepted online by Casey Client');
     expect(await listLines(admin, job)).toMatchObject([{ description: 'Socket' }]);
   });

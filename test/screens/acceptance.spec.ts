@@ -94,13 +94,13 @@ test('acceptance check 10: an invoice’s PDF lists its work records, which cann
   await app.tab('Jobs');
   await app.tapRow('Rewire kitchen');
   await app.chip('Invoices');
-  await app.tap('New invoice');
+  await app.tap('Add invoice');
   await app.tap('Create draft');
   const pdf = await app.download('Share PDF');
   expect(await pdfText(pdf.bytes)).toMatch(
     /Pulled cable 2 h.*Fitted outlets 0.5 h.*GST 10% \$22.50 Total \$247.50/,
   );
   await app.back();
-  await app.tap('New invoice');
+  await app.tap('Add invoice');
   await app.see('No work records to bill.');
 });

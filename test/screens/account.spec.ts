@@ -1,4 +1,4 @@
-import { hire, openJob, signUp } from '../support/firm';
+import { hire, newEmail, openJob, signUp } from '../support/firm';
 import { expect, test } from '../support/screens';
 
 test('bad input is named at its field, and what was typed survives leaving and closing', async ({
@@ -163,4 +163,21 @@ test('a plain HTTP server address is refused', async ({ openApp }) => {
   await app.fill({ Address: 'http://jobs.example.com' });
   await app.tap('Save');
   await app.see('Use an address that begins with https://');
+});
+
+test('a mistyped invitation is sent again to the corrected address', async ({
+  openApp,
+  server,
+}) => {
+  const admin = await signUp(server);
+  const email = newEmail('wes');
+  await admin.post('/staff/invite', { name: 'Wes Worker', email: newEmail('mistyped') });
+  const app = await openApp(admin);
+  await app.tab('More');
+  await app.tapRow('Staff');
+  await app.tapRow('Wes Worker');
+  await app.fill({ Email: email });
+  await app.shot('invitation');
+  await app.tap('Send the invitation again');
+  expect((await server.mailbox.waitFor(email)).subject).toContain('Test Electrical');
 });

@@ -110,3 +110,20 @@ test('a client shows quotes and history from outside the working set', async ({
   await app.see('Pergola lights');
   await app.see('Prefers mornings');
 });
+
+test('scrolling reaches the last of 450 clients', async ({ openApp, server }) => {
+  const admin = await signUp(server);
+  const names = Array.from({ length: 450 }, (_value, index) => `Client ${1001 + index}`);
+  const form = new FormData();
+  form.set('file', new File([['Name', ...names].join('\n')], 'clients.csv'));
+  await admin.post('/clients/import', form);
+  const app = await openApp(admin);
+  await app.tab('Sales');
+  await app.chip('Clients');
+  await app.text('Client 1001').hover();
+
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 20_000);
+    await expect(app.text('Client 1450')).toBeVisible({ timeout: 300 });
+  }).toPass({ timeout: 20_000 });
+});

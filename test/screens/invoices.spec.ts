@@ -16,7 +16,7 @@ async function openMenuItem(app, title) {
 }
 
 async function startInvoice(app) {
-  await app.tap('New invoice');
+  await app.tap('Add invoice');
   await app.chip('Rewire kitchen');
 }
 
@@ -41,6 +41,7 @@ test('check 10: an invoice’s PDF lists its work records and tax, and they cann
   const app = await openApp(admin);
   await openMenuItem(app, 'Not yet billed');
   await app.tap('Draft invoice');
+  await app.tap('Invoice actions');
   await app.tapRow('Issue without emailing');
   await app.see('Invoice INV-0001');
   const pdf = await app.download('Share PDF');
@@ -71,6 +72,7 @@ test('a deposit and a final invoice are made offline, and come to the quote’s 
   await app.fill({ 'Percentage of the quote': '30' });
   await app.seeFact('To invoice', '$330.00');
   await app.tap('Create draft');
+  await app.tap('Invoice actions');
   await app.tapRow('Mark as handed over');
   await app.see('It gets its number when this phone is back online.');
   await app.back();
@@ -119,7 +121,8 @@ test('an invoice is part paid, marked paid, credited and refunded', async ({ ope
   await app.tap('Mark paid');
   await app.seeFact('Balance due', '$0.00');
 
-  await app.tapRow('New credit note');
+  await app.tap('Invoice actions');
+  await app.tapRow('Add credit note');
   await app.submit({ 'Amount, with tax': '22', Reason: 'Goodwill' }, 'Issue credit note');
   await app.see('Credit note CN-0001');
   await app.back();

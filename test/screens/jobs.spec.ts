@@ -15,7 +15,7 @@ test('an urgent job for a new client takes one screen, offline', async ({ openAp
   const app = await openApp(admin);
   await app.setOffline(true);
   await app.tab('Jobs');
-  await app.tap('New job');
+  await app.tap('Add job');
   await app.tapRow('Assigned to');
   await app.tick('Wes Worker');
   await app.tap('Done');

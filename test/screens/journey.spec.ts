@@ -129,7 +129,7 @@ test('from sign-up to an emailed invoice, with the worker offline', async ({ ope
     await owner.tapRow('Cable clips');
     await owner.submit({ 'Unit cost': '8' });
     await owner.chip('Invoices');
-    await owner.tap('New invoice');
+    await owner.tap('Add invoice');
     await owner.shot('new-invoice');
     await owner.tap('Create draft');
     await owner.seeFact('Total', '$220.00');

@@ -23,7 +23,7 @@ test('a kit saved from one quote is added to another offline, at current prices'
   await app.chip('Quotes');
   await app.tapRow('New switchboard');
   await app.seeNo('Add kit');
-  await app.chip('Details');
+  await app.tap('Quote actions');
   await app.tap('Save as kit');
   await app.tick('Electrician');
   await app.shot('kit-save');
@@ -67,7 +67,7 @@ test('a kit is created, edited, renamed and deleted', async ({ openApp, server }
   const app = await openApp(await signUp(server));
   await app.tab('More');
   await app.tapRow('Kits');
-  await app.tap('New kit');
+  await app.tap('Add kit');
   await app.submit({ 'Kit name': 'Alarm' }, 'Create kit');
   await app.tap('Add line');
   await app.submit({ Description: 'Photoelectric alarm', 'Unit cost': '40' });

@@ -27,7 +27,7 @@ test('check 3: a lead with quotes of 500 and a declined 300 is worth 500', async
   }
   await app.seeFact('Value, tax included', '$800.00');
   await app.tap(/\$300\.00/);
-  await app.chip('Details');
+  await app.tap('Quote actions');
   await app.tapRow('Mark declined');
   await app.back();
   await app.seeFact('Value, tax included', '$500.00');

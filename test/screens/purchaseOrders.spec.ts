@@ -101,7 +101,7 @@ test('an accepted quote is converted and ordered', async ({ server, openApp }) =
   await app.tab('Sales');
   await app.chip('Quotes');
   await app.tapRow('New board');
-  await app.chip('Details');
+  await app.tap('Quote actions');
   await app.tapRow('Order materials');
   await app.shot('order-needs-job');
   await app.tap('Convert quote to job');

@@ -34,7 +34,7 @@ test('a quote written and sent offline is emailed on reconnection', async ({ ope
   const app = await openApp(await signUp(server));
   await app.setOffline(true);
   await openQuoteList(app);
-  await app.tap('New quote');
+  await app.tap('Add quote');
   await app.tapRow('Client:');
   await app.fill({ 'Search, or type a new name': 'Casey Client' });
   await app.tap('Add “Casey Client”');
@@ -191,7 +191,7 @@ test('a quote outside the working set can be duplicated', async ({ openApp, serv
   await archiveClosedRecords(server, admin);
   const app = await openApp(admin);
   await openQuote(app);
-  await app.chip('Details');
+  await app.tap('Quote actions');
   await app.tapRow('Duplicate quote');
   await app.submit({ Title: 'Option B' }, 'Create quote');
   await app.see('Quote Q-0002');
@@ -207,4 +207,23 @@ test('a quote is deleted after a confirmation', async ({ openApp, server }) => {
   await app.tap('Delete quote');
   await app.tap('Delete');
   await app.see('No quotes yet');
+});
+
+test('each new labour line starts at the staff’s rates', async ({ openApp, server }) => {
+  const admin = await signUp(server);
+  await hire(server, admin);
+  const quote = await admin.post('/quotes', {
+    title: 'New switchboard',
+    leadId: (await admin.post('/leads', { title: 'Board' })).id,
+  });
+  const app = await openApp(admin);
+  await openQuote(app);
+  await app.tap('Add line');
+  await app.chip('Labour');
+  await app.fill({ Description: 'Rough-in' });
+  await app.tap('Save and add another');
+  await app.see('1 added');
+  await app.submit({ Description: 'Fit-off' });
+  const price = { cost: '40.00', sell: '90.00' };
+  await expect.poll(() => listLines(admin, quote)).toMatchObject([price, price]);
 });

@@ -34,3 +34,29 @@ test('deleting a work record returns to its task, with the hours removed', async
   await app.see('No work recorded yet.');
   await app.see('0 of 10 h');
 });
+
+test('a worker takes an unassigned task that has no pin, offline', async ({ openApp, server }) => {
+  const admin = await signUp(server);
+  const worker = await hire(server, admin);
+  const { task } = await openJob(admin);
+  const app = await openApp(worker);
+  await app.setOffline(true);
+  await app.tap('Take Rough-in');
+  await app.see('Start task');
+  await app.setOffline(false);
+  await expect
+    .poll(() => admin.get(`/tasks/${task.id}`))
+    .toMatchObject({ assigneeIds: [worker.id] });
+});
+
+test('a job that is called off reads "Closed"', async ({ openApp, server }) => {
+  const admin = await signUp(server);
+  await openJob(admin);
+  const app = await openApp(admin);
+  await app.tapRow('Rewire kitchen');
+  await app.tap('Job actions');
+  await app.tapRow('Call off job');
+  await app.see('Call this job off?');
+  await app.tap('Call off job');
+  await app.see(/^Closed$/);
+});

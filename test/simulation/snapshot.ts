@@ -1,7 +1,7 @@
 import { camelCase, mapKeys, snakeCase } from 'es-toolkit';
 import { kinds } from '@jobwren/domain/records/collections';
 
-const TABLES = [...kinds, 'appliedWrites', 'deletions', 'syncHeads'];
+const TABLES = [...kinds, 'appliedWrites', 'deletions', 'syncHeads', 'searchTexts'];
 
 /** Reads every row of one business straight from its tables, in one transaction. */
 export function readSnapshot(db, businessId) {

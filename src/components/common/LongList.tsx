@@ -19,7 +19,7 @@ interface LongListProps<Item> {
   items: Item[];
   keyOf(item: Item): string;
   renderRow(item: Item): ReactElement;
-  empty: BlankProps;
+  empty: BlankProps | false;
   search?: SearchBoxProps;
   /** Chips and the like, in the card above the list. */
   filters?: ReactNode;
@@ -83,7 +83,9 @@ export function LongList<Item>({
           CellRendererComponent={ListCell}
           renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
           ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
-          ListEmptyComponent={<NoRows empty={empty} searching={!!search?.value.trim()} />}
+          ListEmptyComponent={
+            empty ? <NoRows empty={empty} searching={!!search?.value.trim()} /> : null
+          }
           ListFooterComponent={
             footer && !hasMoreItems ? <View style={styles.cell}>{footer}</View> : null
           }

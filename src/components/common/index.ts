@@ -1,4 +1,6 @@
 export { ActionButton, type Action } from './ActionButton';
+export { ActionButtons } from './ActionButtons';
+export { ActionMenu } from './ActionMenu';
 export { ActionRow, type RowAction } from './ActionRow';
 export { ArchiveFooter } from './ArchiveFooter';
 export { Banner } from './Banner';

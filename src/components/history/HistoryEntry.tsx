@@ -56,7 +56,7 @@ export function HistoryEntry({ entry, showParent }: HistoryEntryProps) {
   const { date, time } = useFormats();
   const me = useMe();
   const { id, parentId, kind, at } = entry;
-  const author = useRecord('users', entry.userId);
+  const author = useRecord('users', entry.isAutomatic ? null : entry.userId);
   // Operations run on the local copy, so an entry that was only paged in cannot be deleted.
   const isLocal = !!useRecord('history', id);
   const parent = useLocal(

@@ -35,10 +35,11 @@ export const quotePill = (quote: Row<'quotes'>): PillProps => ({
   tone: toneOf[quote.status],
 });
 
-export const jobPill = ({ status }: Row<'jobs'>): PillProps => ({
-  label: i18n.t(`jobs.statuses.${status}`),
-  tone: toneOf[status],
-});
+/** A job that ended with nothing billed is "Closed". So is any invoiced job for a field worker. */
+export const jobPill = ({ status, billed }: Row<'jobs'>): PillProps =>
+  status === 'invoiced' && Number(billed) === 0
+    ? { label: i18n.t('jobs.closed'), tone: 'neutral' }
+    : { label: i18n.t(`jobs.statuses.${status}`), tone: toneOf[status] };
 
 export const taskPill = ({ status }: Row<'tasks'>): PillProps => ({
   label: i18n.t(`jobs.taskStatuses.${status}`),

@@ -26,6 +26,8 @@ export const business = {
   inviteHint: 'They get a code by email. Inviting needs a connection.',
   sendInvitation: 'Send invitation',
   invitationQueued: 'The invitation is on its way',
+  notJoined: 'Has not joined yet',
+  correctEmailHint: 'If you correct the address, the code sent to the old one stops working.',
   invited: 'Invited',
   inviteFailed: 'Email failed',
   deactivated: 'Deactivated',

@@ -23,6 +23,8 @@ export const dashboard = {
   noTasksHint: 'Tasks that are assigned to you show here.',
   startTask: 'Start {{name}}',
   switchToTask: 'Switch to {{name}}',
+  tasksToTake: 'Tasks to take',
+  takeTask: 'Take {{name}}',
   budgets: 'Job budgets',
   noBudgets: 'No jobs under way.',
   allJobs: 'All jobs',

@@ -5,7 +5,7 @@ export const kits = {
   empty: 'No kits yet',
   emptyHint: 'Start one here, or choose Save as kit on a quote or a job.',
   kit: 'Kit',
-  new: 'New kit',
+  new: 'Add kit',
   create: 'Create kit',
   rename: 'Rename kit',
   name: 'Kit name',

@@ -38,7 +38,7 @@ export const purchasing = {
   orderMaterials: 'Order materials',
   searchOrders: 'Search orders',
   noOrders: 'No purchase orders here',
-  noOrdersHint: 'To order materials, open a job and go to Orders.',
+  noOrdersHint: 'Order a job’s materials, and each supplier gets its own email.',
   unorderedCount_one: '1 material is not ordered yet',
   unorderedCount_other: '{{count}} materials are not ordered yet',
   statuses: {

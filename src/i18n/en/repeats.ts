@@ -3,6 +3,7 @@ export const repeats = {
   subtitle: 'Repeat job',
   menuHint: 'Servicing and checks that book themselves',
   search: 'Search repeat jobs',
+  openJobs: 'Go to jobs',
   empty: 'No repeat jobs',
   emptyHint: 'Open a job, then choose “Repeat this job” from its menu.',
   repeatJob: 'Repeat this job',

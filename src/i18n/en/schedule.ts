@@ -28,7 +28,6 @@ export const schedule = {
   booked: 'Booked',
   suggested: 'Suggested',
   worked: 'Worked',
-  people: 'People',
   job: 'Job',
   client: 'Client',
   status: 'Status',

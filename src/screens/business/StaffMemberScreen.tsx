@@ -1,13 +1,13 @@
 import { pick } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { inviteAgain, updateStaff } from '@jobwren/domain/business/operations';
+import { updateStaff } from '@jobwren/domain/business/operations';
 import type { Row } from '@jobwren/domain/records/collections';
 import { ActionButton, Surface, useConfirm, WithRecord } from '../../components/common';
 import { FormPage, TextField } from '../../components/form';
-import { flash } from '../../hooks/feedback';
 import { useEntryForm } from '../../hooks/forms';
 import { usePerform } from '../../hooks/local';
 import { useGo, type ScreenProps } from '../../hooks/navigation';
+import { InvitationCard } from './InvitationCard';
 import { RoleAndRates } from './RoleAndRates';
 
 function StaffMember({ user }: { user: Row<'users'> }) {
@@ -35,19 +35,11 @@ function StaffMember({ user }: { user: Row<'users'> }) {
 
   return (
     <FormPage form={form} title={name} subtitle={user.email}>
+      {active && !user.joinedAt && <InvitationCard user={user} />}
       <Surface>
         <TextField {...form.field('name')} label={t('common.name')} kind="name" />
       </Surface>
       <RoleAndRates field={form.field} role={form.watch('role')} />
-      {active && !user.joinedAt && (
-        <ActionButton
-          look="tinted"
-          label={inviteAgain.title}
-          onPress={() =>
-            perform(inviteAgain, { id }).then(() => flash(t('business.invitationQueued')))
-          }
-        />
-      )}
       <ActionButton
         look={active ? 'danger' : 'tinted'}
         label={t(active ? 'business.deactivate' : 'business.reactivate')}

@@ -12,6 +12,7 @@ import { FirstSteps } from './FirstSteps';
 import { JobBudgets } from './JobBudgets';
 import { OfficeFigures } from './OfficeFigures';
 import { OfficeToDo } from './OfficeToDo';
+import { TasksToTake } from './TasksToTake';
 import { TodaysTasks } from './TodaysTasks';
 
 export function DashboardScreen() {
@@ -36,6 +37,7 @@ export function DashboardScreen() {
           <>
             <ClockCard />
             <TodaysTasks />
+            {!isOffice && <TasksToTake />}
             {me.role === 'admin' && <FirstSteps />}
             {isOffice && <DueReminders />}
             {isOffice && <OfficeToDo />}

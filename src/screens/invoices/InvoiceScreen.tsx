@@ -12,13 +12,12 @@ import {
 import type { Row } from '@jobwren/domain/records/collections';
 import {
   ActionButton,
-  ActionRow,
+  ActionButtons,
+  ActionMenu,
   DeleteButton,
   Facts,
-  Inline,
   Page,
   RoundButton,
-  Section,
   useConfirm,
   WithRecord,
 } from '../../components/common';
@@ -63,21 +62,12 @@ function Invoice({ invoice }: InvoiceProps) {
   const formats = useFormats();
   const today = useToday();
   const openPdf = useSharePdf('open');
-  const { nextSteps, others } = useInvoiceActions(invoice);
+  const { nextSteps, menuActions, share } = useInvoiceActions(invoice);
   const { id, status } = invoice;
   const footer = (
     <>
       <Facts facts={getBalanceRows(invoice, formats).slice(-1)} />
-      <Inline wrap>
-        {nextSteps.map((action, index) => (
-          <ActionButton
-            key={action.label}
-            {...action}
-            grow
-            look={index === nextSteps.length - 1 ? 'solid' : 'tinted'}
-          />
-        ))}
-      </Inline>
+      <ActionButtons actions={nextSteps} />
     </>
   );
   return (
@@ -86,12 +76,17 @@ function Invoice({ invoice }: InvoiceProps) {
       title={status === 'draft' ? t('invoices.draftTitle') : getInvoiceName(invoice)}
       subtitle={status === 'draft' ? undefined : getInvoicePill(invoice, today).label}
       actions={
-        <RoundButton
-          onBand
-          icon={Eye}
-          label={t('invoices.preview')}
-          onPress={() => openPdf(invoiceDocument, id)}
-        />
+        <>
+          <RoundButton
+            onBand
+            icon={Eye}
+            label={t('invoices.preview')}
+            onPress={() => openPdf(invoiceDocument, id)}
+          />
+          {menuActions.length > 0 && (
+            <ActionMenu title={t('invoices.menu')} actions={menuActions} />
+          )}
+        </>
       }
       footer={footer}
     >
@@ -104,13 +99,7 @@ function Invoice({ invoice }: InvoiceProps) {
       <InvoiceTotals invoice={invoice} />
       <PaymentsSection invoiceId={id} />
       {invoice.type !== 'credit' && <InvoiceDetails invoice={invoice} />}
-      {others.length > 0 && (
-        <Section>
-          {others.map(action => (
-            <ActionRow key={action.label} {...action} />
-          ))}
-        </Section>
-      )}
+      {!nextSteps.includes(share) && <ActionButton look="tinted" {...share} />}
       <CopiesSection invoice={invoice} />
       {status === 'draft' && (
         <DeleteButton operation={removeInvoice} id={id} warning={t('invoices.deleteText')} />

@@ -1,19 +1,12 @@
-import { orderBy, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import Download from 'lucide-react-native/icons/download';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ArchiveFooter,
-  Chips,
-  ChoiceSheet,
-  dotted,
-  LongList,
-  Page,
-  RoundButton,
-} from '../../components/common';
+import { ArchiveFooter, Chips, LongList, Page, RoundButton } from '../../components/common';
 import { InvoiceRow } from '../../components/invoices/InvoiceRow';
+import { JobChoiceSheet } from '../../components/jobs/JobChoiceSheet';
 import { useArchivedRecords } from '../../hooks/archivedRecords';
 import { useLocal } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
@@ -34,31 +27,6 @@ function useInvoices(filterName: FilterName) {
       ? sortBy(invoices, ['dueDate'])
       : sortNewestFirst(invoices);
   });
-}
-
-function JobSheet({ onClose }: { onClose(): void }) {
-  const { t } = useTranslation();
-  const go = useGo();
-  const options = useLocal(['jobsToInvoice'], records =>
-    orderBy(
-      records.list('jobs'),
-      [job => job.status === 'complete', job => job.status !== 'invoiced', 'createdAt'],
-      ['desc'],
-    ).map(job => ({
-      value: job.id,
-      label: job.title,
-      detail: dotted(job.number, records.get('clients', job.clientId)?.name),
-    })),
-  );
-  return (
-    <ChoiceSheet
-      title={t('invoices.chooseJob')}
-      options={options}
-      chosen={[]}
-      onChange={([jobId]) => jobId && go.navigate('NewInvoice', { jobId })}
-      onClose={onClose}
-    />
-  );
 }
 
 export function InvoicesScreen() {
@@ -113,7 +81,13 @@ export function InvoicesScreen() {
         footer={<ArchiveFooter archive={archive} />}
         add={{ label: t('invoices.create'), onPress: () => setIsChoosingJob(true) }}
       />
-      {isChoosingJob && <JobSheet onClose={() => setIsChoosingJob(false)} />}
+      {isChoosingJob && (
+        <JobChoiceSheet
+          preferredStatuses={['complete']}
+          onSelect={jobId => go.navigate('NewInvoice', { jobId })}
+          onClose={() => setIsChoosingJob(false)}
+        />
+      )}
     </Page>
   );
 }

@@ -75,11 +75,14 @@ function useAllActions({ id, type, total, mailStatus }: Invoice) {
   } satisfies Record<string, RowAction>;
 }
 
-/** Returns the invoice's next steps for the footer (the main one last), and its other actions. */
-export function useInvoiceActions(invoice: Invoice): Record<'nextSteps' | 'others', RowAction[]> {
+/**
+ * Returns the invoice's next steps for the footer (the main one last), and the actions of its menu.
+ * `share` is never in the menu: iOS cannot open the share sheet while another sheet is closing.
+ */
+export function useInvoiceActions(invoice: Invoice) {
   const actions = useAllActions(invoice);
   if (invoice.status === 'void') {
-    return { nextSteps: [actions.share], others: [] };
+    return { nextSteps: [actions.share], menuActions: [], share: actions.share };
   }
   const isDraft = invoice.status === 'draft';
   const needsSending = invoice.needsResend || (!invoice.sentAt && invoice.mailStatus !== 'queued');
@@ -95,7 +98,6 @@ export function useInvoiceActions(invoice: Invoice): Record<'nextSteps' | 'other
 
   const nextSteps = getNextSteps();
   const available = compact<RowAction | false>([
-    actions.share,
     actions.email,
     isDraft && actions.issue,
     needsSending && actions.handOver,
@@ -104,5 +106,6 @@ export function useInvoiceActions(invoice: Invoice): Record<'nextSteps' | 'other
     isIssued(invoice) && exact(invoice.total).gt(invoice.amountCredited) && actions.credit,
     isIssued(invoice) && actions.exportCsv,
   ]);
-  return { nextSteps, others: available.filter(action => !nextSteps.includes(action)) };
+  const menuActions = available.filter(action => !nextSteps.includes(action));
+  return { nextSteps, menuActions, share: actions.share };
 }

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -10,12 +10,11 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import User from 'lucide-react-native/icons/user';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { completeJob, holdJob, reopenJob } from '@jobwren/domain/jobs/status';
+import { cancelJob, completeJob, holdJob, reopenJob } from '@jobwren/domain/jobs/status';
 import { isJobFinished, isJobUnderWay } from '@jobwren/domain/jobs/statusPredicates';
 import type { Row } from '@jobwren/domain/records/collections';
-import { ActionRow, RoundButton, Sheet, Stack, type RowAction } from '../../components/common';
+import { ActionMenu, useConfirm, type RowAction } from '../../components/common';
 import { useRepeatMenuItem } from '../../components/repeats/useRepeatMenuItem';
 import { useHasKits } from '../../hooks/kits';
 import { usePerform, useRecords } from '../../hooks/local';
@@ -30,6 +29,20 @@ function useMenuItems(job: Row<'jobs'>): RowAction[] {
     task => task.status !== 'done',
   ).length;
   const repeatItem = useRepeatMenuItem(job);
+  const confirm = useConfirm();
+
+  async function cancelIfConfirmed() {
+    const isConfirmed = await confirm({
+      title: t('jobs.cancelTitle'),
+      text: t('jobs.cancelText'),
+      yes: cancelJob.title,
+      destructive: true,
+    });
+    if (isConfirmed) {
+      await perform(cancelJob, { id });
+    }
+  }
+
   return compact([
     { label: t('jobs.editJob'), icon: Pencil, onPress: () => go.navigate('JobForm', { id }) },
     {
@@ -81,32 +94,12 @@ function useMenuItems(job: Row<'jobs'>): RowAction[] {
       icon: CircleCheck,
       onPress: () => perform(completeJob, { id }),
     },
+    !isJobFinished(job) && { label: cancelJob.title, icon: CircleX, onPress: cancelIfConfirmed },
   ]);
 }
 
 /** The title bar button that opens the office's actions on a job. */
 export function JobMenu({ job }: { job: Row<'jobs'> }) {
   const { t } = useTranslation();
-  const items = useMenuItems(job);
-  const [isOpen, setIsOpen] = useState(false);
-
-  function selectItem(item: RowAction) {
-    setIsOpen(false);
-    return item.onPress();
-  }
-
-  return (
-    <>
-      <RoundButton onBand icon={Ellipsis} label={t('jobs.menu')} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet title={t('jobs.menu')} onClose={() => setIsOpen(false)}>
-          <Stack gap="none">
-            {items.map(item => (
-              <ActionRow key={item.label} {...item} onPress={() => selectItem(item)} />
-            ))}
-          </Stack>
-        </Sheet>
-      )}
-    </>
-  );
+  return <ActionMenu title={t('jobs.menu')} actions={useMenuItems(job)} />;
 }

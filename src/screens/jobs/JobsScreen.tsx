@@ -34,7 +34,10 @@ export function JobsScreen() {
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useRemembered<StatusFilter>('jobs/status', 'all');
   const { rows, archive } = useJobSearch(searchText, status);
-  const statusOptions = jobStatuses.map(value => ({ value, label: t(`jobs.statuses.${value}`) }));
+  const statusOptions = jobStatuses.map(value => ({
+    value,
+    label: t(value === 'invoiced' && !isOffice ? 'jobs.closed' : `jobs.statuses.${value}`),
+  }));
   const emptyText =
     status === 'all'
       ? { title: t('jobs.none'), hint: t(isOffice ? 'jobs.noneHint' : 'jobs.noneHintField') }

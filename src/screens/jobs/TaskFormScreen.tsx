@@ -5,6 +5,7 @@ import { inOrder } from '@jobwren/domain/records/order';
 import { getMovedSpan } from '@jobwren/domain/schedule/bookings';
 import { DeleteButton, Surface, WithRecord } from '../../components/common';
 import { ChoiceField, DateField, FormPage, TextField } from '../../components/form';
+import { ChecklistField, DependenciesField, EstimateField } from '../../components/jobs/TaskFields';
 import { PinField } from '../../components/map/PinField';
 import { useBusiness } from '../../hooks/business';
 import { useRecordForm } from '../../hooks/forms';
@@ -17,15 +18,11 @@ interface TaskParent {
   quoteId: string | null;
 }
 
-/** The other tasks of the same job or quote, as picker options. An event has none. */
-function useDependencyOptions({ jobId, quoteId }: TaskParent, taskId?: string) {
-  const siblings = useLocal(['siblingTasks', jobId, quoteId], records =>
+/** The tasks of the same job or quote. An event has none. */
+const useSiblingTasks = ({ jobId, quoteId }: TaskParent) =>
+  useLocal(['siblingTasks', jobId, quoteId], records =>
     jobId || quoteId ? inOrder(records.list('tasks', jobId ? { jobId } : { quoteId })) : [],
   );
-  return siblings
-    .filter(sibling => sibling.id !== taskId)
-    .map(sibling => ({ value: sibling.id, label: sibling.name }));
-}
 
 function TaskForm({
   route,
@@ -39,7 +36,7 @@ function TaskForm({
   const job = useRecord('jobs', jobId);
   const isEvent = !jobId && !quoteId;
   const assigneeOptions = useAssigneeOptions(record?.assigneeIds);
-  const dependencyOptions = useDependencyOptions({ jobId, quoteId }, id);
+  const siblingTasks = useSiblingTasks({ jobId, quoteId });
   const form = useRecordForm('tasks', {
     writes: taskWrites,
     record,
@@ -80,15 +77,7 @@ function TaskForm({
           hint={isEvent ? t('jobs.eventNameHint') : undefined}
           autoFocus={!id}
         />
-        {!isEvent && (
-          <TextField
-            {...form.field('estHours')}
-            label={t('jobs.estimate')}
-            hint={t('jobs.estimateHint')}
-            kind="decimal"
-            unit={t('common.hourUnit')}
-          />
-        )}
+        {!isEvent && <EstimateField {...form.field('estHours')} />}
         <ChoiceField
           {...form.field('assigneeIds')}
           multiple
@@ -109,24 +98,9 @@ function TaskForm({
           withTime={business.workdayEnd}
           clearable
         />
-        {dependencyOptions.length > 0 && (
-          <ChoiceField
-            {...form.field('dependsOn')}
-            multiple
-            label={t('jobs.dependsOn')}
-            none={t('jobs.noDependencies')}
-            options={dependencyOptions}
-          />
-        )}
+        <DependenciesField {...form.field('dependsOn')} tasks={siblingTasks} taskId={id} />
         <TextField {...form.field('notes')} label={t('common.notes')} kind="long" />
-        {!isEvent && (
-          <TextField
-            {...form.field('checklist')}
-            label={t('proof.checklist')}
-            hint={t('proof.checklistHint')}
-            kind="long"
-          />
-        )}
+        {!isEvent && <ChecklistField {...form.field('checklist')} />}
       </Surface>
       {job && (
         <Surface>

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
 import { inOrder } from '@jobwren/domain/records/order';
 import {
-  ActionButton,
+  ActionButtons,
   Banner,
   dotted,
-  Inline,
   ItemRow,
   Page,
   RoundButton,
@@ -91,20 +90,7 @@ function TaskDetail({ task }: { task: Task }) {
           />
         )
       }
-      footer={
-        actions.length > 0 && (
-          <Inline wrap>
-            {actions.map(action => (
-              <ActionButton
-                key={action.label}
-                grow
-                look={action === actions.at(-1) ? 'solid' : 'tinted'}
-                {...action}
-              />
-            ))}
-          </Inline>
-        )
-      }
+      footer={actions.length > 0 && <ActionButtons actions={actions} />}
     >
       <TwoColumns
         first={

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { kitTaskWrites } from '@jobwren/domain/kits/kitTasks';
 import { DeleteButton, Surface } from '../../components/common';
-import { ChoiceField, FormPage, TextField } from '../../components/form';
+import { FormPage, TextField } from '../../components/form';
+import { ChecklistField, DependenciesField, EstimateField } from '../../components/jobs/TaskFields';
 import { useRecordForm } from '../../hooks/forms';
 import { useKitTasks } from '../../hooks/kits';
 import { useRecord } from '../../hooks/local';
@@ -14,9 +15,7 @@ export function KitTaskFormScreen({ route, navigation }: ScreenProps<'KitTaskFor
   const kit = useRecord('kits', kitId);
   // A snapshot, so that the form does not become an add form if the task is deleted meanwhile.
   const [record] = useState(useRecord('kitTasks', id));
-  const predecessorOptions = useKitTasks(kitId)
-    .filter(sibling => sibling.id !== id)
-    .map(sibling => ({ value: sibling.id, label: sibling.name }));
+  const kitTasks = useKitTasks(kitId);
   const form = useRecordForm('kitTasks', {
     writes: kitTaskWrites,
     record,
@@ -29,28 +28,10 @@ export function KitTaskFormScreen({ route, navigation }: ScreenProps<'KitTaskFor
     <FormPage form={form} title={t(id ? 'jobs.editTask' : 'jobs.addTask')} subtitle={kit?.name}>
       <Surface>
         <TextField {...form.field('name')} label={t('jobs.taskName')} autoFocus={!id} />
-        <TextField
-          {...form.field('estHours')}
-          label={t('jobs.estimate')}
-          kind="decimal"
-          unit={t('common.hourUnit')}
-        />
-        {predecessorOptions.length > 0 && (
-          <ChoiceField
-            {...form.field('predecessorIds')}
-            multiple
-            label={t('jobs.dependsOn')}
-            none={t('jobs.noDependencies')}
-            options={predecessorOptions}
-          />
-        )}
+        <EstimateField {...form.field('estHours')} />
+        <DependenciesField {...form.field('predecessorIds')} tasks={kitTasks} taskId={id} />
         <TextField {...form.field('notes')} label={t('common.notes')} kind="long" />
-        <TextField
-          {...form.field('checklist')}
-          label={t('proof.checklist')}
-          hint={t('proof.checklistHint')}
-          kind="long"
-        />
+        <ChecklistField {...form.field('checklist')} />
       </Surface>
       {record && <DeleteButton operation={kitTaskWrites.remove} id={record.id} />}
     </FormPage>

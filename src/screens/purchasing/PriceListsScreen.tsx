@@ -1,8 +1,7 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Blank, Initials, ItemRow, Page, SearchBox } from '../../components/common';
+import { Initials, ItemRow, LongList, Page } from '../../components/common';
 import { PriceResults } from '../../components/purchasing/PriceResults';
 import type { ScreenProps } from '../../hooks/navigation';
 import { usePricePreload, useSuppliers } from '../../hooks/prices';
@@ -16,48 +15,46 @@ export function PriceListsScreen({ navigation }: ScreenProps<'PriceLists'>) {
   const isSearching = searchText.trim() !== '';
   usePricePreload();
 
-  const footer = !isSearching && (
-    <ActionButton
-      icon={Plus}
-      label={t('purchasing.addSupplier')}
-      onPress={() => navigation.navigate('SupplierForm', {})}
-    />
-  );
+  const search = {
+    label: t('purchasing.search.label'),
+    value: searchText,
+    onChange: setSearchText,
+  };
   return (
     <Page
-      layout="form"
+      layout="fill"
       title={t('purchasing.priceLists')}
       subtitle={t('purchasing.supplierCount', { count: suppliers.length })}
-      footer={footer}
     >
-      {suppliers.some(supplier => supplier.editionId) && (
-        <SearchBox
-          label={t('purchasing.search.label')}
-          value={searchText}
-          onChange={setSearchText}
-        />
-      )}
-      {suppliers.length === 0 && (
-        <Blank
-          icon={Truck}
-          title={t('purchasing.noSuppliers')}
-          hint={t('purchasing.noSuppliersHint')}
-        />
-      )}
-      {isSearching ? (
-        <PriceResults searchText={searchText} />
-      ) : (
-        suppliers.map(supplier => (
+      <LongList
+        singleColumn
+        search={suppliers.some(supplier => supplier.editionId) ? search : undefined}
+        header={isSearching ? <PriceResults searchText={searchText} /> : undefined}
+        items={isSearching ? [] : suppliers}
+        keyOf={supplier => supplier.id}
+        renderRow={supplier => (
           <ItemRow
-            key={supplier.id}
             card
             leading={<Initials name={supplier.name} />}
             title={supplier.name}
             meta={[summarizePriceList(supplier)]}
             onPress={() => navigation.navigate('Supplier', { id: supplier.id })}
           />
-        ))
-      )}
+        )}
+        empty={
+          !isSearching && {
+            icon: Truck,
+            title: t('purchasing.noSuppliers'),
+            hint: t('purchasing.noSuppliersHint'),
+          }
+        }
+        add={
+          !isSearching && {
+            label: t('purchasing.addSupplier'),
+            onPress: () => navigation.navigate('SupplierForm', {}),
+          }
+        }
+      />
     </Page>
   );
 }

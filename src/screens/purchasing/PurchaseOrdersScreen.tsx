@@ -2,17 +2,20 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArchiveFooter, Chips, LongList, Page } from '../../components/common';
+import { JobChoiceSheet } from '../../components/jobs/JobChoiceSheet';
 import { PurchaseOrderRow } from '../../components/purchasing/PurchaseOrderRow';
 import { useArchivedRecords } from '../../hooks/archivedRecords';
+import type { ScreenProps } from '../../hooks/navigation';
 import { usePurchaseOrders } from '../../hooks/purchaseOrders';
 import { useSearchMatches } from '../../hooks/search';
 
 const FILTERS = ['all', 'send_failed', 'sent'] as const;
 
-export function PurchaseOrdersScreen() {
+export function PurchaseOrdersScreen({ navigation }: ScreenProps<'PurchaseOrders'>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const [isChoosingJob, setIsChoosingJob] = useState(false);
   const where = filter === 'all' ? {} : { status: filter };
   const archive = useArchivedRecords('purchaseOrders', { where, searchText });
   const orders = useSearchMatches('purchaseOrders', usePurchaseOrders(where), searchText);
@@ -35,7 +38,15 @@ export function PurchaseOrdersScreen() {
           hint: t('purchasing.noOrdersHint'),
         }}
         footer={<ArchiveFooter archive={archive} />}
+        add={{ label: t('purchasing.orderMaterials'), onPress: () => setIsChoosingJob(true) }}
       />
+      {isChoosingJob && (
+        <JobChoiceSheet
+          preferredStatuses={['scheduled', 'active']}
+          onSelect={jobId => navigation.navigate('NewPurchaseOrder', { jobId })}
+          onClose={() => setIsChoosingJob(false)}
+        />
+      )}
     </Page>
   );
 }

@@ -9,7 +9,7 @@ import { useFormats } from '../../hooks/business';
 import { useRecord } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { colors } from '../../theme';
-import { QuoteActions } from './QuoteActions';
+import { QuoteLinks } from './QuoteLinks';
 
 function LabelledText({ label, text }: { label: string; text: string }) {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ export function QuoteDetails({ quote, editable }: { quote: Row<'quotes'>; editab
           ]}
         />
       </Surface>
-      <QuoteActions quote={quote} />
+      <QuoteLinks quote={quote} />
       <Surface>
         <LabelledText label={t('quotes.specification')} text={quote.specification} />
         <LabelledText label={t('quotes.terms')} text={quote.terms} />

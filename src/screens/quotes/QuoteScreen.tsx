@@ -18,6 +18,7 @@ import { size, space } from '../../theme';
 import { QuoteDetails } from './QuoteDetails';
 import { QuoteFooter } from './QuoteFooter';
 import { QuoteLines } from './QuoteLines';
+import { QuoteMenu } from './QuoteMenu';
 import { useQuotePdf } from './useQuotePdf';
 
 const TABS = [
@@ -47,7 +48,12 @@ function QuoteEditor({ quote }: { quote: Row<'quotes'> }) {
       layout="fill"
       title={quote.number ? t(`${textGroup}.numbered`, quote) : t(`${textGroup}.unnumbered`)}
       subtitle={useRecipient(quote).name}
-      actions={<RoundButton onBand icon={Eye} label={t('quotes.preview')} onPress={previewPdf} />}
+      actions={
+        <>
+          <RoundButton onBand icon={Eye} label={t('quotes.preview')} onPress={previewPdf} />
+          <QuoteMenu quote={quote} />
+        </>
+      }
       footer={<QuoteFooter quote={quote} lines={lines} />}
     >
       <View style={styles.column}>

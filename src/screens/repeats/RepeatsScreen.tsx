@@ -30,7 +30,15 @@ export function RepeatsScreen({ navigation }: ScreenProps<'Repeats'>) {
           />
         )}
         search={{ label: t('repeats.search'), value: searchText, onChange: setSearchText }}
-        empty={{ icon: Repeat, title: t('repeats.empty'), hint: t('repeats.emptyHint') }}
+        empty={{
+          icon: Repeat,
+          title: t('repeats.empty'),
+          hint: t('repeats.emptyHint'),
+          action: {
+            label: t('repeats.openJobs'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Jobs' }),
+          },
+        }}
       />
     </Page>
   );

@@ -43,7 +43,7 @@ export function BookingSheet({ task, span, warning, showsGanttLink, onClose }: B
             value: formats.span(start, end),
           },
           {
-            label: t('schedule.people'),
+            label: t('jobs.assignees'),
             value: getNames(...task.assigneeIds) || t('schedule.unassigned'),
           },
           { label: t('schedule.job'), value: job?.title },

@@ -60,7 +60,7 @@ function RescheduleForm({ task, start, end }: { task: Row<'tasks'>; start: strin
         <ChoiceField
           {...form.field('assigneeIds')}
           multiple
-          label={t('schedule.people')}
+          label={t('jobs.assignees')}
           none={t('schedule.unassigned')}
           options={assigneeOptions}
         />

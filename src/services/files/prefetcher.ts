@@ -1,5 +1,6 @@
 import { Refusal } from '@jobwren/domain/core/refusal';
 import { isPhoto } from '@jobwren/domain/files/fileTypes';
+import { isJobFinished } from '@jobwren/domain/jobs/statusPredicates';
 import type { Row } from '@jobwren/domain/records/collections';
 import type { FileVariant } from '../../api/files';
 import type { FileDependencies } from './dependencies';
@@ -34,7 +35,7 @@ export class Prefetcher {
     const { replica, phone } = this.dependencies;
     return replica.view
       .list('jobs', { crewIds: phone.user.id })
-      .filter(job => job.status !== 'complete' && job.status !== 'invoiced')
+      .filter(job => !isJobFinished(job))
       .flatMap(job => replica.view.list('files', { jobId: job.id, uploadState: 'done' }))
       .sort((first, second) => first.size - second.size);
   }

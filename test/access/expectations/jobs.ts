@@ -22,6 +22,7 @@ export const jobExpectations = {
   'DELETE /jobs/:id': allowOffice(withId('emptyJob')),
   'POST /jobs/:id/hold': allowOffice(withId('job')),
   'POST /jobs/:id/complete': allowOffice(withId('job')),
+  'POST /jobs/:id/cancel': allowOffice(withId('job')),
   'POST /jobs/:id/reopen': allowOffice(withId('job')),
   'POST /jobs/:id/record-clocked-time': allowOffice(withId('job')),
   'POST /jobs/:id/status-update': allowOffice(withId('job', { message: 'New' })),

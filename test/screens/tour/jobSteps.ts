@@ -49,14 +49,14 @@ const officeSteps = [
 ];
 
 export const jobsTab = visitTab('Jobs', [
-  ...restrictToRoles(officeStaff, [visitScreen('NewJob', tapButton('New job'))]),
+  ...restrictToRoles(officeStaff, [visitScreen('NewJob', tapButton('Add job'))]),
   visitScreen('Job', tapSearchResult('Search jobs', TOURED_JOB_TITLE), [
     ...restrictToRoles(officeStaff, officeSteps),
     ...sharedSteps,
     ...restrictToRoles(officeStaff, [
       visitView('Orders', [visitScreen('NewPurchaseOrder', tapRow('Order materials'))]),
       visitView('Invoices', [
-        visitScreen('NewInvoice', tapButton('New invoice'), [visitView('Deposit')]),
+        visitScreen('NewInvoice', tapButton('Add invoice'), [visitView('Deposit')]),
       ]),
     ]),
   ]),

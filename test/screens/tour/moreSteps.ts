@@ -14,6 +14,7 @@ import {
 } from './steps';
 
 const openBooking = tapRow('Fit switchboard');
+const tapInvoiceAction = label => tapSheetItem(tapButton('Invoice actions'), label);
 const visitReport = name => ({
   ...visitScreen('Report', app =>
     app.page
@@ -52,12 +53,13 @@ const officeSteps = [
     ]),
   ]),
   visitScreen('Invoices', tapRow('Invoices'), [
-    visitSheet('New invoice'),
+    visitSheet('Add invoice'),
     visitScreen('Invoice', tapSearchResult('Search invoices', 'Quayside Strata'), [
+      visitSheet('Invoice actions'),
       visitScreen('InvoiceForm', tapButton('Edit')),
-      visitScreen('SendInvoice', tapRow('Email invoice')),
+      visitScreen('SendInvoice', tapInvoiceAction('Email invoice')),
       visitScreen('PaymentForm', tapButton('Part payment')),
-      visitScreen('CreditNote', tapRow('New credit note')),
+      visitScreen('CreditNote', tapInvoiceAction('Add credit note')),
     ]),
   ]),
   visitScreen('Unbilled', tapRow('Not yet billed')),
@@ -69,7 +71,7 @@ const officeSteps = [
     visitScreen('PurchaseOrder', tapRow('Copperline Wholesale')),
   ]),
   visitScreen('Kits', tapRow('Kits'), [
-    visitSheet('New kit'),
+    visitSheet('Add kit'),
     visitScreen('Kit', tapRow('Double power point'), [
       visitScreen('KitTaskForm', tapButton('Add task')),
     ]),

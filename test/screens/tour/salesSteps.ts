@@ -44,9 +44,10 @@ const leadSteps = [
 ];
 
 const quoteSteps = [
-  visitScreen('QuoteForm', tapButton('New quote'), [visitSheet('Client')]),
+  visitScreen('QuoteForm', tapButton('Add quote'), [visitSheet('Client')]),
   visitScreen('Quote', tapSearchResult('Search quotes', 'Switchboard upgrade and EV charger'), [
     visitSheet('Set margin'),
+    visitSheet('Quote actions'),
     visitScreen('ReorderLines', tapButton('Reorder')),
     visitScreen('LineForm', tapButton('Add line'), [visitSheet('Search price lists')]),
     visitScreen('AddKit', tapButton('Add kit'), [visitView('Preview', [], chooseKit)]),

@@ -32,6 +32,7 @@ export const jobGenerators = {
   }),
   'POST /jobs/:id/hold': generateId('jobs'),
   'POST /jobs/:id/complete': generateId('jobs'),
+  'POST /jobs/:id/cancel': generateId('jobs'),
   'POST /jobs/:id/reopen': generateId('jobs', job => !['scheduled', 'active'].includes(job.status)),
   'POST /jobs/:id/status-update': ({ pickId, listRows, nextLabel, nextEmail }) => {
     const id = pickId('jobs');

@@ -8,6 +8,7 @@ import { checkAdminCopyMatchesTables, checkPhonesMatchServer } from './convergen
 import { checkFilesStored, checkMailsSentOnce } from './delivery';
 import { checkChecklistTicks, checkRepeatJobsCreatedOnce } from './jobs';
 import { checkFollowedUpOnce, checkOnlineAnswers } from './online';
+import { checkSearchTexts } from './search';
 import { checkDocumentTotals, checkInvoiceBalances, checkLeadValues } from './totals';
 import { checkUsage } from './usage';
 import {
@@ -39,6 +40,7 @@ const invariants = [
   checkMailsSentOnce,
   checkOnlineAnswers,
   checkFollowedUpOnce,
+  checkSearchTexts,
 ];
 
 export const findViolations = endState =>

@@ -1,12 +1,14 @@
-import { omit, pick } from 'es-toolkit';
+import { isEqual, omit, pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
+import { getUsualLabourPrice } from '@jobwren/domain/lines/labourPrice';
 import { lineWrites } from '@jobwren/domain/lines/operations';
 import { getDefaultMargin } from '@jobwren/domain/lines/price';
+import { lineKinds } from '@jobwren/domain/lines/records';
 import type { PriceSearchResult } from '@jobwren/domain/purchasing/priceItems';
 import type { Row } from '@jobwren/domain/records/collections';
-import { useBusiness, useIsOffice } from '../../../hooks/business';
+import { useBusiness, useIsOffice, useStaff } from '../../../hooks/business';
 import { useEntryForm } from '../../../hooks/forms';
 import { usePerform, useRecord } from '../../../hooks/local';
 import { getDerivedField, getPriceInput, PRICE_FIELDS, type TypedPrice } from './typedPrice';
@@ -49,19 +51,30 @@ export function useLineForm({ parent, line, initialKind, onSaved }: LineFormOpti
   const quote = useRecord('quotes', parent.parentId);
   const getDefaultUnit = (kind: string) => (kind === 'labour' ? t('common.hourUnit') : '');
   const defaultMargin = getDefaultMargin(initialKind, business, quote);
+  const labourPrice = getUsualLabourPrice(useStaff());
+
+  function getDefaultPrice(kind: Line['kind']): TypedPrice {
+    if (kind === 'labour' && labourPrice) {
+      // No margin means no known cost, as for the office, which does not see cost rates.
+      const cost = labourPrice.marginPct === null ? '' : labourPrice.cost;
+      return { ...labourPrice, cost, lastEdited: 'sell' };
+    }
+    const marginPct = getDefaultMargin(kind, business, quote);
+    return { cost: '', marginPct, sell: '', lastEdited: 'marginPct' };
+  }
 
   const form = useEntryForm<LineValues>({
     initial: {
       ...(line
         ? pick(line, DETAIL_FIELDS)
         : { ...BLANK_DETAILS, kind: initialKind, unit: getDefaultUnit(initialKind) }),
-      ...(line && !line.needsPrice
-        ? getTypedPrice(line)
-        : { cost: '', marginPct: defaultMargin, sell: '', lastEdited: 'marginPct' }),
+      ...(line && !line.needsPrice ? getTypedPrice(line) : getDefaultPrice(initialKind)),
     },
     draftKey: `lineItems/${line?.id ?? parent.parentId}`,
     async submit(values, changed) {
-      const isPriceChanged = seesMoney && PRICE_FIELDS.some(name => name in changed);
+      const isPrefilled = (!line || line.needsPrice) && values.sell !== '';
+      const isPriceChanged =
+        seesMoney && (isPrefilled || PRICE_FIELDS.some(name => name in changed));
       const input = {
         ...omit(changed, [...PRICE_FIELDS, 'lastEdited']),
         ...(isPriceChanged && getPriceInput(values)),
@@ -79,15 +92,19 @@ export function useLineForm({ parent, line, initialKind, onSaved }: LineFormOpti
   }
 
   function applyKindDefaults() {
-    const { kind, unit, sell } = form.values();
+    const { kind, unit } = form.values();
     if (unit === '' || unit === t('common.hourUnit')) {
       form.set({ unit: getDefaultUnit(kind) });
     }
     if (!canHaveSupplier(kind)) {
       form.set({ supplierId: null, code: '', priceItemId: null });
     }
-    if (seesMoney && sell === '') {
-      form.set({ marginPct: getDefaultMargin(kind, business, quote) });
+    const price = pick(form.values(), ['cost', 'sell']);
+    const isPriceUntouched = lineKinds.some(other =>
+      isEqual(price, pick(getDefaultPrice(other), ['cost', 'sell'])),
+    );
+    if (seesMoney && isPriceUntouched && (!line || line.needsPrice)) {
+      form.set(getDefaultPrice(kind));
     }
   }
 
