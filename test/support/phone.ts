@@ -40,8 +40,8 @@ function openStorage(phone, disk, secrets) {
 }
 
 /** The app's real client, queue and sync code without screens, on a disk and a network that can fail. */
-export async function openPhone(server, person) {
-  const disk = new Map();
+export async function openPhone(server, person, storedEntries = {}) {
+  const disk = new Map(Object.entries(storedEntries));
   const fileSystem = createMemoryFileSystem();
   const { accessToken, refreshToken } = person;
   const secrets = { tokens: JSON.stringify({ accessToken, refreshToken }) };
