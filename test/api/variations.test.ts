@@ -72,7 +72,7 @@ describe('on a quoted job', () => {
     const link = await emailQuote(server, office, { ...variation, clientEmail });
     for (const response of await Promise.all([acceptOnline(link), acceptOnline(link)])) {
       expect(response.status).toBe(200);
-      expect(await response.text()).toContain('Quote accepted');
+      expect(await response.text()).toContain('Variation accepted');
     }
     expect(await getJob()).toMatchObject({ budgetHours: '10', budgetCost: '280.00' });
   });

@@ -31,6 +31,8 @@ function buildSnapshotSql(tables) {
 export async function takeSnapshot({ services: { db, settings } }) {
   const tables = await db('information_schema.columns')
     .where({ table_schema: 'public', column_name: 'business_id' })
+    // A partition's rows are copied through its parent.
+    .whereNotIn('table_name', db('pg_class').where('relispartition', true).select('relname'))
     .pluck('table_name');
   await db.raw(buildSnapshotSql(tables));
   const filesCopy = `${settings.FILES_DIR}-snapshot`;
