@@ -20,6 +20,9 @@ interface AppProps extends GateProps {
   device: Device;
 }
 
+/** Keeps the title bar's back button uncovered. */
+const FLASH_TOP_MARGIN = 64;
+
 function Flashes() {
   // Its animation needs the native driver, which a browser lacks.
   const animated = Platform.OS !== 'web';
@@ -28,7 +31,7 @@ function Flashes() {
       animated={animated}
       position="top"
       floating
-      statusBarHeight={useSafeAreaInsets().top}
+      statusBarHeight={useSafeAreaInsets().top + FLASH_TOP_MARGIN}
       titleStyle={styles.flash}
     />
   );

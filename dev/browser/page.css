@@ -26,3 +26,7 @@ body,
 #root {
   display: flex;
 }
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

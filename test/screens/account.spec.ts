@@ -178,6 +178,6 @@ test('a mistyped invitation is sent again to the corrected address', async ({
   await app.tapRow('Wes Worker');
   await app.fill({ Email: email });
   await app.shot('invitation');
-  await app.tap('Send the invitation again');
+  await app.tap('Save');
   expect((await server.mailbox.waitFor(email)).subject).toContain('Test Electrical');
 });

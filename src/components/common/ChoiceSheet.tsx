@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { explain } from '../../hooks/feedback';
 import { matchesWords } from '../../utils/search';
-import { ActionButton } from './ActionButton';
+import { ActionButton, type Action } from './ActionButton';
 import { Banner } from './Banner';
 import type { Option } from './Chips';
 import { SearchBox } from './SearchBox';
@@ -21,6 +21,8 @@ export interface ChoiceSheetProps {
   onChange(chosen: string[]): unknown;
   /** Makes a new option from the text that was searched for, and gives its value. */
   onAdd?(name: string): Promise<string>;
+  /** What to do if there are no `options`. It runs after `onClose`. */
+  emptyAction?: Action;
   onClose(): void;
 }
 
@@ -34,6 +36,7 @@ export function ChoiceSheet({
   multiple,
   onChange,
   onAdd,
+  emptyAction,
   onClose,
 }: ChoiceSheetProps) {
   const { t } = useTranslation();
@@ -88,6 +91,17 @@ export function ChoiceSheet({
           icon={Plus}
           label={t('common.addNamed', { name })}
           onPress={() => onAdd(name).then(choose, error => setFailure(explain(error)))}
+        />
+      )}
+      {emptyAction && options.length === 0 && (
+        <ActionButton
+          look="tinted"
+          icon={Plus}
+          label={emptyAction.label}
+          onPress={() => {
+            onClose();
+            return emptyAction.onPress();
+          }}
         />
       )}
       {multiple && <ActionButton label={t('common.done')} onPress={onClose} />}

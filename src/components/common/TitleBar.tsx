@@ -1,12 +1,13 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAccent } from '../../hooks/contexts';
 import { useGo } from '../../hooks/navigation';
+import { useSyncState } from '../../hooks/sync';
 import { colors, size, space } from '../../theme';
-import { Inline, Stack } from './Layout';
+import { Inline, Stack, useIsWide } from './Layout';
 import { Pill } from './Pill';
 import { RoundButton } from './RoundButton';
 import { SyncPill } from './SyncPill';
@@ -32,6 +33,11 @@ export function TitleBar({ title, subtitle, leading, actions, badge, band }: Tit
   const go = useGo();
   const isPushed = go.getState().type === 'stack';
   const isLongTitle = title.length > MAX_SHORT_TITLE_LENGTH;
+  const { online, refused } = useSyncState();
+  const [hasSeveralActions, setHasSeveralActions] = useState(false);
+  const isCrowded = !useIsWide() && hasSeveralActions;
+  // The brief "1 unsent" after a save stays beside the title, so that the page does not jump.
+  const hasSecondRow = !!badge || (isCrowded && (!online || refused > 0));
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={{ backgroundColor: useAccent().strong }}>
       <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
@@ -59,14 +65,21 @@ export function TitleBar({ title, subtitle, leading, actions, badge, band }: Tit
                 </Txt>
               )}
             </Stack>
-            {!badge && <SyncPill />}
-            {!!actions && <Inline gap="none">{actions}</Inline>}
-          </Inline>
-          {!!badge && (
-            <Inline>
-              <Inline grow>
-                <Pill label={badge} numberOfLines={1} />
+            {!hasSecondRow && <SyncPill />}
+            {!!actions && (
+              <Inline
+                gap="none"
+                onLayout={event =>
+                  setHasSeveralActions(event.nativeEvent.layout.width > 1.5 * size.touch)
+                }
+              >
+                {actions}
               </Inline>
+            )}
+          </Inline>
+          {hasSecondRow && (
+            <Inline>
+              <Inline grow>{!!badge && <Pill label={badge} numberOfLines={1} />}</Inline>
               <SyncPill />
             </Inline>
           )}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Row } from '@jobwren/domain/records/collections';
 import { useLocal } from '../../hooks/local';
+import { useGo } from '../../hooks/navigation';
 import { sortByKey, sortNewestFirst } from '../../utils/sort';
 import { ChoiceSheet, dotted } from '../common';
 
@@ -13,6 +14,7 @@ interface JobChoiceSheetProps {
 
 export function JobChoiceSheet({ preferredStatuses, onSelect, onClose }: JobChoiceSheetProps) {
   const { t } = useTranslation();
+  const go = useGo();
   const getRank = ({ status }: Row<'jobs'>) =>
     preferredStatuses.includes(status) ? 0 : status === 'invoiced' ? 2 : 1;
   const options = useLocal(['jobOptions', preferredStatuses], records =>
@@ -28,6 +30,7 @@ export function JobChoiceSheet({ preferredStatuses, onSelect, onClose }: JobChoi
       options={options}
       chosen={[]}
       onChange={([jobId]) => jobId && onSelect(jobId)}
+      emptyAction={{ label: t('jobs.newJob'), onPress: () => go.navigate('NewJob', {}) }}
       onClose={onClose}
     />
   );

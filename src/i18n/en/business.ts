@@ -27,7 +27,7 @@ export const business = {
   sendInvitation: 'Send invitation',
   invitationQueued: 'The invitation is on its way',
   notJoined: 'Has not joined yet',
-  correctEmailHint: 'If you correct the address, the code sent to the old one stops working.',
+  correctEmailHint: 'A corrected address gets a new code, and the old one stops working.',
   invited: 'Invited',
   inviteFailed: 'Email failed',
   deactivated: 'Deactivated',

@@ -11,7 +11,7 @@ export const timesheets = {
   dayTotal: 'Day total, rounded',
   now: 'now',
   noTime: 'No time this week',
-  noTimeHint: 'Time shows here from the first clock-in.',
+  noTimeHint: 'Clocked time shows here.',
   olderIncomplete: 'This older week may be incomplete.',
   addShift: 'Add shift',
   editTime: 'Edit time',

@@ -2,6 +2,8 @@ export const variations = {
   variation: 'Variation',
   numbered: 'Variation {{number}}',
   unnumbered: 'Variation',
+  menu: 'Variation actions',
+  send: 'Send variation',
   add: 'Add variation',
   addHint: 'Quote for extra work on this job',
   create: 'Create variation',

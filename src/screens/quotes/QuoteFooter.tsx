@@ -7,6 +7,7 @@ import { ActionButton, Inline, useConfirm } from '../../components/common';
 import { usePerform } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
 import { QuoteTotals } from './QuoteTotals';
+import { getTextGroup } from './textGroup';
 
 interface QuoteFooterProps {
   quote: Row<'quotes'>;
@@ -31,7 +32,7 @@ export function QuoteFooter({ quote, lines }: QuoteFooterProps) {
   }
 
   const send = {
-    label: t('quotes.send'),
+    label: t(`${getTextGroup(quote)}.send`),
     icon: Send,
     disabled: lines.length === 0,
     onPress: () => go.navigate('SendQuote', { id }),

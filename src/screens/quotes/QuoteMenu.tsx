@@ -12,6 +12,7 @@ import { ActionMenu } from '../../components/common';
 import { useLines } from '../../hooks/documents';
 import { usePerform } from '../../hooks/local';
 import { useGo } from '../../hooks/navigation';
+import { getTextGroup } from './textGroup';
 
 export function QuoteMenu({ quote }: { quote: Row<'quotes'> }) {
   const { t } = useTranslation();
@@ -51,5 +52,5 @@ export function QuoteMenu({ quote }: { quote: Row<'quotes'> }) {
       onPress: () => perform(declineQuote, { id }),
     },
   ];
-  return <ActionMenu title={t('quotes.menu')} actions={compact(actions)} />;
+  return <ActionMenu title={t(`${getTextGroup(quote)}.menu`)} actions={compact(actions)} />;
 }

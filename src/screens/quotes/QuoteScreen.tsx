@@ -19,6 +19,7 @@ import { QuoteDetails } from './QuoteDetails';
 import { QuoteFooter } from './QuoteFooter';
 import { QuoteLines } from './QuoteLines';
 import { QuoteMenu } from './QuoteMenu';
+import { getTextGroup } from './textGroup';
 import { useQuotePdf } from './useQuotePdf';
 
 const TABS = [
@@ -41,7 +42,7 @@ function QuoteEditor({ quote }: { quote: Row<'quotes'> }) {
     details: 0,
   };
   const editable = quote.status !== 'converted';
-  const textGroup = quote.variationOfJobId ? 'variations' : 'quotes';
+  const textGroup = getTextGroup(quote);
 
   return (
     <Page
