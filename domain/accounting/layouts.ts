@@ -4,7 +4,7 @@ import { exact } from '../money/decimal';
 import type { ExportDocument, ExportLine } from './exportDocument';
 import type { ExportFormat } from './settings';
 
-export interface RowInput {
+interface RowInput {
   document: ExportDocument;
   line: ExportLine;
   accountCode: string;

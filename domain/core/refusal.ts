@@ -1,6 +1,6 @@
 import { say, type TextKey, type TextValues } from '../text/say';
 
-export interface FieldError {
+interface FieldError {
   field: string;
   detail: string;
 }

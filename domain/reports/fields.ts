@@ -49,7 +49,6 @@ export const fieldTypes = {
 } as const;
 
 export type ReportField = keyof typeof fieldTypes;
-export type FieldType = (typeof fieldTypes)[ReportField];
 
 export const isAdditive = (field: ReportField) =>
   ['count', 'minutes', 'money'].includes(fieldTypes[field]);

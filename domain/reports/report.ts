@@ -18,7 +18,7 @@ export type ReportValues = Partial<Record<ReportField, ReportValue>>;
 export type ReportRow = ReportValues & { id: string | null };
 
 /** `label` is a period's first day, a lead stage or a record's name, according to `chartType`. */
-export type ChartPoint = ReportValues & { label: string };
+type ChartPoint = ReportValues & { label: string };
 
 export interface Report extends DateRange {
   generatedAt: string;

@@ -10,10 +10,10 @@ export interface LocalFile {
 /** A picker could not read the selected file. */
 export class FileReadError extends Error {}
 
-export type CameraResult =
+type CameraResult =
   { status: 'taken'; file: LocalFile } | { status: 'cancelled' | 'denied' | 'unavailable' };
 
-export interface PhotoOptions {
+interface PhotoOptions {
   /** The maximum number of photos. Defaults to 1. */
   limit?: number;
   /** The maximum width and height in pixels. Larger photos are scaled down. */
@@ -33,7 +33,7 @@ export interface PhotoPicker {
 
 export type DocumentType = 'csv' | 'pdf' | 'image';
 
-export interface DocumentOptions {
+interface DocumentOptions {
   /** Defaults to every type. */
   types?: DocumentType[];
   multiple?: boolean;

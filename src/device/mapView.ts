@@ -13,7 +13,7 @@ export interface MapMarker extends Coordinates {
   onPress?(): void;
 }
 
-export interface MapCircle {
+interface MapCircle {
   center: Coordinates;
   radiusMetres: number;
 }

@@ -4,7 +4,7 @@ import { formatField, getFieldLabel, translateValue } from '@jobwren/domain/repo
 import { getChartPeriod, type Report } from '@jobwren/domain/reports/report';
 import type { Formats } from '@jobwren/domain/text/format';
 
-export interface Bar {
+interface Bar {
   /** In the unit that is displayed: money, hours or a count. */
   value: number;
   valueText: string;

@@ -19,7 +19,7 @@ export interface BoardColumn extends Pick<Frame, 'left' | 'width'> {
   userId: string | null;
 }
 
-export interface BoardRow extends VerticalExtent {
+interface BoardRow extends VerticalExtent {
   /** The instant at which the row's hour or day starts. */
   start: string;
 }
