@@ -5,7 +5,8 @@ import type { Logger } from 'pino';
 /** Converts "2027-01-09 06:30:15.5+00" to ISO 8601. Every connection's time zone is UTC. */
 function parseInstant(text: string): string {
   const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
-  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+  // `join` gives a flat string. A concatenation would keep every part in memory.
+  return [text.slice(0, 10), 'T', text.slice(11, 19), '.', milliseconds, 'Z'].join('');
 }
 
 // Columns arrive in the form that records have: dates and instants as text, versions as numbers.

@@ -20,6 +20,7 @@ import * as kitsAndVariations from '../migrations/018_kits_and_variations';
 import * as refusedWrites from '../migrations/019_refused_writes';
 import * as searchTexts from '../migrations/020_search_texts';
 import * as codeAddresses from '../migrations/021_code_addresses_and_automatic_history';
+import * as listIndexes from '../migrations/022_list_indexes';
 
 // Listed here, and not read from a folder, because the server is built into one file.
 const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
@@ -44,6 +45,7 @@ const migrations: Record<string, Pick<Knex.Migration, 'up'>> = {
   '019_refused_writes': refusedWrites,
   '020_search_texts': searchTexts,
   '021_code_addresses_and_automatic_history': codeAddresses,
+  '022_list_indexes': listIndexes,
 };
 
 type Entry = [name: string, migration: Pick<Knex.Migration, 'up'>];

@@ -30,8 +30,4 @@ export const up = (db: Knex) =>
     ) partition by list (record_table);
     create index on search_texts (business_id, record_created_at, record_id);
     ${SEARCHABLE_TABLES.map(buildPartition).join('')}
-
-    create index on invoices (business_id, tax_rate);
-    create index on line_items (business_id, tax_rate)
-      where parent_type = 'invoice' and tax_rate is not null;
   `);

@@ -1,4 +1,4 @@
-import { compact, keyBy, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { z } from 'zod';
 import type { Actor } from '@jobwren/domain/access/roles';
@@ -6,7 +6,6 @@ import * as field from '@jobwren/domain/core/fields';
 import { parseCodePrefix, parseSearchWords } from '@jobwren/domain/purchasing/priceItems';
 import type { PriceItem } from '@jobwren/domain/purchasing/records';
 import { buildContainsPattern, escapeLikePattern } from '../db/likePattern';
-import { SqlSource } from '../db/sqlSource';
 import { PRICE_ITEM_COLUMNS } from './prices';
 
 export const priceSearchInput = z.strictObject({
@@ -42,14 +41,16 @@ export async function searchPriceItems(
   actor: Actor,
   { q, id, supplierId, code, limit, cursor }: z.output<typeof priceSearchInput>,
 ) {
-  const suppliers = await new SqlSource(db, actor.businessId).list(
-    'suppliers',
-    supplierId ? { id: supplierId } : {},
-  );
+  const editionIds = db('suppliers')
+    .where({ business_id: actor.businessId, ...(supplierId && { id: supplierId }) })
+    .select('edition_id');
+  const importedAt = db('suppliers')
+    .where({ business_id: actor.businessId, id: db.ref('price_items.supplier_id') })
+    .select('imported_at');
   const offset = cursor ?? 0;
   const query = db('price_items')
     .where({ business_id: actor.businessId, ...(id && { id }), ...(code && { code }) })
-    .whereIn('edition_id', compact(suppliers.map(supplier => supplier.editionId)));
+    .whereRaw('edition_id = any(array?)', [editionIds]);
   for (const word of parseSearchWords(q)) {
     addWordFilter(query, word);
   }
@@ -65,14 +66,10 @@ export async function searchPriceItems(
     .orderBy(['edition_id', 'code'])
     .offset(offset)
     .limit(limit + 1)
-    .select(PRICE_ITEM_COLUMNS);
+    .select(...PRICE_ITEM_COLUMNS, importedAt.as('importedAt'));
 
-  const suppliersById = keyBy(suppliers, supplier => supplier.id);
   return {
-    items: rows.slice(0, limit).map(item => ({
-      ...(actor.role === 'field' ? omit(item, ['cost']) : item),
-      importedAt: suppliersById[item.supplierId]?.importedAt,
-    })),
+    items: rows.slice(0, limit).map(item => (actor.role === 'field' ? omit(item, ['cost']) : item)),
     next: rows.length > limit ? String(offset + limit) : null,
   };
 }

@@ -68,19 +68,21 @@ export async function listRecords(
     limit: limit + 1,
   };
 
+  const matchesFilters = matcher(asked);
   const records = ledger.recordsOf(actor);
   const found: { item: Row; stored: Row }[] = [];
   // Rows out of sight leave gaps, so reading goes on until the page is full.
   do {
     const rows = await ledger.page(actor, kind, query);
-    const wanted = rows.filter(matcher(asked));
     const items = await Promise.all(
-      wanted.map(async stored => ({ stored, item: await present(records, actor, kind, stored) })),
+      rows
+        .filter(matchesFilters)
+        .map(async stored => ({ stored, item: await present(records, actor, kind, stored) })),
     );
     // Filters apply to `item` too, so that they cannot match a field that the actor does not see.
     found.push(
       ...items.flatMap(({ item, stored }) =>
-        item && matcher(asked)(item) ? { item, stored } : [],
+        item && matchesFilters(item) ? { item, stored } : [],
       ),
     );
     const last = rows[limit];
