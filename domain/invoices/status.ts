@@ -4,11 +4,10 @@ import { cents, exact, sum } from '../money/decimal';
 import type { Context } from '../operations/context';
 import type { Row } from '../records/collections';
 import { say, type TextKey, type TextValues } from '../text/say';
+import { countDaysBetween } from '../time/zone';
 
 type Invoice = Row<'invoices'>;
 export type Payable = Pick<Invoice, 'type' | 'status' | 'total' | 'amountPaid' | 'amountCredited'>;
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 export const isIssued = ({ status }: Pick<Invoice, 'status'>) =>
   status !== 'draft' && status !== 'void';
@@ -33,7 +32,7 @@ export const canChangeMoney = (invoice: Invoice) =>
 /** Returns 0 unless the invoice is unpaid and its due date is before `today` (YYYY-MM-DD). */
 export function getDaysOverdue(invoice: Invoice, today: string): number {
   return invoice.dueDate && invoice.dueDate < today && isUnpaid(invoice)
-    ? (Date.parse(today) - Date.parse(invoice.dueDate)) / MILLISECONDS_PER_DAY
+    ? countDaysBetween(invoice.dueDate, today)
     : 0;
 }
 
