@@ -1,5 +1,5 @@
 import { fieldOf, type Row } from './collections';
-import { hasValue, matcher } from './source';
+import { hasValue } from './source';
 
 interface Index {
   rowsByKey: Map<unknown, Set<Row>>;

@@ -1,4 +1,4 @@
-import { groupBy, mapValues } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Upload from 'lucide-react-native/icons/upload';
 import Users from 'lucide-react-native/icons/users';

@@ -73,8 +73,9 @@ function StageColumn({ column, formattedCount, archive }: StageColumnProps) {
 }
 
 /** A wide screen shows every stage as a column. A phone shows a tile for each stage, and one column. */
-export function LeadPipeline({ results: { leads, archive } }: { results: LeadResults }) {
-  const pipeline = useMemo(() => buildPipeline(leads), [leads]);
+export function LeadPipeline({ results }: { results: LeadResults }) {
+  const { archive } = results;
+  const pipeline = useMemo(() => buildPipeline(results.leads), [results.leads]);
   const formats = useFormats();
   const isWide = useIsWide();
   const [selectedStage, setSelectedStage] = useRemembered<LeadStage>('leads/stage', 'new');

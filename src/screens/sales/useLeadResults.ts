@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import type { Row } from '@jobwren/domain/records/collections';
 import { matcher, type Where } from '@jobwren/domain/records/source';
 import { useArchivedRecords } from '../../hooks/archivedRecords';
 import { useMe } from '../../hooks/business';
