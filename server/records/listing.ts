@@ -62,6 +62,8 @@ export async function listRecords(
   const query: PageQuery = {
     where: { ...asked, ...sightOf(actor, kind)?.where?.(actor) },
     searchText: q,
+    // A client's indexed text includes sites that a field worker may not see.
+    searchesOwnFieldsOnly: kind === 'clients' && actor.role === 'field',
     archivedOnly: archived,
     order,
     after: cursor ? parseCursor(cursor, order) : undefined,

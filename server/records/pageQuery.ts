@@ -8,10 +8,11 @@ import { selectMatches } from '../search/searchTexts';
 import type { PageQuery } from '../sync/ledger';
 import { IS_ARCHIVED } from '../sync/workingSet';
 
-/** What `searchText` is matched against in the kinds that have no `search_texts` rows. */
+/** What `searchText` is matched against where `search_texts` is not used. */
 const SCANNED_FIELDS = [
   'name',
   'title',
+  'contactName',
   'email',
   'phone',
   'address',
@@ -32,11 +33,11 @@ export function selectPage(
   db: Knex,
   businessId: string,
   kind: Kind,
-  { where, searchText, archivedOnly, order, after, limit }: PageQuery,
+  { where, searchText, searchesOwnFieldsOnly, archivedOnly, order, after, limit }: PageQuery,
 ): Knex.QueryBuilder {
   const query = selectRows(db, businessId, kind, where);
   let orderColumns = order.fields.map(field => sqlName(field));
-  if (searchText && isSearchableKind(kind)) {
+  if (searchText && isSearchableKind(kind) && !searchesOwnFieldsOnly) {
     const matches = selectMatches(db, businessId, kind, parseSearchTerms(searchText));
     query.join(matches.as('matches'), 'record_id', 'id');
     // The same order, by columns whose index lets a search for a common word stop at a full page.

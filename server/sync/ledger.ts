@@ -7,6 +7,8 @@ import type { Applied, ChangePage, Outcome, Write } from '@jobwren/domain/sync/p
 export interface PageQuery {
   where: object;
   searchText: string;
+  /** Matches `searchText` against the row's own fields, without its related records. */
+  searchesOwnFieldsOnly?: boolean;
   /** Excludes the rows that are in the phones' working set. */
   archivedOnly?: boolean;
   /** The last of `fields` is `id`, so the order is total. */

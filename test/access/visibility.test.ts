@@ -78,6 +78,12 @@ test.each(listedKinds)('a field worker cannot match %s by searching hidden text'
   expect(JSON.parse(text).items ?? []).toEqual([]);
 });
 
+test('nor can a field worker match a client by a hidden site through /search', async () => {
+  const input = { q: OFFICE_MARKER };
+  const { text } = await sendOverRest(environment.fixture.field, 'GET /search/clients', input);
+  expect(JSON.parse(text).items).toEqual([]);
+});
+
 // The fixture's materials cost 17.31 and 12.34, and sell for 21.64 and 15.43 at a margin of 25%.
 const [COSTS, SELL_PRICES] = [/17\.31|12\.34|43\.21|\b25%/, /21\.6|15\.4/];
 
